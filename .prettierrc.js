@@ -1,0 +1,1 @@
+module.exports = { tabWidth: 4, printWidth: 100, singleQuote: true, trailingComma: 'all' };
