@@ -1,0 +1,54 @@
+// Builds the journal entries that business events post. `systemAccountIds` is keyed by systemRole.
+import { getLaterDate } from '../dates.js';
+import { RuleViolationError } from '../errors.js';
+
+export const buildDebitLine = (accountId, amount) => ({ accountId, debit: amount, credit: 0 });
+
+export const buildCreditLine = (accountId, amount) => ({ accountId, debit: 0, credit: amount });
+
+export const buildInvoiceEntry = (invoice, systemAccountIds) => ({
+    date: invoice.issueDate,
+    memo: `Invoice ${invoice.number} to ${invoice.customerName}`,
+    sourceType: 'invoice',
+    sourceId: invoice.id,
+    invoiceId: invoice.id,
+    lines: [
+        buildDebitLine(systemAccountIds.receivables, invoice.total),
+        buildCreditLine(invoice.incomeAccountId ?? systemAccountIds.income, invoice.net),
+        buildCreditLine(systemAccountIds.tax_payable, invoice.tax),
+    ],
+});
+
+export const buildPaymentEntry = (payment, systemAccountIds) => ({
+    date: payment.date,
+    memo: `Payment for ${payment.invoiceNumber}`,
+    sourceType: 'payment',
+    sourceId: payment.id,
+    invoiceId: payment.invoiceId,
+    lines: [
+        buildDebitLine(payment.depositAccountId, payment.amount),
+        buildCreditLine(systemAccountIds.receivables, payment.amount),
+    ],
+});
+
+/** Without a `date`, the reversal is dated today, or with `entry` if that is in the future. */
+export const buildReversalEntry = (entry, { date, today }) => {
+    if (date && date < entry.date) {
+        throw new RuleViolationError(
+            'reversal_before_entry',
+            `date ${date} precedes entry date ${entry.date}`,
+            {
+                date: 'A reversal can’t be dated before the original.',
+            },
+        );
+    }
+    return {
+        date: date ?? getLaterDate(today, entry.date),
+        memo: `Reversal of ${entry.number}`,
+        sourceType: entry.sourceType,
+        sourceId: entry.sourceId,
+        invoiceId: entry.invoiceId,
+        reversalOf: entry.id,
+        lines: entry.lines.map((line) => ({ ...line, debit: line.credit, credit: line.debit })),
+    };
+};

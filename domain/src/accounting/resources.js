@@ -1,0 +1,15 @@
+import { accountResource } from './accounts.js';
+import { budgetResource } from './budgets.js';
+import { invoiceResource } from './invoices.js';
+import { journalResource } from './journal.js';
+import { obligationResource } from './obligations.js';
+import { paymentResource } from './payments.js';
+
+export const accountingResources = [
+    accountResource,
+    journalResource,
+    invoiceResource,
+    paymentResource,
+    budgetResource,
+    obligationResource,
+];

@@ -1,0 +1,30 @@
+// Calendar dates are 'YYYY-MM-DD' strings. They have no time zone, and compare with < and >.
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns midnight of `date` in the runtime's time zone, for date-fns and date pickers. */
+export const parseCalendarDate = (date) => parseISO(date);
+
+/** The inverse of parseCalendarDate: reads `dateObject` with local getters. */
+export const serializeCalendarDate = (dateObject) => lightFormat(dateObject, 'yyyy-MM-dd');
+
+export const addCalendarDays = (date, dayCount) =>
+    serializeCalendarDate(addDays(parseCalendarDate(date), dayCount));
+
+export const addCalendarMonths = (date, monthCount) =>
+    serializeCalendarDate(addMonths(parseCalendarDate(date), monthCount));
+
+/** Returns `endDate` minus `startDate`: consecutive dates give 1. */
+export const countDaysBetween = (startDate, endDate) =>
+    differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+
+export const getMonthStart = (date) => `${date.slice(0, 7)}-01`;
+
+export const getMonthEnd = (date) => serializeCalendarDate(endOfMonth(parseCalendarDate(date)));
+
+export const getLaterDate = (firstDate, secondDate) =>
+    firstDate > secondDate ? firstDate : secondDate;

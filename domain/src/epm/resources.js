@@ -1,0 +1,4 @@
+import { goalResource } from './goals.js';
+import { strategyResource } from './strategies.js';
+
+export const epmResources = [goalResource, strategyResource];

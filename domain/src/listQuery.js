@@ -1,0 +1,61 @@
+// Evaluates a list query (filters, `search` and `sort`) in memory, with the server's results.
+import { foldText } from './text.js';
+
+const OPERATOR_PREDICATES = {
+    equals: (value, operand) => value === operand,
+    isOneOf: (value, operand) => [operand].flat().includes(value),
+    isAtLeast: (value, operand) => value !== null && value >= operand,
+    isAtMost: (value, operand) => value !== null && value <= operand,
+    isPresent: (value, operand) => (value !== null) === operand,
+};
+
+/** Returns the filters of `resource` that `query` sets, each with its `operand`. */
+export const getActiveFilters = (resource, query) =>
+    Object.entries(resource.filters)
+        .filter(([name]) => query[name] !== undefined)
+        .map(([name, filter]) => ({ ...filter, operand: query[name] }));
+
+/** `query.sort` is a field name, with a leading '-' for descending order. Ties order by id. */
+export const getSortOrder = (resource, query) => {
+    const sort = query.sort ?? resource.defaultSort;
+    const field = sort.replace('-', '');
+    return { field, type: resource.sortFields[field], isDescending: sort.startsWith('-') };
+};
+
+export const filterRecords = (resource, records, query) => {
+    const filters = getActiveFilters(resource, query);
+    const searchText = foldText(query.search?.trim() ?? '');
+    const matchesFilters = (record) =>
+        filters.every(({ field, operator, operand }) =>
+            OPERATOR_PREDICATES[operator](record[field] ?? null, operand),
+        );
+    const matchesSearch = (record) =>
+        searchText === '' ||
+        resource.searchFields.some((field) => foldText(record[field] ?? '').includes(searchText));
+    return records.filter((record) => matchesFilters(record) && matchesSearch(record));
+};
+
+const compareValues = (first, second) => {
+    if (first === second) {
+        return 0;
+    }
+    return first < second ? -1 : 1;
+};
+
+export const sortRecords = (resource, records, query) => {
+    const { field, type, isDescending } = getSortOrder(resource, query);
+    const getSortKey = (record) =>
+        type === 'text' ? foldText(record[field] ?? '') : record[field];
+    const ascendingRecords = records
+        .map((record) => ({ record, sortKey: getSortKey(record) }))
+        .sort(
+            (first, second) =>
+                compareValues(first.sortKey, second.sortKey) ||
+                compareValues(first.record.id, second.record.id),
+        )
+        .map(({ record }) => record);
+    return isDescending ? ascendingRecords.reverse() : ascendingRecords;
+};
+
+export const queryRecords = (resource, records, query) =>
+    sortRecords(resource, filterRecords(resource, records, query), query);

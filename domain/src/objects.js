@@ -1,0 +1,28 @@
+// Small operations on plain objects and arrays. Hermes has no Object.groupBy.
+
+export const pickFields = (object, fieldNames) =>
+    Object.fromEntries(Object.entries(object).filter(([name]) => fieldNames.includes(name)));
+
+export const omitFields = (object, fieldNames) =>
+    Object.fromEntries(Object.entries(object).filter(([name]) => !fieldNames.includes(name)));
+
+export const omitUndefined = (object) =>
+    Object.fromEntries(Object.entries(object).filter(([, value]) => value !== undefined));
+
+export const sumField = (items, fieldName) =>
+    items.reduce((total, item) => total + item[fieldName], 0);
+
+/** Returns a Map from each value of `fieldName` to the one item that has it. */
+export const indexByField = (items, fieldName) =>
+    new Map(items.map((item) => [item[fieldName], item]));
+
+/** Returns a Map from each value of `fieldName` to the items that have it. */
+export const groupByField = (items, fieldName) => {
+    const groups = new Map();
+    for (const item of items) {
+        const group = groups.get(item[fieldName]) ?? [];
+        group.push(item);
+        groups.set(item[fieldName], group);
+    }
+    return groups;
+};

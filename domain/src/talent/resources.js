@@ -1,0 +1,9 @@
+import { candidateResource, openingResource } from './recruiting.js';
+import { assignmentResource, courseResource } from './training.js';
+
+export const talentResources = [
+    openingResource,
+    candidateResource,
+    courseResource,
+    assignmentResource,
+];
