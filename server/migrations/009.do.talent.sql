@@ -1,0 +1,54 @@
+CREATE TABLE openings (
+    org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
+    id uuid NOT NULL,
+    title text NOT NULL,
+    department text,
+    status text NOT NULL CHECK (status IN ('open', 'closed')),
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (org_id, id)
+);
+
+CREATE TABLE candidates (
+    org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
+    id uuid NOT NULL,
+    opening_id uuid NOT NULL,
+    name text NOT NULL,
+    email text,
+    phone text,
+    stage text NOT NULL
+        CHECK (stage IN ('applied', 'screen', 'interview', 'offer', 'hired', 'rejected')),
+    rating smallint CHECK (rating BETWEEN 1 AND 5),
+    attachment_id uuid,
+    employee_id uuid,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, opening_id) REFERENCES openings,
+    FOREIGN KEY (org_id, attachment_id) REFERENCES attachments,
+    FOREIGN KEY (org_id, employee_id) REFERENCES employees,
+    CHECK ((stage = 'hired') = (employee_id IS NOT NULL))
+);
+CREATE INDEX ON candidates (opening_id);
+
+CREATE TABLE courses (
+    org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
+    id uuid NOT NULL,
+    title text NOT NULL,
+    hours numeric(7, 2) CHECK (hours >= 0),
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (org_id, id)
+);
+
+CREATE TABLE assignments (
+    org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
+    id uuid NOT NULL,
+    course_id uuid NOT NULL,
+    employee_id uuid NOT NULL,
+    due date,
+    completed_at timestamptz,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (org_id, id),
+    FOREIGN KEY (org_id, course_id) REFERENCES courses,
+    FOREIGN KEY (org_id, employee_id) REFERENCES employees
+);
+CREATE INDEX ON assignments (course_id);
+CREATE INDEX ON assignments (employee_id);

@@ -1,0 +1,61 @@
+// A repeated Idempotency-Key returns the first successful response, however much later.
+import { createHash } from 'node:crypto';
+
+import { RuleViolationError } from '@firmstead/domain/errors';
+import { omitFields } from '@firmstead/domain/objects';
+import { findStoredResponse, insertStoredResponse } from './idempotency.repository.js';
+
+const MAX_KEY_LENGTH = 200;
+
+// A SHA-256 hash of a password could be brute-forced, so passwords stay out of the request hash.
+const SECRET_FIELDS = ['password', 'currentPassword'];
+
+const hashRequest = (request) => {
+    const body = omitFields(request.body ?? {}, SECRET_FIELDS);
+    return createHash('sha256')
+        .update(
+            JSON.stringify([request.method, request.originalUrl, request.get('X-Org-Id'), body]),
+        )
+        .update(request.file?.buffer ?? '')
+        .digest();
+};
+
+const createKeyReuseError = (key) =>
+    new RuleViolationError(
+        'idempotency_key_reused',
+        `Idempotency-Key ${key} was used for a different request`,
+        {},
+    );
+
+/** Must run inside the write transaction, after its lock. */
+export const runIdempotently = async (context, { request, response }, runHandler) => {
+    const key = request.get('Idempotency-Key');
+    if (!key) {
+        return runHandler();
+    }
+    if (key.length > MAX_KEY_LENGTH) {
+        throw new RuleViolationError(
+            'invalid_idempotency_key',
+            `Idempotency-Key exceeds ${MAX_KEY_LENGTH} characters`,
+            {},
+        );
+    }
+
+    const requestHash = hashRequest(request);
+    const storedResponse = await findStoredResponse(context, key);
+    if (storedResponse) {
+        if (!storedResponse.requestHash.equals(requestHash)) {
+            throw createKeyReuseError(key);
+        }
+        response.set('Idempotent-Replayed', 'true');
+        return storedResponse.responseBody;
+    }
+
+    const responseBody = await runHandler();
+    // The same key can arrive at the same time under another organization's lock.
+    const isStored = await insertStoredResponse(context, { key, requestHash, responseBody });
+    if (!isStored) {
+        throw createKeyReuseError(key);
+    }
+    return responseBody;
+};

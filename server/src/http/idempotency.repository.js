@@ -1,0 +1,16 @@
+import sql from 'sql-template-tag';
+
+export const findStoredResponse = (context, key) =>
+    context.database.queryRow(sql`
+        SELECT request_hash, response_body FROM idempotency_keys
+        WHERE user_id = ${context.user.id} AND key = ${key}`);
+
+/** Returns false when the key already exists. */
+export const insertStoredResponse = async (context, { key, requestHash, responseBody }) => {
+    const row = await context.database.queryRow(sql`
+        INSERT INTO idempotency_keys (user_id, org_id, key, request_hash, response_body, created_at)
+        VALUES (${context.user.id}, ${context.organization?.id}, ${key}, ${requestHash},
+            ${JSON.stringify(responseBody)}, ${context.now})
+        ON CONFLICT DO NOTHING RETURNING key`);
+    return Boolean(row);
+};

@@ -1,0 +1,13 @@
+import { accountRoutes } from './accounts.routes.js';
+import { invoiceRoutes } from './invoices.routes.js';
+import { journalRoutes } from './journal.routes.js';
+import { paymentRoutes } from './payments.routes.js';
+import { reportRoutes } from './reports.routes.js';
+
+export const accountingRoutes = [
+    ...accountRoutes,
+    ...journalRoutes,
+    ...invoiceRoutes,
+    ...paymentRoutes,
+    ...reportRoutes,
+];

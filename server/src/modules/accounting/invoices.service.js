@@ -1,0 +1,109 @@
+import {
+    assertInvoiceIsDraft,
+    assertInvoiceIssuable,
+    assertInvoiceVoidable,
+    assertValidDraftInvoice,
+    calculateInvoiceTotals,
+    DEFAULT_PAYMENT_TERM_DAYS,
+    getSettlementStatus,
+    invoiceResource,
+} from '@firmstead/domain/accounting/invoices';
+import { buildInvoiceEntry } from '@firmstead/domain/accounting/postings';
+import { addCalendarDays } from '@firmstead/domain/dates';
+import { RuleViolationError } from '@firmstead/domain/errors';
+import { addUpdateEvent } from '../audit/auditEvents.js';
+import { getSystemAccountIds } from './accounts.repository.js';
+import { getPostableAccount } from './accounts.service.js';
+import { incrementCounters } from './counters.repository.js';
+import {
+    deleteInvoiceLines,
+    insertInvoiceLines,
+    invoiceRepository,
+} from './invoices.repository.js';
+import { getSourceEntry } from './journal.repository.js';
+import { postJournalEntries, postReversal } from './ledger.service.js';
+
+const assertValidIncomeAccount = async (context, invoice) => {
+    if (!invoice.incomeAccountId) {
+        return;
+    }
+    const account = await getPostableAccount(context, invoice, 'incomeAccountId');
+    if (account.type !== 'income') {
+        throw new RuleViolationError(
+            'not_income_account',
+            `incomeAccountId has type ${account.type}, expected income`,
+            {
+                incomeAccountId: 'Choose an income account.',
+            },
+        );
+    }
+};
+
+const allocateInvoiceNumber = async (context) => {
+    const { invoiceCount } = await incrementCounters(context, { invoiceCount: 1 });
+    return `INV-${String(invoiceCount).padStart(5, '0')}`;
+};
+
+export const createDraftInvoice = async (context, input) => {
+    const { lines, ...fields } = input;
+    const dueDate =
+        input.dueDate ??
+        addCalendarDays(input.issueDate ?? context.today, DEFAULT_PAYMENT_TERM_DAYS);
+    const draft = { ...fields, dueDate, ...calculateInvoiceTotals(input) };
+    assertValidDraftInvoice(draft);
+    await assertValidIncomeAccount(context, draft);
+
+    const invoice = await invoiceRepository.insertRecord(context, draft);
+    await insertInvoiceLines(context, invoice, lines);
+    return { ...invoice, lines };
+};
+
+const replaceInvoiceLines = async (context, invoice, lines) => {
+    await deleteInvoiceLines(context, invoice);
+    await insertInvoiceLines(context, invoice, lines);
+    addUpdateEvent(context, invoiceResource, invoice, { lines });
+    return { ...invoice, lines };
+};
+
+export const updateDraftInvoice = async (context, invoice, input) => {
+    assertInvoiceIsDraft(invoice);
+    const { lines, ...fields } = input;
+    const changes = { ...fields, ...calculateInvoiceTotals({ ...invoice, ...input }) };
+    assertValidDraftInvoice({ ...invoice, ...changes });
+    await assertValidIncomeAccount(context, changes);
+
+    const draft = lines ? await replaceInvoiceLines(context, invoice, lines) : invoice;
+    return invoiceRepository.updateRecord(context, draft, changes);
+};
+
+export const deleteDraftInvoice = (context, invoice) => {
+    assertInvoiceIsDraft(invoice);
+    return invoiceRepository.deleteRecord(context, invoice);
+};
+
+export const issueInvoice = async (context, draft) => {
+    assertInvoiceIssuable(draft);
+    await assertValidIncomeAccount(context, draft);
+
+    const invoice = await invoiceRepository.updateRecord(context, draft, {
+        status: 'issued',
+        number: await allocateInvoiceNumber(context),
+        issueDate: draft.issueDate ?? context.today,
+    });
+    const systemAccountIds = await getSystemAccountIds(context);
+    await postJournalEntries(context, [buildInvoiceEntry(invoice, systemAccountIds)]);
+    return invoice;
+};
+
+export const voidInvoice = async (context, invoice, { date }) => {
+    assertInvoiceVoidable(invoice);
+    await postReversal(context, await getSourceEntry(context, 'invoice', invoice.id), date);
+    return invoiceRepository.updateRecord(context, invoice, { status: 'void' });
+};
+
+/** Stores a new `paidAmount` or `creditedAmount`, with the status that follows from it. */
+export const updateInvoiceSettlement = (context, invoice, amounts) =>
+    invoiceRepository.updateRecord(context, invoice, {
+        ...amounts,
+        status: getSettlementStatus({ ...invoice, ...amounts }),
+    });

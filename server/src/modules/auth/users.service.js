@@ -1,0 +1,47 @@
+// The signed-in user's own account.
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import { RuleViolationError } from '@firmstead/domain/errors';
+import { leaveAllOrganizations } from '../organization/ownMemberships.service.js';
+import { hashPassword } from './secrets.js';
+import { clearEmailVerification, deleteOtherSessions } from './sessions.repository.js';
+import { findUserByPassword } from './signIn.service.js';
+import { deleteUser, updatePasswordHash } from './users.repository.js';
+
+const EMAIL_VERIFICATION_LIFETIME_MINUTES = 30;
+
+/** Requires `input.currentPassword`, unless the session has just begun with a sign-in code. */
+export const confirmIdentity = async (context, input) => {
+    const { emailVerifiedAt } = context.session;
+    const { currentPassword } = input;
+    const isConfirmed = currentPassword
+        ? await findUserByPassword(context, {
+              email: context.user.email,
+              password: currentPassword,
+          })
+        : emailVerifiedAt &&
+          differenceInMinutes(context.now, emailVerifiedAt) < EMAIL_VERIFICATION_LIFETIME_MINUTES;
+    if (!isConfirmed) {
+        throw new RuleViolationError(
+            'identity_not_confirmed',
+            'currentPassword is missing or incorrect',
+            {
+                currentPassword: currentPassword
+                    ? 'That isn’t your current password.'
+                    : 'Enter your current password, or sign in again with an e-mailed link.',
+            },
+        );
+    }
+    return input;
+};
+
+export const changePassword = async (context, { password }) => {
+    await deleteOtherSessions(context);
+    await clearEmailVerification(context);
+    return updatePasswordHash(context, await hashPassword(password));
+};
+
+export const deleteAccount = async (context, { deleteOrganizations }) => {
+    await leaveAllOrganizations(context, { deleteOrganizations });
+    await deleteUser(context);
+};

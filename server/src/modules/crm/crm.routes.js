@@ -1,0 +1,3 @@
+import { customerRoutes } from './customers.routes.js';
+
+export const crmRoutes = [...customerRoutes];

@@ -1,0 +1,6 @@
+import { PUBLIC } from '../../http/access.js';
+import { checkDatabase } from './health.repository.js';
+
+export const healthRoutes = [
+    { method: 'GET', path: '/health', permission: PUBLIC, handle: checkDatabase },
+];

@@ -1,0 +1,33 @@
+import sql from 'sql-template-tag';
+
+import { throwSaveError } from '../../database/constraintErrors.js';
+import { buildAssignments, buildInsertValues } from '../../database/sqlFragments.js';
+
+/** Locks nothing unless the user is a member or is invited, so outsiders cannot delay writes. */
+export const lockOrganization = (context, orgId) =>
+    context.database.queryRow(sql`
+        SELECT id FROM organizations
+        WHERE id = ${orgId} AND EXISTS (
+            SELECT FROM memberships
+            WHERE email = ${context.user.email} AND org_id = ${orgId} AND status <> 'removed')
+        FOR NO KEY UPDATE`);
+
+export const insertOrganization = (context, organization) =>
+    context.database
+        .queryRow(sql`INSERT INTO organizations ${buildInsertValues([organization])} RETURNING *`)
+        .catch(throwSaveError);
+
+export const updateOrganizationRow = (context, changes) =>
+    context.database.queryRow(sql`
+        UPDATE organizations SET version = version + 1, ${buildAssignments(changes)}
+        WHERE id = ${context.organization.id} RETURNING *`);
+
+export const deleteOrganization = (context, orgId) =>
+    context.database.queryRows(sql`DELETE FROM organizations WHERE id = ${orgId}`);
+
+export const hasPostingsOrBudgets = async (context) => {
+    const row = await context.database.queryRow(sql`
+        SELECT EXISTS (SELECT FROM monthly_balances WHERE org_id = ${context.organization.id})
+            OR EXISTS (SELECT FROM budgets WHERE org_id = ${context.organization.id}) AS has_rows`);
+    return row.hasRows;
+};

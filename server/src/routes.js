@@ -1,0 +1,16 @@
+// Every route of the API. http/createRouter.js describes a declaration.
+import { accountingRoutes } from './modules/accounting/accounting.routes.js';
+import { authRoutes } from './modules/auth/auth.routes.js';
+import { crmRoutes } from './modules/crm/crm.routes.js';
+import { healthRoutes } from './modules/health/health.routes.js';
+import { homeRoutes } from './modules/home/home.routes.js';
+import { organizationRoutes } from './modules/organization/organization.routes.js';
+
+export const routes = [
+    ...healthRoutes,
+    ...authRoutes,
+    ...organizationRoutes,
+    ...homeRoutes,
+    ...accountingRoutes,
+    ...crmRoutes,
+];

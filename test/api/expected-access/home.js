@@ -1,0 +1,3 @@
+import { MEMBERS } from './callers.js';
+
+export const homeAccess = { 'GET /dashboard': MEMBERS };

@@ -1,0 +1,27 @@
+import { EVERYONE, MEMBERS, SIGNED_IN_USERS } from './callers.js';
+
+export const organizationAccess = {
+    'GET /health': EVERYONE,
+    'POST /auth/magic': EVERYONE,
+    'GET /auth/link': EVERYONE,
+    'POST /auth/verify': EVERYONE,
+    'POST /auth/login': EVERYONE,
+    'POST /auth/refresh': EVERYONE,
+    'POST /auth/logout': SIGNED_IN_USERS,
+    'GET /me': SIGNED_IN_USERS,
+    'PATCH /me': SIGNED_IN_USERS,
+    'POST /me/password': SIGNED_IN_USERS,
+    'POST /me/delete': SIGNED_IN_USERS,
+    'GET /me/memberships': SIGNED_IN_USERS,
+    'DELETE /me/memberships/:id': SIGNED_IN_USERS,
+    'POST /memberships/:id/accept': SIGNED_IN_USERS,
+    'POST /organizations': SIGNED_IN_USERS,
+    'GET /organizations/:id': MEMBERS,
+    'PATCH /organizations/:id': ['admin', 'hr', 'accountant'],
+    'GET /memberships': ['admin'],
+    'GET /memberships/:id': ['admin'],
+    'POST /memberships': ['admin'],
+    'POST /memberships/:id/resend': ['admin'],
+    'PATCH /memberships/:id': ['admin'],
+    'DELETE /memberships/:id': ['admin'],
+};

@@ -1,0 +1,48 @@
+// Creates accounting records through the API.
+import { randomUUID } from 'node:crypto';
+
+import { readBody } from './clients.js';
+
+/** Returns an object from each account's name to its id. */
+export const getAccountIds = async (client) => {
+    const { items } = await readBody(client.get('/accounts', { limit: 500 }));
+    return Object.fromEntries(items.map((account) => [account.name, account.id]));
+};
+
+/** Returns an object from each posted account's name to its debit minus its credit. */
+export const getNetDebits = async (client, to = '2199-12-31') => {
+    const { rows } = await readBody(client.get('/reports/trial-balance', { to }));
+    return Object.fromEntries(rows.map((row) => [row.name, row.debit - row.credit]));
+};
+
+export const createCustomer = (client, fields) =>
+    readBody(client.post('/customers', { name: `Customer ${randomUUID()}`, ...fields }));
+
+export const createDraftInvoice = async (client, { total = 11000, ...fields } = {}) => {
+    const customerId = fields.customerId ?? (await createCustomer(client)).id;
+    const lines = [{ desc: 'Site survey', qty: 1, unitPrice: total }];
+    return readBody(client.post('/invoices', { customerId, lines, ...fields }));
+};
+
+export const createIssuedInvoice = async (client, fields) => {
+    const draft = await createDraftInvoice(client, fields);
+    return readBody(client.post(`/invoices/${draft.id}/issue`));
+};
+
+export const createPayment = (client, invoice, fields) =>
+    readBody(client.post('/payments', { invoiceId: invoice.id, ...fields }));
+
+export const createDraftEntry = async (client, fields = {}) => {
+    const { debitAccount = 'Rent', creditAccount = 'Cash', amount = 10000, ...entry } = fields;
+    const accountIds = await getAccountIds(client);
+    const lines = [
+        { accountId: accountIds[debitAccount], debit: amount },
+        { accountId: accountIds[creditAccount], credit: amount },
+    ];
+    return readBody(client.post('/journal', { date: '2026-03-10', lines, ...entry }));
+};
+
+export const createPostedEntry = async (client, fields) => {
+    const draft = await createDraftEntry(client, fields);
+    return readBody(client.post(`/journal/${draft.id}/post`));
+};

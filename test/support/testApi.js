@@ -1,0 +1,55 @@
+// Runs the real API in the test process, on the test database, with a settable clock and a mailbox.
+import pino from 'pino';
+
+import { startHttpServer } from '../../dev/startHttpServer.js';
+import { createApp } from '../../server/src/createApp.js';
+import { createDatabase } from '../../server/src/database/createDatabase.js';
+
+const createFakeMailer = () => {
+    const mailer = {
+        mails: [],
+        isAvailable: true,
+        sendMail: async (mail) => {
+            if (!mailer.isAvailable) {
+                throw new Error('the fake mailer has isAvailable false');
+            }
+            mailer.mails.push(mail);
+        },
+    };
+    return mailer;
+};
+
+/** Call once at the top of a test file. It registers the hooks that start and stop the API. */
+export const setUpTestApi = () => {
+    const logger = pino({ level: 'error' });
+    const database = createDatabase(process.env.TEST_DATABASE_URL, logger);
+    const mailer = createFakeMailer();
+    const config = { publicUrl: 'https://firmstead.example', trustedProxyCount: 0 };
+    let clockOffsetMs = 0;
+    let server;
+
+    const getNow = () => new Date(Date.now() + clockOffsetMs);
+    /** Moves the clock to `timestamp` for the current test. It keeps running from there. */
+    const setNow = (timestamp) => {
+        clockOffsetMs = new Date(timestamp) - Date.now();
+    };
+    const app = createApp({ config, database, mailer, logger, getNow });
+    const api = { app, database, mailer, getNow, setNow };
+
+    beforeAll(async () => {
+        server = await startHttpServer([app]);
+        api.url = server.url;
+    });
+    afterEach(() => {
+        clockOffsetMs = 0;
+        Object.assign(mailer, { mails: [], isAvailable: true });
+    });
+    afterAll(async () => {
+        await server.close();
+        await database.close();
+    });
+    return api;
+};
+
+export const readSignInCode = (api, email) =>
+    api.mailer.mails.findLast((mail) => mail.to === email).text.match(/code=(\S+)/)[1];
