@@ -52,6 +52,7 @@ const buildQuerySchema = ({ filters, sortFields }) =>
  * @param definition.filters Query parameters, built with filters.js.
  * @param definition.searchFields The record fields that `search` matches.
  * @param definition.sortFields Sortable fields: 'text', or a non-null 'number', 'date' or 'timestamp'.
+ * @param definition.prefetchCount How many records the app loads in the background for offline use.
  * @param definition.getTitle Names one record for the user.
  * @param definition.deriveFields Computes server-owned fields for a record with a pending write,
  *     from `(record, { findRecord, membership, today })`.
@@ -65,6 +66,7 @@ export const defineResource = (definition) => {
         filters: {},
         searchFields: [],
         defaultSort: '-createdAt',
+        prefetchCount: MAX_PAGE_SIZE,
         getTitle: (record) => record.name ?? record.title,
         deriveFields: () => ({}),
         ...definition,

@@ -2,9 +2,12 @@
 import { accountingRoutes } from './modules/accounting/accounting.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { crmRoutes } from './modules/crm/crm.routes.js';
+import { epmRoutes } from './modules/epm/epm.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { homeRoutes } from './modules/home/home.routes.js';
+import { hrRoutes } from './modules/hr/hr.routes.js';
 import { organizationRoutes } from './modules/organization/organization.routes.js';
+import { talentRoutes } from './modules/talent/talent.routes.js';
 
 export const routes = [
     ...healthRoutes,
@@ -13,4 +16,7 @@ export const routes = [
     ...homeRoutes,
     ...accountingRoutes,
     ...crmRoutes,
+    ...hrRoutes,
+    ...talentRoutes,
+    ...epmRoutes,
 ];

@@ -53,8 +53,8 @@ export const accountResource = defineResource({
         isCash: booleanSchema,
         cashFlowCategory: buildEnumSchema(Object.keys(CASH_FLOW_CATEGORY_LABELS)).optional(),
     },
-    defaults: { archived: false, isCash: false },
-    readOnlyFields: ['systemRole'],
+    defaults: { archived: false, isCash: false, balance: 0 },
+    readOnlyFields: ['systemRole', 'balance'],
     filters: {
         type: filterByEnum('type', ACCOUNT_TYPES),
         parentId: filterById('parentId'),
@@ -64,5 +64,6 @@ export const accountResource = defineResource({
     searchFields: ['code', 'name'],
     sortFields: { code: 'text', name: 'text' },
     defaultSort: 'code',
+    prefetchCount: 5000,
     getTitle: getAccountTitle,
 });

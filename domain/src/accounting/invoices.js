@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import * as z from 'zod';
 
+import { addCalendarDays } from '../dates.js';
 import { defineResource } from '../defineResource.js';
 import { RuleViolationError } from '../errors.js';
 import {
@@ -15,8 +16,11 @@ import { filterByEnum, filterById, filterByMaximum, filterByMinimum } from '../f
 import { MAX_AMOUNT, MAX_LINE_COUNT, MAX_QUANTITY } from '../limits.js';
 import { roundToMinorUnits } from '../money.js';
 
-export const DEFAULT_PAYMENT_TERM_DAYS = 30;
+const DEFAULT_PAYMENT_TERM_DAYS = 30;
 export const UNPAID_INVOICE_STATUSES = ['issued', 'partial'];
+
+export const getDefaultDueDate = (issueDate) =>
+    addCalendarDays(issueDate, DEFAULT_PAYMENT_TERM_DAYS);
 
 const multiplyLine = (line) => new Big(line.qty).times(line.unitPrice);
 
@@ -144,7 +148,8 @@ export const invoiceResource = defineResource({
     searchFields: ['number', 'customerName'],
     sortFields: { dueDate: 'date', total: 'number' },
     getTitle: (invoice) => invoice.number ?? `Draft for ${invoice.customerName ?? 'a customer'}`,
-    deriveFields: (invoice, { findRecord }) => ({
+    deriveFields: (invoice, { findRecord, today }) => ({
+        dueDate: invoice.dueDate ?? getDefaultDueDate(invoice.issueDate ?? today),
         ...calculateInvoiceTotals(invoice),
         customerName: findRecord('customers', invoice.customerId)?.name,
     }),

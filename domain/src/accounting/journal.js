@@ -24,6 +24,9 @@ const journalLineSchema = z
         error: 'Enter a debit or a credit, not both.',
     });
 
+export const formatEntryNumber = (sequenceNumber) =>
+    `JE-${String(sequenceNumber).padStart(6, '0')}`;
+
 export const calculateEntryTotals = (lines) => ({
     totalDebit: sumField(lines, 'debit'),
     totalCredit: sumField(lines, 'credit'),
@@ -39,6 +42,18 @@ export const findPostingError = (lines) => {
         return 'Debits must equal credits';
     }
     return totalDebit === 0 || lines.length < 2 ? 'Enter at least one debit and one credit' : null;
+};
+
+export const assertEntryIsDraft = (entry) => {
+    if (entry.status !== 'draft') {
+        throw new RuleViolationError(
+            'entry_not_draft',
+            `entry status is ${entry.status}, expected draft`,
+            {
+                status: 'This entry is already posted. It can be reversed, but not changed.',
+            },
+        );
+    }
 };
 
 export const assertEntryPostable = (entry, lockDate) => {

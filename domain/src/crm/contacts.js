@@ -16,4 +16,5 @@ export const contactResource = defineResource({
     searchFields: ['name', 'email'],
     sortFields: { name: 'text' },
     defaultSort: 'name',
+    prefetchCount: 5000,
 });

@@ -18,4 +18,5 @@ export const customerResource = defineResource({
     searchFields: ['name'],
     sortFields: { name: 'text', industry: 'text', balance: 'number' },
     defaultSort: 'name',
+    prefetchCount: 5000,
 });

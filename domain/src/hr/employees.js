@@ -31,4 +31,5 @@ export const employeeResource = defineResource({
     searchFields: ['name', 'jobTitle', 'department'],
     sortFields: { name: 'text' },
     defaultSort: 'name',
+    prefetchCount: 5000,
 });

@@ -7,6 +7,8 @@ import { allowBlank, buildEnumSchema, dateSchema, nameSchema, textSchema } from 
 import { findTimeZoneName } from '../timeZones.js';
 import { INDUSTRY_LABELS } from './industries.js';
 
+export const COUNTRY_CODES = getCountries();
+
 const MONDAY_TO_FRIDAY = [1, 2, 3, 4, 5];
 
 const FIELD_PERMISSIONS = {
@@ -25,6 +27,7 @@ const buildDegreesSchema = (limit) => {
 export const organizationResource = defineResource({
     name: 'organizations',
     label: 'Firm',
+    prefetchCount: 0,
     fields: {
         name: nameSchema,
         industry: buildEnumSchema(Object.keys(INDUSTRY_LABELS)),
@@ -34,7 +37,7 @@ export const organizationResource = defineResource({
             .min(1, 'Choose a month.')
             .max(12, 'Choose a month.'),
         timeZone: nameSchema.transform(findTimeZoneName).pipe(z.string('Choose a time zone.')),
-        country: z.enum(getCountries(), 'Choose a country.').nullish(),
+        country: z.enum(COUNTRY_CODES, 'Choose a country.').nullish(),
         address: allowBlank(textSchema),
         taxNumber: allowBlank(nameSchema),
         siteLat: buildDegreesSchema(90).nullish(),

@@ -4,12 +4,11 @@ import {
     assertInvoiceVoidable,
     assertValidDraftInvoice,
     calculateInvoiceTotals,
-    DEFAULT_PAYMENT_TERM_DAYS,
+    getDefaultDueDate,
     getSettlementStatus,
     invoiceResource,
 } from '@firmstead/domain/accounting/invoices';
 import { buildInvoiceEntry } from '@firmstead/domain/accounting/postings';
-import { addCalendarDays } from '@firmstead/domain/dates';
 import { RuleViolationError } from '@firmstead/domain/errors';
 import { addUpdateEvent } from '../audit/auditEvents.js';
 import { getSystemAccountIds } from './accounts.repository.js';
@@ -46,9 +45,7 @@ const allocateInvoiceNumber = async (context) => {
 
 export const createDraftInvoice = async (context, input) => {
     const { lines, ...fields } = input;
-    const dueDate =
-        input.dueDate ??
-        addCalendarDays(input.issueDate ?? context.today, DEFAULT_PAYMENT_TERM_DAYS);
+    const dueDate = input.dueDate ?? getDefaultDueDate(input.issueDate ?? context.today);
     const draft = { ...fields, dueDate, ...calculateInvoiceTotals(input) };
     assertValidDraftInvoice(draft);
     await assertValidIncomeAccount(context, draft);

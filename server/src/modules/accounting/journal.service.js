@@ -1,5 +1,9 @@
 // Manual journal entries: draft, post and reverse.
-import { calculateEntryTotals, journalResource } from '@firmstead/domain/accounting/journal';
+import {
+    assertEntryIsDraft,
+    calculateEntryTotals,
+    journalResource,
+} from '@firmstead/domain/accounting/journal';
 import { RuleViolationError } from '@firmstead/domain/errors';
 import { indexByField } from '@firmstead/domain/objects';
 import { addUpdateEvent } from '../audit/auditEvents.js';
@@ -12,18 +16,6 @@ import {
     journalRepository,
 } from './journal.repository.js';
 import { postJournalEntries, postReversal } from './ledger.service.js';
-
-const assertEntryIsDraft = (entry) => {
-    if (entry.status !== 'draft') {
-        throw new RuleViolationError(
-            'entry_not_draft',
-            `entry status is ${entry.status}, expected draft`,
-            {
-                status: 'This entry is already posted. It can be reversed, but not changed.',
-            },
-        );
-    }
-};
 
 const assertEntryReversible = (entry) => {
     if (entry.status !== 'posted') {

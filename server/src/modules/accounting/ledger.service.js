@@ -4,6 +4,7 @@ import { v7 as createId } from 'uuid';
 import {
     assertEntryPostable,
     calculateEntryTotals,
+    formatEntryNumber,
     journalResource,
 } from '@firmstead/domain/accounting/journal';
 import { buildReversalEntry } from '@firmstead/domain/accounting/postings';
@@ -12,8 +13,6 @@ import { addAuditEvent } from '../audit/auditEvents.js';
 import { incrementCounters } from './counters.repository.js';
 import { journalRepository } from './journal.repository.js';
 import { insertPostedEntries } from './ledger.repository.js';
-
-const formatEntryNumber = (sequenceNumber) => `JE-${String(sequenceNumber).padStart(6, '0')}`;
 
 const completeEntry = (entry) => ({
     ...entry,

@@ -1,0 +1,57 @@
+// The one path by which records from a response enter or leave the cache.
+import isEqual from 'fast-deep-equal';
+
+import { sortRecords } from '@firmstead/domain/listQuery';
+import { getResource } from '@firmstead/domain/resources';
+import { MAX_RECORDS_PER_RESOURCE } from '../config/storeLimits';
+import { selectStoredRecords, updateRecords } from './cache.slice';
+import { selectCacheScope, setOrganization } from './session.slice';
+
+/** Returns the ids to evict so that `newRecords` fit: the last ones in the default sort order. */
+const findOverflowIds = (resourceName, storedRecords, newRecords) => {
+    const newIds = new Set(newRecords.map(({ id }) => id));
+    const otherRecords = Object.values(storedRecords).filter(({ id }) => !newIds.has(id));
+    const capacity = MAX_RECORDS_PER_RESOURCE - newIds.size;
+    if (otherRecords.length <= capacity) {
+        return [];
+    }
+    return sortRecords(getResource(resourceName), otherRecords, {})
+        .slice(capacity)
+        .map(({ id }) => id);
+};
+
+/**
+ * `scope` is the cache scope for which the request was sent; another scope's data is not stored.
+ * `sequence` is a read's number from responseOrder; a write takes a new one.
+ */
+export const receiveRecords =
+    (result) =>
+    (dispatch, getState, { responseOrder }) => {
+        const { scope, resourceName, records = [], removedIds = [], confirmedWrite } = result;
+        if (!scope || scope !== selectCacheScope(getState())) {
+            dispatch(updateRecords({ confirmedWrite }));
+            return;
+        }
+        if (resourceName === 'organizations') {
+            records.forEach((organization) => dispatch(setOrganization(organization)));
+        }
+
+        const sequence = result.sequence ?? responseOrder.takeSequence();
+        const claimRecord = (id) => responseOrder.claimKey(`${resourceName}/${id}`, sequence);
+        const storedRecords = selectStoredRecords(getState(), resourceName);
+        dispatch(
+            updateRecords({
+                scope,
+                resourceName,
+                confirmedWrite,
+                records: records.filter(
+                    (record) =>
+                        claimRecord(record.id) && !isEqual(record, storedRecords[record.id]),
+                ),
+                removedIds: [
+                    ...removedIds.filter(claimRecord),
+                    ...findOverflowIds(resourceName, storedRecords, records),
+                ],
+            }),
+        );
+    };

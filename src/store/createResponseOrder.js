@@ -1,0 +1,24 @@
+/**
+ * Keeps a slow response from replacing newer data. A read takes a sequence number when it is sent,
+ * and a write when it is confirmed. For each key, the highest sequence number wins.
+ */
+export const createResponseOrder = () => {
+    const sequenceByKey = new Map();
+    let lastSequence = 0;
+
+    const takeSequence = () => {
+        lastSequence += 1;
+        return lastSequence;
+    };
+
+    /** Returns false when `key` already has data from a later sequence number. */
+    const claimKey = (key, sequence) => {
+        if (sequenceByKey.get(key) > sequence) {
+            return false;
+        }
+        sequenceByKey.set(key, sequence);
+        return true;
+    };
+
+    return { takeSequence, claimKey };
+};

@@ -1,0 +1,72 @@
+// Reads records with the write queue applied.
+import { createSelector } from '@reduxjs/toolkit';
+
+import { organizationResource } from '@firmstead/domain/organization/organizations';
+import { getResource, RESOURCES } from '@firmstead/domain/resources';
+import { applyPendingWrites } from './applyPendingWrites';
+import { selectCollections, selectStoredRecords } from './cache.slice';
+import { selectMembership } from './session.slice';
+import { selectUserWrites } from './writeQueue.slice';
+
+const selectOrganizationWrites = createSelector(
+    [selectUserWrites, (state) => state.session.orgId],
+    (writes, orgId) => writes.filter((write) => write.orgId === orgId),
+);
+
+/** Returns `(resourceName, id) => record`, with pending values but without derived fields. */
+const selectRecordFinder = createSelector(
+    [selectCollections, selectOrganizationWrites],
+    (collections, writes) => {
+        const pendingValuesById = new Map();
+        for (const { recordId, body } of writes.filter((write) => !write.error)) {
+            pendingValuesById.set(recordId, { ...pendingValuesById.get(recordId), ...body });
+        }
+        return (resourceName, id) => {
+            const storedRecord = collections[resourceName]?.[id];
+            const pendingValues = pendingValuesById.get(id);
+            return pendingValues ? { ...storedRecord, ...pendingValues } : storedRecord;
+        };
+    },
+);
+
+const selectDerivationContext = createSelector(
+    [selectRecordFinder, selectMembership],
+    (findRecord, membership) => ({ findRecord, membership }),
+);
+
+const createRecordsSelector = (resource) =>
+    createSelector(
+        [
+            (state) => selectStoredRecords(state, resource.name),
+            selectOrganizationWrites,
+            selectDerivationContext,
+        ],
+        (storedRecords, writes, context) =>
+            applyPendingWrites(resource, storedRecords, writes, context),
+    );
+
+const recordsSelectors = new Map(
+    RESOURCES.map((resource) => [resource, createRecordsSelector(resource)]),
+);
+
+export const selectRecordsById = (state, resourceName) =>
+    recordsSelectors.get(getResource(resourceName))(state);
+
+export const selectOrganization = createSelector(
+    [selectMembership, selectOrganizationWrites],
+    (membership, writes) => {
+        if (!membership) {
+            return undefined;
+        }
+        const { orgId, organization } = membership;
+        return applyPendingWrites(organizationResource, { [orgId]: organization }, writes, {
+            membership,
+        })[orgId];
+    },
+);
+
+/** Returns the title of the record with `id` in any resource, or undefined if none is stored. */
+export const selectRecordTitle = (state, id) => {
+    const resource = RESOURCES.find(({ name }) => selectRecordsById(state, name)[id]);
+    return resource?.getTitle(selectRecordsById(state, resource.name)[id]);
+};

@@ -1,0 +1,151 @@
+// Queueable writes. Online or not, each is persisted first and then sent in order.
+import { getChangedFields } from '@firmstead/domain/changes';
+import { omitFields, pickFields } from '@firmstead/domain/objects';
+import { getResource } from '@firmstead/domain/resources';
+import { createId } from '../utils/ids';
+import { invalidateData } from './connection.slice';
+import { selectRecordsById } from './records.selectors';
+import { selectUserId } from './session.slice';
+import { DEPENDENCY_FAILED, findDependentWrites } from './writeDependencies';
+import {
+    removeWrites,
+    selectFailedWrites,
+    selectUserWrites,
+    selectWrite,
+    storeWrites,
+} from './writeQueue.slice';
+
+const getPreviousValues = (record, changes) =>
+    Object.fromEntries(Object.keys(changes).map((name) => [name, record[name] ?? null]));
+
+const clearFailure = (write) => ({ ...write, error: null, serverErrorCount: 0 });
+
+const waitAtMost = async (promise, timeoutMs) => {
+    let timer;
+    const timeoutPromise = new Promise((resolve) => {
+        timer = setTimeout(resolve, timeoutMs);
+    });
+    await Promise.race([promise, timeoutPromise]);
+    clearTimeout(timer);
+};
+
+/**
+ * Makes `write` and its dependents pending, and starts sending. Online, it awaits the verdict.
+ * Resolves to { record, isPending, failedWrite }.
+ */
+const submitWrite =
+    (write) =>
+    async (dispatch, getState, { device, queueSender }) => {
+        const blockedWrites = findDependentWrites(write, selectUserWrites(getState())).filter(
+            ({ error }) => error?.code === DEPENDENCY_FAILED,
+        );
+        dispatch(storeWrites([write, ...blockedWrites].map(clearFailure)));
+
+        const sendPromise = queueSender.sendPendingWrites();
+        if (getState().connection.status === 'online') {
+            await waitAtMost(sendPromise, device.config.saveTimeoutMs);
+        }
+        const remainingWrite = selectWrite(getState(), write.id);
+        return {
+            record: selectRecordsById(getState(), write.resourceName)[write.recordId],
+            isPending: remainingWrite?.error === null,
+            failedWrite: remainingWrite?.error ? remainingWrite : undefined,
+        };
+    };
+
+/** A write that replaces a failed one takes its position, ahead of the writes that depend on it. */
+const enqueueWrite =
+    (fields, replacedWrite) =>
+    (dispatch, getState, { device }) => {
+        const state = getState();
+        const lastSequence = selectUserWrites(state).at(-1)?.sequence ?? 0;
+        return dispatch(
+            submitWrite({
+                ...fields,
+                id: replacedWrite?.id ?? createId(device),
+                sequence: replacedWrite?.sequence ?? lastSequence + 1,
+                idempotencyKey: createId(device),
+                userId: selectUserId(state),
+                orgId: replacedWrite?.orgId ?? state.session.orgId,
+                createdAt: device.clock.getNow().toISOString(),
+                attemptCount: 0,
+            }),
+        );
+    };
+
+export const retryWrite = submitWrite;
+
+export const retryFailedWrites =
+    () =>
+    (dispatch, getState, { queueSender }) => {
+        dispatch(storeWrites(selectFailedWrites(getState()).map(clearFailure)));
+        return queueSender.sendPendingWrites();
+    };
+
+/** Removes `write` and the writes that depend on it. */
+export const discardWrite =
+    (write) =>
+    async (dispatch, getState, { device, queueSender }) => {
+        const writes = [write, ...findDependentWrites(write, selectUserWrites(getState()))];
+        dispatch(removeWrites(writes.map(({ id }) => id)));
+        dispatch(invalidateData());
+        queueSender.sendPendingWrites();
+        await Promise.all(
+            writes
+                .filter(({ file }) => file)
+                .map(({ file }) => device.files.removeStoredFile(file)),
+        );
+    };
+
+/** `file` is a result of `device.files.storeFile`, to upload as the request's multipart file. */
+export const createRecord =
+    (resourceName, values, { replacedWrite, file } = {}) =>
+    (dispatch, getState, { device }) => {
+        const body = { id: replacedWrite?.recordId ?? createId(device), ...values };
+        const title = getResource(resourceName).getTitle(body);
+        return dispatch(
+            enqueueWrite(
+                { method: 'POST', resourceName, recordId: body.id, body, file, title },
+                replacedWrite,
+            ),
+        );
+    };
+
+/** `record` is the version that the user edited. Only the `values` that differ from it are sent. */
+export const updateRecord =
+    (resourceName, record, values, { replacedWrite } = {}) =>
+    async (dispatch) => {
+        const body = getChangedFields(record, values);
+        if (Object.keys(body).length === 0) {
+            if (replacedWrite) {
+                await dispatch(discardWrite(replacedWrite));
+            }
+            return { record, isPending: false };
+        }
+        const title = getResource(resourceName).getTitle({ ...record, ...body });
+        const previousValues = getPreviousValues(record, body);
+        return dispatch(
+            enqueueWrite(
+                { method: 'PATCH', resourceName, recordId: record.id, body, previousValues, title },
+                replacedWrite,
+            ),
+        );
+    };
+
+export const deleteRecord = (resourceName, record) =>
+    enqueueWrite({
+        method: 'DELETE',
+        resourceName,
+        recordId: record.id,
+        title: getResource(resourceName).getTitle(record),
+    });
+
+/** Resends a write that got 409. Of its conflicting fields, only `keptFields` keep the user's value. */
+export const resolveConflict = (write, keptFields) => {
+    const { fieldErrors, currentRecord } = write.error;
+    const values = {
+        ...omitFields(write.body, Object.keys(fieldErrors)),
+        ...pickFields(write.body, keptFields),
+    };
+    return updateRecord(write.resourceName, currentRecord, values, { replacedWrite: write });
+};

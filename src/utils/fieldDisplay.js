@@ -1,0 +1,97 @@
+// Any field's name and value in the user's words, for views that span resources.
+import { formatAmount } from '@firmstead/domain/money';
+import { getLocalDate } from '@firmstead/domain/timeZones';
+import { formatDate, formatTime } from './dateFormat';
+import { formatNumber } from './numberFormat';
+
+const FIELD_LABELS = {
+    at: 'When',
+    desc: 'Description',
+    email: 'E-mail',
+    isCash: 'Cash or bank account',
+    qty: 'Quantity',
+    siteLat: 'Site latitude',
+    siteLng: 'Site longitude',
+    siteRadiusM: 'Site radius in metres',
+};
+
+const AMOUNT_FIELDS = [
+    'amount',
+    'credit',
+    'creditedAmount',
+    'debit',
+    'monthly',
+    'net',
+    'paidAmount',
+    'salary',
+    'tax',
+    'total',
+    'unitPrice',
+    'value',
+];
+const ENUM_FIELDS = [
+    'cashFlowCategory',
+    'direction',
+    'industry',
+    'kind',
+    'onSite',
+    'recurrence',
+    'role',
+    'stage',
+    'status',
+    'type',
+];
+const DATE_FIELD_PATTERN = /^(date|start|end|due|expectedClose)$|Date$/;
+const TIMESTAMP_FIELD_PATTERN = /^(at|clockIn|clockOut)$|At$/;
+
+/** Turns 'taxNumber' or 'on_track' into 'Tax number' or 'On track'. */
+const convertToSentenceCase = (identifier) => {
+    const words = identifier
+        .replace(/([a-z])([A-Z])/g, '$1 $2')
+        .replace(/_/g, ' ')
+        .toLowerCase();
+    return words.charAt(0).toUpperCase() + words.slice(1);
+};
+
+export const getFieldLabel = (fieldName) =>
+    FIELD_LABELS[fieldName] ?? convertToSentenceCase(fieldName.replace(/Id$/, ''));
+
+const formatText = (fieldName, text, { timeZone, findRecordTitle }) => {
+    if (fieldName.endsWith('Id')) {
+        return findRecordTitle(text) ?? 'Another record';
+    }
+    if (DATE_FIELD_PATTERN.test(fieldName)) {
+        return formatDate(text);
+    }
+    if (TIMESTAMP_FIELD_PATTERN.test(fieldName)) {
+        return `${formatDate(getLocalDate(text, timeZone))}, ${formatTime(text, timeZone)}`;
+    }
+    return ENUM_FIELDS.includes(fieldName) ? convertToSentenceCase(text) : text;
+};
+
+/** `context` is { timeZone, findRecordTitle }. */
+export const formatFieldValue = (fieldName, value, context) => {
+    if (value === null || value === undefined) {
+        return 'Empty';
+    }
+    if (Array.isArray(value)) {
+        const separator = typeof value[0] === 'object' ? '\n' : '; ';
+        return value.map((item) => formatFieldValue(fieldName, item, context)).join(separator);
+    }
+    switch (typeof value) {
+        case 'boolean':
+            return value ? 'Yes' : 'No';
+        case 'number':
+            return AMOUNT_FIELDS.includes(fieldName) ? formatAmount(value) : formatNumber(value);
+        case 'object':
+            return Object.entries(value)
+                .filter(([, item]) => item)
+                .map(
+                    ([name, item]) =>
+                        `${getFieldLabel(name)} ${formatFieldValue(name, item, context)}`,
+                )
+                .join(', ');
+        default:
+            return formatText(fieldName, value, context);
+    }
+};
