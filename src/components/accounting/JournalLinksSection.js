@@ -1,0 +1,38 @@
+// The records that a journal entry came from or led to.
+import RecordLinkRow from '../records/RecordLinkRow';
+import ListSection from '../ui/ListSection';
+
+const JournalLinksSection = ({ entry }) => {
+    const links = [
+        {
+            resourceName: 'invoices',
+            id: entry.invoiceId,
+            icon: 'file-document-outline',
+            subtitle: 'The invoice behind this entry',
+        },
+        {
+            resourceName: 'journal',
+            id: entry.reversalOf,
+            icon: 'undo',
+            subtitle: 'The entry that this one reverses',
+        },
+        {
+            resourceName: 'journal',
+            id: entry.reversedBy,
+            icon: 'undo',
+            subtitle: 'The reversal of this entry',
+        },
+    ].filter(({ id }) => id);
+
+    return (
+        links.length > 0 && (
+            <ListSection title="Related">
+                {links.map((link) => (
+                    <RecordLinkRow key={link.id} {...link} />
+                ))}
+            </ListSection>
+        )
+    );
+};
+
+export default JournalLinksSection;

@@ -1,0 +1,57 @@
+// One editable line of an entry or an invoice: `mainField`, two number fields, and Remove.
+// On a compact window the number fields move under `mainField`.
+import { StyleSheet, View } from 'react-native';
+
+import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import { sizes, spacing } from '../../theme/tokens';
+import ToolbarButton from '../ui/ToolbarButton';
+
+const NUMBER_FIELD_WIDTH = 158;
+
+/** The TableHeader columns that line up with a LineEditorLayout on a wide window. */
+export const buildLineEditorColumns = (mainTitle, ...numberTitles) => [
+    { title: mainTitle },
+    ...numberTitles.map((title) => ({ title, width: NUMBER_FIELD_WIDTH, isNumeric: true })),
+    { title: '', width: sizes.touchTarget },
+];
+
+const LineEditorLayout = ({
+    mainField,
+    firstNumberField,
+    secondNumberField,
+    removeLabel,
+    onRemove,
+}) => {
+    const { isCompact } = useWindowSizeClass();
+    const numberStyle = isCompact ? styles.flexible : styles.numberField;
+    return (
+        <View style={[styles.line, !isCompact && styles.row]}>
+            <View style={isCompact ? styles.compactMainField : styles.flexible}>{mainField}</View>
+            <View style={styles.row}>
+                <View style={numberStyle}>{firstNumberField}</View>
+                <View style={numberStyle}>{secondNumberField}</View>
+                <View style={styles.removeButton}>
+                    {onRemove && (
+                        <ToolbarButton icon="close" label={removeLabel} onPress={onRemove} />
+                    )}
+                </View>
+            </View>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    line: {
+        gap: spacing.sm,
+        paddingLeft: spacing.lg,
+        paddingRight: spacing.xs,
+        paddingVertical: spacing.sm,
+    },
+    row: { flexDirection: 'row', gap: spacing.md },
+    flexible: { flex: 1 },
+    compactMainField: { paddingRight: spacing.md },
+    numberField: { width: NUMBER_FIELD_WIDTH },
+    removeButton: { width: sizes.touchTarget },
+});
+
+export default LineEditorLayout;

@@ -1,0 +1,52 @@
+// Home's excerpt of the chart: the accounts with the largest balances, in code order.
+import { useNavigation } from '@react-navigation/native';
+
+import { formatAmount } from '@firmstead/domain/money';
+import { useCompleteRecordList } from '../../hooks/useRecordList';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import AppText from '../ui/AppText';
+import ListRow from '../ui/ListRow';
+import ListSection from '../ui/ListSection';
+import LoadBoundary from '../ui/LoadBoundary';
+
+const ACCOUNT_COUNT = 10;
+
+const ChartOfAccountsSection = () => {
+    const navigation = useNavigation();
+    const { getRecordLink } = useRecordNavigation();
+    const { records: accounts, ...loadState } = useCompleteRecordList('accounts', {
+        archived: false,
+    });
+    const largestAccounts = [...accounts]
+        .sort((first, second) => Math.abs(second.balance) - Math.abs(first.balance))
+        .slice(0, ACCOUNT_COUNT);
+
+    return (
+        <LoadBoundary loadState={loadState}>
+            <ListSection
+                title="Chart of accounts"
+                actionLabel={`All ${accounts.length} accounts`}
+                onAction={() => navigation.navigate('Accounts')}
+            >
+                {accounts
+                    .filter((account) => largestAccounts.includes(account))
+                    .map(({ id, code, name, balance }) => (
+                        <ListRow
+                            key={id}
+                            leading={
+                                <AppText variant="secondary" isNumeric>
+                                    {code}
+                                </AppText>
+                            }
+                            title={name}
+                            value={formatAmount(balance)}
+                            hasChevron={false}
+                            onPress={getRecordLink('accounts', id)}
+                        />
+                    ))}
+            </ListSection>
+        </LoadBoundary>
+    );
+};
+
+export default ChartOfAccountsSection;

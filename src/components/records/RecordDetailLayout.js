@@ -1,0 +1,49 @@
+// A record's detail pane: its header, scrolling `children`, and a `footer`.
+// `subtitle` is text or elements; `menuItems` go to OverflowMenu; `onEdit` adds the Edit button.
+import { getResource } from '@firmstead/domain/resources';
+import AppText from '../ui/AppText';
+import OverflowMenu from '../ui/OverflowMenu';
+import ScrollContent from '../ui/ScrollContent';
+import ToolbarButton from '../ui/ToolbarButton';
+import RecordHeader from './RecordHeader';
+
+const RecordDetailLayout = ({
+    resourceName,
+    record,
+    loadState,
+    title,
+    subtitle,
+    status,
+    onEdit,
+    menuItems = [],
+    footer,
+    children,
+}) => (
+    <>
+        <ScrollContent loadState={loadState}>
+            <RecordHeader
+                record={record}
+                title={title ?? getResource(resourceName).getTitle(record)}
+                status={status}
+                actions={
+                    <>
+                        {onEdit && (
+                            <ToolbarButton icon="pencil-outline" label="Edit" onPress={onEdit} />
+                        )}
+                        <OverflowMenu items={menuItems} />
+                    </>
+                }
+            >
+                {typeof subtitle === 'string' ? (
+                    <AppText variant="secondary">{subtitle}</AppText>
+                ) : (
+                    subtitle
+                )}
+            </RecordHeader>
+            {children}
+        </ScrollContent>
+        {footer}
+    </>
+);
+
+export default RecordDetailLayout;

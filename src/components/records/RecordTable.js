@@ -1,0 +1,48 @@
+// The records of `list`: a table under `columns`, or when `isNarrow`, ListRows from `getRowProps`.
+import SyncBadge from '../sync/SyncBadge';
+import ListRow from '../ui/ListRow';
+import LoadBoundary from '../ui/LoadBoundary';
+import TableHeader from '../ui/TableHeader';
+import TableRow from '../ui/TableRow';
+import VirtualList from '../ui/VirtualList';
+
+const RecordTable = ({
+    list,
+    columns,
+    getRowProps,
+    isNarrow,
+    selectedId,
+    onSelect,
+    sort,
+    onSortChange,
+    emptyMessage,
+}) => {
+    const renderRow = (record) => {
+        const badge = <SyncBadge record={record} />;
+        const pressProps = {
+            isSelected: record.id === selectedId,
+            onPress: onSelect && (() => onSelect(record)),
+        };
+        return isNarrow ? (
+            <ListRow hasChevron={false} trailing={badge} {...getRowProps(record)} {...pressProps} />
+        ) : (
+            <TableRow columns={columns} row={record} badge={badge} {...pressProps} />
+        );
+    };
+
+    return (
+        <LoadBoundary loadState={list}>
+            {!isNarrow && list.records.length > 0 && (
+                <TableHeader columns={columns} sort={sort} onSortChange={onSortChange} />
+            )}
+            <VirtualList
+                rows={list.records}
+                renderRow={renderRow}
+                loadState={list}
+                ListEmptyComponent={emptyMessage}
+            />
+        </LoadBoundary>
+    );
+};
+
+export default RecordTable;

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { Switch } from 'react-native-paper';
+
+import { useBiometricLock } from '../../hooks/useBiometricLock';
+import ListRow from '../ui/ListRow';
+
+const BiometricLockRow = () => {
+    const { biometryName, isEnabled, enableLock, disableLock } = useBiometricLock();
+    const [hasFailed, setHasFailed] = useState(false);
+
+    const toggleLock = async () =>
+        isEnabled ? disableLock() : setHasFailed(!(await enableLock()));
+
+    const description = biometryName
+        ? `Ask for ${biometryName} when Firmstead opens.`
+        : 'Set up a fingerprint or face in the device’s settings first.';
+    return (
+        <ListRow
+            icon="fingerprint"
+            title="Biometric lock"
+            subtitle={
+                hasFailed
+                    ? 'The lock wasn’t turned on. Try again, or check the device’s settings.'
+                    : description
+            }
+            trailing={
+                <Switch
+                    aria-label="Biometric lock"
+                    disabled={!biometryName && !isEnabled}
+                    value={isEnabled}
+                    onValueChange={toggleLock}
+                />
+            }
+        />
+    );
+};
+
+export default BiometricLockRow;

@@ -1,0 +1,61 @@
+// The banners under every toolbar: the connection's state with the data's age, and failed writes.
+import { useNavigation, useRoute } from '@react-navigation/native';
+
+import { formatCount } from '@firmstead/domain/text';
+import { useSession } from '../../hooks/useSession';
+import { useSyncActions, useSyncStatus } from '../../hooks/useSyncStatus';
+import { formatPastInstant } from '../../utils/dateFormat';
+import Banner from '../ui/Banner';
+
+const BANNERS_BY_STATUS = {
+    offline: {
+        icon: 'wifi-off',
+        title: 'You’re offline.',
+        advice: 'Your changes will be sent when you reconnect.',
+    },
+    timeout: {
+        icon: 'timer-sand',
+        title: 'Firmstead isn’t answering.',
+        advice: 'Your changes are kept on this device.',
+    },
+    online: { icon: 'cloud-alert-outline', title: 'Couldn’t refresh.' },
+};
+
+const SyncBanner = () => {
+    const navigation = useNavigation();
+    const route = useRoute();
+    const { timeZone, today } = useSession();
+    const { connectionStatus, staleLoadTime, failedWrites } = useSyncStatus();
+    const { resumeSync } = useSyncActions();
+
+    const { icon, title, advice } = BANNERS_BY_STATUS[connectionStatus];
+    const ageText =
+        staleLoadTime &&
+        `Showing what was loaded ${formatPastInstant(staleLoadTime, { timeZone, today })}.`;
+
+    return (
+        <>
+            {(connectionStatus !== 'online' || ageText) && (
+                <Banner
+                    isFullWidth
+                    tone="warning"
+                    icon={icon}
+                    title={title}
+                    message={[ageText, advice].filter(Boolean).join(' ')}
+                    actionLabel="Retry"
+                    onAction={resumeSync}
+                />
+            )}
+            {failedWrites.length > 0 && route.name !== 'Sync' && (
+                <Banner
+                    isFullWidth
+                    title={`${formatCount(failedWrites.length, 'change')} couldn’t be saved.`}
+                    actionLabel="Review"
+                    onAction={() => navigation.navigate('Sync')}
+                />
+            )}
+        </>
+    );
+};
+
+export default SyncBanner;

@@ -1,0 +1,28 @@
+// Fields side by side, which wrap when there is less than `minFieldWidth` for each.
+import { Children } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+
+const FieldRow = ({ minFieldWidth = 150, flexWeights = [], children }) => (
+    <View style={styles.row}>
+        {Children.toArray(children).map((child, index) => (
+            <View
+                key={child.key}
+                style={[
+                    styles.field,
+                    { flexBasis: minFieldWidth, flexGrow: flexWeights[index] ?? 1 },
+                ]}
+            >
+                {child}
+            </View>
+        ))}
+    </View>
+);
+
+const styles = StyleSheet.create({
+    row: { columnGap: spacing.md, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
+    field: { flexShrink: 1 },
+});
+
+export default FieldRow;

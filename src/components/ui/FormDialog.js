@@ -1,0 +1,59 @@
+// A short form in a dialog. Closing it with changes asks first.
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useDiscardConfirmation } from '../../hooks/useConfirmation';
+import { spacing } from '../../theme/tokens';
+import DialogLayout from './DialogLayout';
+import Form from './Form';
+
+const FormDialog = ({
+    form,
+    title,
+    message,
+    submitLabel = 'Save',
+    isDestructive,
+    isSubmitDisabled,
+    onClose,
+    children,
+}) => {
+    const confirmDiscard = useDiscardConfirmation();
+    const abandonForm = () => {
+        form.discardRejectedWrite?.();
+        onClose();
+    };
+    const requestClose = () => (form.isDirty ? confirmDiscard(abandonForm) : abandonForm());
+
+    return (
+        <DialogLayout
+            title={title}
+            message={message}
+            errorMessage={form.errorMessage}
+            actions={[
+                { label: 'Cancel', variant: 'secondary', onPress: requestClose },
+                {
+                    label: submitLabel,
+                    variant: isDestructive ? 'destructive' : 'primary',
+                    isBusy: form.isSubmitting,
+                    isDisabled: isSubmitDisabled,
+                    onPress: form.submitForm,
+                },
+            ]}
+            onDismiss={requestClose}
+        >
+            <ScrollView
+                contentContainerStyle={styles.fields}
+                keyboardShouldPersistTaps="handled"
+                style={styles.scrollView}
+            >
+                <Form form={form}>{children}</Form>
+            </ScrollView>
+        </DialogLayout>
+    );
+};
+
+const styles = StyleSheet.create({
+    scrollView: { flexGrow: 0 },
+    fields: { gap: spacing.lg },
+});
+
+export default FormDialog;

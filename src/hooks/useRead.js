@@ -1,0 +1,84 @@
+// The life cycle that lists, records and reports share.
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useId, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { ignoreRequestError } from '../services/RequestError';
+import { addStaleLoadTime, removeStaleLoadTime } from '../store/connection.slice';
+import { resumeSync } from '../store/sync.thunks';
+
+/**
+ * Dispatches `createThunk()` while the screen is focused: at first, and again when `key` changes or
+ * the data is invalidated. A null `key` loads nothing.
+ */
+export const useRead = (key, createThunk, { delayMs = 0 } = {}) => {
+    const dispatch = useDispatch();
+    const isFocused = useIsFocused();
+    const dataVersion = useSelector((state) =>
+        isFocused && key !== null ? state.connection.dataVersion : null,
+    );
+    const [outcome, setOutcome] = useState({});
+    const [isRefreshing, setIsRefreshing] = useState(false);
+
+    const runRead = useEffectEvent(async () => {
+        try {
+            return { key, result: await dispatch(createThunk()) };
+        } catch (error) {
+            ignoreRequestError(error);
+            return { key, error };
+        }
+    });
+
+    useEffect(() => {
+        if (dataVersion === null) {
+            return undefined;
+        }
+        let isCurrent = true;
+        const timer = setTimeout(async () => {
+            const newOutcome = await runRead();
+            if (isCurrent) {
+                setOutcome(newOutcome);
+                setIsRefreshing(false);
+            }
+        }, delayMs);
+        return () => {
+            isCurrent = false;
+            clearTimeout(timer);
+        };
+    }, [key, dataVersion, delayMs]);
+
+    const refreshData = () => {
+        setIsRefreshing(key !== null);
+        dispatch(resumeSync());
+    };
+
+    const isSettled = outcome.key === key;
+    const { result, error } = isSettled ? outcome : {};
+    return { result, error, isSettled, isRefreshing, refreshData };
+};
+
+/**
+ * Returns what a screen needs to show `read`: { isLoading, error, isRefreshing, refreshData }.
+ * With stored data, a failure is not an `error`: the sync banner shows `loadedAt` instead.
+ */
+export const useLoadState = (read, { hasData, loadedAt }) => {
+    const dispatch = useDispatch();
+    const readId = useId();
+    const isFocused = useIsFocused();
+    const isStale = isFocused && hasData && Boolean(read.error && loadedAt);
+
+    useEffect(() => {
+        if (!isStale) {
+            return undefined;
+        }
+        dispatch(addStaleLoadTime({ readId, loadedAt }));
+        return () => dispatch(removeStaleLoadTime(readId));
+    }, [dispatch, isStale, readId, loadedAt]);
+
+    return {
+        isLoading: !hasData && !read.error,
+        error: hasData ? undefined : read.error,
+        isRefreshing: read.isRefreshing,
+        refreshData: read.refreshData,
+    };
+};

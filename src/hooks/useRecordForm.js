@@ -1,0 +1,67 @@
+import { useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import * as z from 'zod';
+
+import { pickFields } from '@firmstead/domain/objects';
+import { getResource } from '@firmstead/domain/resources';
+import ConflictDialog from '../components/sync/ConflictDialog';
+import { useOpenDialog } from '../context/DialogContext';
+import { RequestError } from '../services/RequestError';
+import { createRecord, discardWrite, updateRecord } from '../store/writes.thunks';
+import { useValidatedForm } from './useValidatedForm';
+
+const buildFormDefinition = ({ resourceName, emptyValues, record, initialValues, failedWrite }) => {
+    const { fields, updateOnlyFields } = getResource(resourceName);
+    const fieldNames = Object.keys({ ...emptyValues, ...initialValues, ...failedWrite?.body });
+    const shape = pickFields({ ...fields, ...updateOnlyFields }, fieldNames);
+    const values = { ...emptyValues, ...record, ...initialValues, ...failedWrite?.body };
+    return { schema: z.object(shape), defaultValues: pickFields(values, Object.keys(shape)) };
+};
+
+/**
+ * A useValidatedForm that creates or edits one record through the write queue.
+ *
+ * @param options.emptyValues The form's fields, with their values in a new record.
+ * @param options.record The record to edit.
+ * @param options.initialValues Values to prefill, which need no visible field.
+ * @param options.failedWrite A failed write to correct.
+ * @param options.onSaved Called with ({ record, isPending }, intent). It may throw a RequestError.
+ */
+export const useRecordForm = (options) => {
+    const { resourceName, onSaved } = options;
+    const dispatch = useDispatch();
+    const openDialog = useOpenDialog();
+    const [definition] = useState(() => buildFormDefinition(options));
+    const savedRecordRef = useRef(options.record);
+    const failedWriteRef = useRef(options.failedWrite);
+
+    const saveValues = async (values, intent) => {
+        const writeOptions = { replacedWrite: failedWriteRef.current };
+        const result = await dispatch(
+            savedRecordRef.current
+                ? updateRecord(resourceName, savedRecordRef.current, values, writeOptions)
+                : createRecord(resourceName, values, writeOptions),
+        );
+        const { failedWrite } = result;
+        failedWriteRef.current = failedWrite;
+
+        if (failedWrite?.error.currentRecord) {
+            // The intent is dropped: the user has yet to see the merged record.
+            openDialog(ConflictDialog, { write: failedWrite, onResolved: onSaved });
+        } else if (failedWrite) {
+            throw new RequestError(failedWrite.error);
+        } else {
+            savedRecordRef.current = result.record;
+            await onSaved(result, intent);
+        }
+    };
+
+    /** Call when the user abandons the form. A write that it was opened to correct stays flagged. */
+    const discardRejectedWrite = () => {
+        if (failedWriteRef.current && !options.failedWrite) {
+            dispatch(discardWrite(failedWriteRef.current));
+        }
+    };
+
+    return { ...useValidatedForm({ ...definition, onSubmit: saveValues }), discardRejectedWrite };
+};

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { ignoreRequestError } from '../services/RequestError';
+import { describeRequestError } from '../utils/errorMessages';
+import { useSingleFlight } from './useSingleFlight';
+
+/**
+ * A form whose fields show the errors of `schema` and of the server. Pass the result to <Form>.
+ * `submitForm(intent)` calls `onSubmit(parsedValues, intent)`, which may throw a RequestError.
+ * An error that belongs to no visible field becomes `errorMessage`.
+ */
+export const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
+    const methods = useForm({ defaultValues, resolver: zodResolver(schema) });
+    const [runTask, isSubmitting] = useSingleFlight();
+    const [errorMessage, setErrorMessage] = useState(null);
+    // Each mounted field's name and input ref, in mounting order.
+    const [fieldRegistry] = useState(() => new Map());
+
+    const showRequestError = (error) => {
+        const entries = Object.entries(error.fieldErrors).filter(([name]) =>
+            fieldRegistry.has(name),
+        );
+        entries.forEach(([name, message]) => methods.setError(name, { message }));
+        setErrorMessage(entries.length === 0 ? describeRequestError(error) : null);
+    };
+
+    const showErrorWithoutField = () => {
+        const { issues } = schema.safeParse(methods.getValues()).error ?? { issues: [] };
+        setErrorMessage(issues.find(({ path }) => !fieldRegistry.has(path.join('.')))?.message);
+    };
+
+    const submitForm = (intent) => {
+        const submitValues = async (values) => {
+            setErrorMessage(null);
+            try {
+                await onSubmit(values, intent);
+            } catch (error) {
+                ignoreRequestError(error);
+                showRequestError(error);
+            }
+        };
+        return runTask(methods.handleSubmit(submitValues, showErrorWithoutField));
+    };
+
+    const { isDirty } = methods.formState;
+    return { methods, fieldRegistry, submitForm, isSubmitting, isDirty, errorMessage };
+};

@@ -1,0 +1,1 @@
+export const epmModule = { label: 'Performance', icon: 'target', sections: [] };

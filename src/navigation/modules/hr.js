@@ -1,0 +1,1 @@
+export const hrModule = { label: 'HR', icon: 'account-group-outline', sections: [] };

@@ -1,0 +1,1 @@
+export const myWorkModule = { label: 'My work', icon: 'account-outline', sections: [] };

@@ -1,0 +1,1 @@
+export const talentModule = { label: 'Talent', icon: 'school-outline', sections: [] };

@@ -1,0 +1,90 @@
+// The chart of accounts as a tree under each account type.
+import { useState } from 'react';
+
+import { ACCOUNT_TYPES } from '@firmstead/domain/accounting/accounts';
+import { flattenTree } from '@firmstead/domain/trees';
+import AccountTreeRow from '../../components/accounting/AccountTreeRow';
+import { ACCOUNT_TYPE_HEADINGS } from '../../components/accounting/accountTypeHeadings';
+import ListControls from '../../components/records/ListControls';
+import EmptyListMessage from '../../components/ui/EmptyListMessage';
+import ListPane from '../../components/ui/ListPane';
+import LoadBoundary from '../../components/ui/LoadBoundary';
+import ScreenLayout from '../../components/ui/ScreenLayout';
+import TableHeader from '../../components/ui/TableHeader';
+import ToolbarAction from '../../components/ui/ToolbarAction';
+import VirtualList from '../../components/ui/VirtualList';
+import { usePermission } from '../../hooks/usePermission';
+import { useCompleteRecordList } from '../../hooks/useRecordList';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+
+const VIEWS = [
+    { value: 'active', label: 'Active', query: { archived: false } },
+    { value: 'cash', label: 'Cash', query: { isCash: true } },
+    { value: 'archived', label: 'Archived', query: { archived: true } },
+];
+
+const buildRows = (accounts) =>
+    ACCOUNT_TYPES.flatMap((type) => {
+        const tree = flattenTree(accounts.filter((account) => account.type === type));
+        return tree.length > 0 ? [{ id: type, heading: ACCOUNT_TYPE_HEADINGS[type] }, ...tree] : [];
+    });
+
+const renderRow = (row) =>
+    row.heading ? (
+        <TableHeader columns={[{ title: row.heading }]} />
+    ) : (
+        <AccountTreeRow account={row} />
+    );
+
+const AccountTreeScreen = ({ navigation, route }) => {
+    const { isCompact } = useWindowSizeClass();
+    const { openRecordForm } = useRecordNavigation();
+    const canCreate = usePermission('accounts.create');
+    const [search, setSearch] = useState('');
+    const view = VIEWS.find(({ value }) => value === route.params?.view) ?? VIEWS[0];
+    const list = useCompleteRecordList('accounts', { ...view.query, search });
+
+    const controls = (
+        <ListControls
+            searchPlaceholder="Search accounts"
+            search={search}
+            onSearchChange={setSearch}
+            views={VIEWS}
+            view={view.value}
+            onViewChange={(value) => navigation.setParams({ view: value })}
+            isNarrow={isCompact}
+        />
+    );
+    return (
+        <ScreenLayout
+            title="Accounts"
+            actions={
+                canCreate && (
+                    <ToolbarAction
+                        icon="plus"
+                        label="Add account"
+                        variant="primary"
+                        onPress={() => openRecordForm('accounts')}
+                    />
+                )
+            }
+        >
+            <ListPane controls={controls} isNarrow={isCompact}>
+                <LoadBoundary loadState={list}>
+                    <VirtualList
+                        rows={buildRows(list.records)}
+                        renderRow={renderRow}
+                        loadState={list}
+                        getItemType={(row) => (row.heading ? 'heading' : 'account')}
+                        ListEmptyComponent={
+                            <EmptyListMessage icon="magnify" message="No accounts match." />
+                        }
+                    />
+                </LoadBoundary>
+            </ListPane>
+        </ScreenLayout>
+    );
+};
+
+export default AccountTreeScreen;

@@ -1,0 +1,81 @@
+import { UNPAID_INVOICE_STATUSES } from '@firmstead/domain/accounting/invoices';
+import { addCalendarDays } from '@firmstead/domain/dates';
+import { formatAmount } from '@firmstead/domain/money';
+import InvoiceDetailPane from '../../components/accounting/InvoiceDetailPane';
+import { getInvoiceStatus } from '../../components/accounting/statuses';
+import RecordBrowser from '../../components/records/RecordBrowser';
+import StatusIndicator from '../../components/ui/StatusIndicator';
+import { useSession } from '../../hooks/useSession';
+import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import { formatDate, formatShortDate } from '../../utils/dateFormat';
+import { formatNonZeroAmount } from '../../utils/numberFormat';
+
+const BALANCE_COLUMN = {
+    title: 'Balance',
+    width: 130,
+    isNumeric: true,
+    renderCell: ({ balance }) => formatNonZeroAmount(balance),
+};
+
+const buildViews = (today) => [
+    { value: 'all', label: 'All' },
+    { value: 'draft', label: 'Draft', query: { status: ['draft'] } },
+    { value: 'unpaid', label: 'Unpaid', query: { status: UNPAID_INVOICE_STATUSES } },
+    {
+        value: 'overdue',
+        label: 'Overdue',
+        query: { status: UNPAID_INVOICE_STATUSES, dueTo: addCalendarDays(today, -1) },
+    },
+    { value: 'paid', label: 'Paid', query: { status: ['paid'] } },
+];
+
+const buildColumns = (today) => [
+    { title: 'Customer', renderCell: ({ customerName }) => customerName },
+    { title: 'Number', width: 92, renderCell: ({ number }) => number },
+    {
+        title: 'Due',
+        width: 104,
+        sortField: 'dueDate',
+        renderCell: ({ dueDate }) => formatDate(dueDate),
+    },
+    {
+        title: 'Status',
+        width: 84,
+        renderCell: (invoice) => <StatusIndicator {...getInvoiceStatus(invoice, today)} />,
+    },
+    {
+        title: 'Total',
+        width: 130,
+        isNumeric: true,
+        sortField: 'total',
+        renderCell: ({ total }) => formatAmount(total),
+    },
+];
+
+const InvoiceListScreen = () => {
+    const { today } = useSession();
+    const { isExpanded } = useWindowSizeClass();
+    const getRowProps = (invoice) => ({
+        title: invoice.customerName,
+        subtitle: invoice.number
+            ? `${invoice.number} · due ${formatShortDate(invoice.dueDate, today)}`
+            : 'Not issued yet',
+        value: formatAmount(invoice.total),
+        status: getInvoiceStatus(invoice, today),
+    });
+
+    return (
+        <RecordBrowser
+            resourceName="invoices"
+            title="Invoices"
+            addLabel="New invoice"
+            emptyHint="Bill a customer, and the books update themselves."
+            views={buildViews(today)}
+            columns={[...buildColumns(today), ...(isExpanded ? [BALANCE_COLUMN] : [])]}
+            getRowProps={getRowProps}
+            DetailPane={InvoiceDetailPane}
+        />
+    );
+};
+
+export default InvoiceListScreen;

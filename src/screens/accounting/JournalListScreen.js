@@ -1,0 +1,51 @@
+import { formatAmount } from '@firmstead/domain/money';
+import JournalDetailPane from '../../components/accounting/JournalDetailPane';
+import { getEntryStatus } from '../../components/accounting/statuses';
+import RecordBrowser from '../../components/records/RecordBrowser';
+import StatusIndicator from '../../components/ui/StatusIndicator';
+import { formatDate } from '../../utils/dateFormat';
+
+const VIEWS = [
+    { value: 'all', label: 'All' },
+    { value: 'draft', label: 'Draft', query: { status: ['draft'] } },
+    { value: 'posted', label: 'Posted', query: { status: ['posted', 'reversed'] } },
+];
+
+const COLUMNS = [
+    { title: 'Memo', renderCell: ({ memo }) => memo ?? 'No memo' },
+    { title: 'Number', width: 96, renderCell: ({ number }) => number },
+    { title: 'Date', width: 104, sortField: 'date', renderCell: ({ date }) => formatDate(date) },
+    {
+        title: 'Status',
+        width: 88,
+        renderCell: (entry) => <StatusIndicator {...getEntryStatus(entry)} />,
+    },
+    {
+        title: 'Amount',
+        width: 130,
+        isNumeric: true,
+        renderCell: ({ total }) => formatAmount(total),
+    },
+];
+
+const getRowProps = (entry) => ({
+    title: entry.memo ?? 'No memo',
+    subtitle: [entry.number, formatDate(entry.date)].filter(Boolean).join(' · '),
+    value: formatAmount(entry.total),
+    status: getEntryStatus(entry),
+});
+
+const JournalListScreen = () => (
+    <RecordBrowser
+        resourceName="journal"
+        title="Journal"
+        addLabel="New entry"
+        emptyHint="Record expenses, loans and anything else that moves money."
+        views={VIEWS}
+        columns={COLUMNS}
+        getRowProps={getRowProps}
+        DetailPane={JournalDetailPane}
+    />
+);
+
+export default JournalListScreen;

@@ -1,0 +1,64 @@
+import { COUNTRY_CODES, organizationResource } from '@firmstead/domain/organization/organizations';
+import RegionalFields from '../../components/organization/RegionalFields';
+import FooterBar from '../../components/ui/FooterBar';
+import Form from '../../components/ui/Form';
+import ScreenLayout from '../../components/ui/ScreenLayout';
+import ScrollContent from '../../components/ui/ScrollContent';
+import SelectInputField from '../../components/ui/SelectInputField';
+import TextInputField from '../../components/ui/TextInputField';
+import { INDUSTRY_OPTIONS } from '../../config/organizationOptions';
+import { useDevice } from '../../context/DeviceContext';
+import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
+import { useSessionActions } from '../../hooks/useSessionActions';
+import { useIsOffline } from '../../hooks/useSyncStatus';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+
+const OrganizationCreateScreen = () => {
+    const { region, timeZone } = useDevice().config;
+    const { createOrganization } = useSessionActions();
+    const isOffline = useIsOffline();
+    const form = useValidatedForm({
+        schema: organizationResource.createSchema,
+        defaultValues: {
+            name: '',
+            industry: null,
+            currency: null,
+            fiscalStartMonth: 1,
+            country: COUNTRY_CODES.includes(region) ? region : null,
+            timeZone,
+        },
+        onSubmit: createOrganization,
+    });
+    useLeaveConfirmation(form);
+
+    return (
+        <ScreenLayout title="New firm">
+            <ScrollContent isNarrow>
+                <Form form={form}>
+                    <TextInputField name="name" label="Firm name" autoCapitalize="words" />
+                    <SelectInputField
+                        name="industry"
+                        label="Industry"
+                        hint="Sets up your first accounts, leave types and goal suggestions."
+                        options={INDUSTRY_OPTIONS}
+                    />
+                    <RegionalFields />
+                </Form>
+            </ScrollContent>
+            <FooterBar
+                hint={isOffline && 'Creating a firm needs a connection.'}
+                errorMessage={form.errorMessage}
+                actions={[
+                    {
+                        label: 'Create firm',
+                        isDisabled: isOffline,
+                        isBusy: form.isSubmitting,
+                        onPress: form.submitForm,
+                    },
+                ]}
+            />
+        </ScreenLayout>
+    );
+};
+
+export default OrganizationCreateScreen;
