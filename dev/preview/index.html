@@ -1,0 +1,55 @@
+<!doctype html>
+<html lang="en">
+    <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <link rel="icon" href="data:," />
+        <title>Firmstead preview</title>
+        <style>
+            @font-face {
+                font-family: Inter-Regular;
+                src: url(/fonts/Inter-Regular.ttf);
+            }
+            @font-face {
+                font-family: Inter-Medium;
+                src: url(/fonts/Inter-Medium.ttf);
+            }
+            @font-face {
+                font-family: Inter-SemiBold;
+                src: url(/fonts/Inter-SemiBold.ttf);
+            }
+            @font-face {
+                font-family: Inter-Bold;
+                src: url(/fonts/Inter-Bold.ttf);
+            }
+            @font-face {
+                font-family: MaterialDesignIcons;
+                src: url(/fonts/MaterialDesignIcons.ttf);
+            }
+            html,
+            body,
+            #root {
+                height: 100%;
+                margin: 0;
+                overflow: hidden;
+            }
+            #root {
+                display: flex;
+                flex-direction: column;
+            }
+            input,
+            textarea {
+                outline: none;
+            }
+            /* FlashList mounts every row inside display: none, which inactive screens use. */
+            [aria-hidden='true'][style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
+        </style>
+    </head>
+    <body>
+        <div id="root" data-api-url="API_URL"></div>
+        <script src="/dev/preview/index.bundle?platform=web&dev=true&lazy=false"></script>
+    </body>
+</html>
