@@ -45,6 +45,8 @@ export const setUpTestApi = () => {
         Object.assign(mailer, { mails: [], isAvailable: true });
     });
     afterAll(async () => {
+        // An unmounted app's last requests may still be running, and fail once the pool closes.
+        logger.level = 'silent';
         await server.close();
         await database.close();
     });

@@ -1,12 +1,18 @@
 // Who may call each route, written independently of the permission table.
 import { accountingAccess } from './accounting.js';
 import { crmAccess } from './crm.js';
+import { epmAccess } from './epm.js';
 import { homeAccess } from './home.js';
+import { hrAccess } from './hr.js';
 import { organizationAccess } from './organization.js';
+import { talentAccess } from './talent.js';
 
 export const EXPECTED_ACCESS = {
     ...organizationAccess,
     ...homeAccess,
     ...accountingAccess,
     ...crmAccess,
+    ...hrAccess,
+    ...talentAccess,
+    ...epmAccess,
 };

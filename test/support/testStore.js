@@ -1,0 +1,46 @@
+// The app's store without its screens.
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { createAppStore } from '../../src/store/createAppStore';
+import { loadMemberships } from '../../src/store/requests.thunks';
+import { setOrgId, startSession } from '../../src/store/session.slice';
+import { startSync } from '../../src/store/sync.thunks';
+
+const WAIT_TIMEOUT_MS = 100_000;
+const POLL_INTERVAL_MS = 10;
+
+const stopSyncByStore = new Map();
+
+/** Stops the store's background work, as when the app is killed. */
+export const closeStore = (store) => {
+    stopSyncByStore.get(store)();
+    stopSyncByStore.delete(store);
+};
+
+afterEach(() => [...stopSyncByStore.keys()].forEach(closeStore));
+
+/** Leaves `device` as after an earlier launch on which `client` signed in and opened its organization. */
+export const storeSession = async (device, client) => {
+    await device.keychain.writeTokens({ ...client.tokens, userId: client.user.id });
+    const store = await createAppStore(device);
+    store.dispatch(startSession({ user: client.user }));
+    await store.dispatch(loadMemberships());
+    store.dispatch(setOrgId(client.organization?.id ?? null));
+};
+
+/** Restores the store from `device` and starts syncing, as App does at launch. */
+export const openStore = async (device) => {
+    const store = await createAppStore(device);
+    stopSyncByStore.set(store, store.dispatch(startSync()));
+    return store;
+};
+
+export const waitUntil = async (isConditionMet) => {
+    const deadline = Date.now() + WAIT_TIMEOUT_MS;
+    while (!(await isConditionMet())) {
+        if (Date.now() > deadline) {
+            throw new Error(`condition not met within ${WAIT_TIMEOUT_MS} ms: ${isConditionMet}`);
+        }
+        await delay(POLL_INTERVAL_MS);
+    }
+};
