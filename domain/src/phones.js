@@ -23,3 +23,7 @@ export const normalizePhoneField = (values, country) => {
     }
     return { ...values, phone: phoneNumber.number };
 };
+
+/** Groups the digits of an E.164 number. A pending write's number is shown as it was typed. */
+export const formatPhone = (phone) =>
+    parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;

@@ -1,6 +1,5 @@
 // HTTP clients for test users. Each method resolves to a supertest response.
 import { randomUUID } from 'node:crypto';
-import sql from 'sql-template-tag';
 import supertest from 'supertest';
 
 import { MAX_DATE } from '@firmstead/domain/limits';
@@ -89,8 +88,5 @@ export const createTestMember = async (admin, { role, employeeId, name }) => {
     return createClient(admin.api, { ...invitee, organization: admin.organization, membership });
 };
 
-export const createTestEmployee = (admin, { name = 'Arif Hasan', endDate = null } = {}) =>
-    admin.api.database.queryRow(sql`
-        INSERT INTO employees (org_id, id, name, hire_date, end_date, created_at)
-        VALUES (${admin.organization.id}, ${randomUUID()}, ${name}, '2020-01-01', ${endDate}, now())
-        RETURNING id, name`);
+export const createTestEmployee = (admin, fields) =>
+    readBody(admin.post('/employees', { name: 'Arif Hasan', hireDate: '2020-01-01', ...fields }));

@@ -7,6 +7,8 @@ export const hrPermissions = {
         writers: ['hr'],
         readers: ['talent', 'executive', OWN_RECORDS],
     }),
+    'employees.readProfile': ['hr', 'executive'],
+    'employees.readSalary': ['hr'],
     ...buildCrudPermissions('attendance', HR_ACCESS),
     'attendance.create': ['hr', OWN_RECORDS],
     'attendance.update': ['hr', OWN_RECORDS],

@@ -1,10 +1,8 @@
 import { useWatch } from 'react-hook-form';
 
 import { ROLE_OPTIONS } from '../../config/roles';
-import RecordSelectField from '../records/RecordSelectField';
+import EmployeeSelectField from '../hr/EmployeeSelectField';
 import SelectInputField from '../ui/SelectInputField';
-
-const ACTIVE_EMPLOYEES = { status: ['active'] };
 
 const MemberAccessFields = () => {
     const role = useWatch({ name: 'role' });
@@ -12,13 +10,10 @@ const MemberAccessFields = () => {
     return (
         <>
             <SelectInputField name="role" label="Role" hint={description} options={ROLE_OPTIONS} />
-            <RecordSelectField
-                name="employeeId"
+            <EmployeeSelectField
                 label="Employee record"
                 placeholder="Not linked"
                 hint="Gives them their own attendance, leave and reviews."
-                resourceName="employees"
-                query={ACTIVE_EMPLOYEES}
                 addLabel="Add employee"
                 isClearable
             />

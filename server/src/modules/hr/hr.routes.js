@@ -1,1 +1,3 @@
-export const hrRoutes = [];
+import { employeeRoutes } from './employees.routes.js';
+
+export const hrRoutes = [...employeeRoutes];

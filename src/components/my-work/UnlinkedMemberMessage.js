@@ -1,0 +1,80 @@
+// Tells a member without an employee record whom to ask. An admin links or adds their own.
+import { useOpenDialog } from '../../context/DialogContext';
+import { useAction } from '../../hooks/useAction';
+import { useCommand } from '../../hooks/useCommand';
+import { usePermission } from '../../hooks/usePermission';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useSession } from '../../hooks/useSession';
+import { useIsOffline, useSyncActions } from '../../hooks/useSyncStatus';
+import RecordSelectDialog from '../records/RecordSelectDialog';
+import ActionButton from '../ui/ActionButton';
+import AppText from '../ui/AppText';
+import Banner from '../ui/Banner';
+import EmptyListMessage from '../ui/EmptyListMessage';
+
+const UnlinkedMemberMessage = () => {
+    const { user, membership, organization } = useSession();
+    const { openRecordForm } = useRecordNavigation();
+    const { runAction, isRunning, errorMessage } = useAction();
+    const { resumeSync } = useSyncActions();
+    const runCommand = useCommand();
+    const openDialog = useOpenDialog();
+    const isOffline = useIsOffline();
+    const canLink = usePermission('memberships.update');
+
+    if (!canLink) {
+        return (
+            <EmptyListMessage
+                icon="account-question-outline"
+                message={`You aren’t linked to an employee record yet. Ask an admin of ${organization.name} to link you under Members.`}
+            />
+        );
+    }
+
+    const linkEmployee = (employeeId) =>
+        runAction(async () => {
+            await runCommand({
+                method: 'PATCH',
+                url: `/memberships/${membership.id}`,
+                body: { employeeId },
+                resourceName: 'memberships',
+            });
+            await resumeSync();
+        });
+    const addOwnRecord = () =>
+        openRecordForm('employees', {
+            initialValues: { name: user.name ?? '' },
+            onSaved: (employee) => linkEmployee(employee.id),
+        });
+    const selectOwnRecord = () =>
+        openDialog(RecordSelectDialog, {
+            title: 'Your employee record',
+            resourceName: 'employees',
+            query: { status: ['active'] },
+            onSelect: linkEmployee,
+        });
+
+    return (
+        <EmptyListMessage
+            icon="account-plus-outline"
+            message="Add yourself as an employee to clock in, request leave and see your reviews."
+        >
+            <ActionButton
+                label="Add myself"
+                isBusy={isRunning}
+                isDisabled={isOffline}
+                onPress={addOwnRecord}
+            />
+            <ActionButton
+                label="I’m already on the list"
+                variant="secondary"
+                isDisabled={isOffline || isRunning}
+                onPress={selectOwnRecord}
+            />
+            {isOffline && <AppText variant="secondary">This needs a connection.</AppText>}
+            <Banner message={errorMessage} />
+        </EmptyListMessage>
+    );
+};
+
+export default UnlinkedMemberMessage;
