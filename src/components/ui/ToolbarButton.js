@@ -1,22 +1,24 @@
-// An icon-only button.
+// An icon-only button. `isSelected` makes it a toggle.
 import { Pressable, StyleSheet } from 'react-native';
 
 import { colors, sizes } from '../../theme/tokens';
 import VectorIcon from './VectorIcon';
 
-const ToolbarButton = ({ icon, label, color, isDisabled, onPress }) => (
+const ToolbarButton = ({ icon, label, color, isSelected, isDisabled, onPress }) => (
     <Pressable
         role="button"
         aria-label={label}
+        aria-selected={isSelected}
         disabled={isDisabled}
         onPress={() => onPress()}
         style={({ pressed }) => [
             styles.button,
+            isSelected && styles.selected,
             pressed && styles.pressed,
             isDisabled && styles.disabled,
         ]}
     >
-        <VectorIcon name={icon} size={22} color={color} />
+        <VectorIcon name={icon} size={22} color={isSelected ? colors.accent : color} />
     </Pressable>
 );
 
@@ -28,6 +30,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         width: sizes.touchTarget,
     },
+    selected: { backgroundColor: colors.accentTint },
     pressed: { backgroundColor: colors.divider },
     disabled: { opacity: 0.35 },
 });
