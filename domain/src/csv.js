@@ -1,0 +1,29 @@
+// CSV for spreadsheets. A cell is text, a number, an AmountCell, or null for an empty one.
+import Papa from 'papaparse';
+
+import { formatPlainAmount } from './money.js';
+
+// Excel reads a file as UTF-8 only when it starts with a byte order mark.
+const BYTE_ORDER_MARK = '\ufeff';
+
+// Papa's default pattern matches a negative amount, and misses text that contains a line break.
+const FORMULA_PATTERN = /^(?!-\d+\.\d{2}$)[=+\-@\t\r]/;
+
+/** Minor units in a table, which a CSV holds as a plain number with 2 decimals. */
+export class AmountCell {
+    constructor(amount) {
+        this.amount = amount;
+    }
+
+    toString() {
+        return formatPlainAmount(this.amount);
+    }
+}
+
+/** A null or undefined `amount` gives an empty cell. */
+export const createAmountCell = (amount) =>
+    amount === null || amount === undefined ? null : new AmountCell(amount);
+
+/** `rows` are arrays of cells, header first. Text that would run as a formula gets a leading '. */
+export const buildCsv = (rows) =>
+    `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
