@@ -2,7 +2,18 @@
 const BABEL_PLUGINS = ['babel-plugin-transform-import-meta'];
 
 // Jest loads CommonJS only, so packages that ship ES modules, JSX or Flow pass through Babel.
-const ES_MODULE_PACKAGES = ['change-case', 'postgrator', 'sql-template-tag', 'uuid'];
+const ES_MODULE_PACKAGES = [
+    '@borewit/text-codec',
+    '@tokenizer',
+    'file-type',
+    'strtok3',
+    'token-types',
+    'uint8array-extras',
+    'change-case',
+    'postgrator',
+    'sql-template-tag',
+    'uuid',
+];
 const REACT_NATIVE_PACKAGES = [
     '@react-native',
     '@react-navigation',

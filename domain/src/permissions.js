@@ -1,6 +1,7 @@
 // The role table. The server's routes, the sidebar and every button read it.
 // A permission is '<resource>.<action>'. An admin holds every permission.
 import { accountingPermissions } from './accounting/permissions.js';
+import { attachmentPermissions } from './attachments/permissions.js';
 import { crmPermissions } from './crm/permissions.js';
 import { epmPermissions } from './epm/permissions.js';
 import { hrPermissions } from './hr/permissions.js';
@@ -11,6 +12,7 @@ import { talentPermissions } from './talent/permissions.js';
 const GRANTEES_BY_PERMISSION = {
     ...organizationPermissions,
     ...accountingPermissions,
+    ...attachmentPermissions,
     ...hrPermissions,
     ...crmPermissions,
     ...talentPermissions,

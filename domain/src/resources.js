@@ -1,5 +1,6 @@
 // Every REST resource, by name.
 import { accountingResources } from './accounting/resources.js';
+import { attachmentResource } from './attachments/attachments.js';
 import { crmResources } from './crm/resources.js';
 import { epmResources } from './epm/resources.js';
 import { hrResources } from './hr/resources.js';
@@ -11,6 +12,7 @@ import { talentResources } from './talent/resources.js';
 export const RESOURCES = [
     organizationResource,
     membershipResource,
+    attachmentResource,
     ...accountingResources,
     ...hrResources,
     ...crmResources,

@@ -1,5 +1,6 @@
 // Every route of the API. http/createRouter.js describes a declaration.
 import { accountingRoutes } from './modules/accounting/accounting.routes.js';
+import { attachmentRoutes } from './modules/attachments/attachments.routes.js';
 import { authRoutes } from './modules/auth/auth.routes.js';
 import { crmRoutes } from './modules/crm/crm.routes.js';
 import { epmRoutes } from './modules/epm/epm.routes.js';
@@ -15,6 +16,7 @@ export const routes = [
     ...organizationRoutes,
     ...homeRoutes,
     ...accountingRoutes,
+    ...attachmentRoutes,
     ...crmRoutes,
     ...hrRoutes,
     ...talentRoutes,

@@ -46,3 +46,8 @@ export const createPostedEntry = async (client, fields) => {
     const draft = await createDraftEntry(client, fields);
     return readBody(client.post(`/journal/${draft.id}/post`));
 };
+
+export const createObligation = (client, fields) =>
+    readBody(
+        client.post('/obligations', { title: 'VAT return', dueDate: '2026-03-15', ...fields }),
+    );

@@ -25,5 +25,10 @@ export const accountingAccess = {
     'GET /payments': INVOICE_READERS,
     'GET /payments/:id': INVOICE_READERS,
     'POST /payments': WRITERS,
+    'GET /obligations': READERS,
+    'GET /obligations/:id': READERS,
+    'POST /obligations': WRITERS,
+    'PATCH /obligations/:id': WRITERS,
+    'DELETE /obligations/:id': WRITERS,
     'GET /reports/trial-balance': READERS,
 };

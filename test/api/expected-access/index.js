@@ -1,5 +1,6 @@
 // Who may call each route, written independently of the permission table.
 import { accountingAccess } from './accounting.js';
+import { attachmentAccess } from './attachments.js';
 import { crmAccess } from './crm.js';
 import { epmAccess } from './epm.js';
 import { homeAccess } from './home.js';
@@ -11,6 +12,7 @@ export const EXPECTED_ACCESS = {
     ...organizationAccess,
     ...homeAccess,
     ...accountingAccess,
+    ...attachmentAccess,
     ...crmAccess,
     ...hrAccess,
     ...talentAccess,

@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts.routes.js';
 import { invoiceRoutes } from './invoices.routes.js';
 import { journalRoutes } from './journal.routes.js';
+import { obligationRoutes } from './obligations.routes.js';
 import { paymentRoutes } from './payments.routes.js';
 import { reportRoutes } from './reports.routes.js';
 
@@ -9,5 +10,6 @@ export const accountingRoutes = [
     ...journalRoutes,
     ...invoiceRoutes,
     ...paymentRoutes,
+    ...obligationRoutes,
     ...reportRoutes,
 ];

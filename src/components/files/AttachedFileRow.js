@@ -1,0 +1,65 @@
+// An attachment's name and upload state. Pressing an uploaded one opens it in the share sheet.
+import { StyleSheet, View } from 'react-native';
+
+import { getAttachmentUrl } from '@firmstead/domain/attachments/attachments';
+import { useAttachment } from '../../hooks/useAttachment';
+import { useFileExport } from '../../hooks/useFileExport';
+import { colors, panelStyle } from '../../theme/tokens';
+import { formatNumber } from '../../utils/numberFormat';
+import ListRow from '../ui/ListRow';
+import ToolbarButton from '../ui/ToolbarButton';
+
+const BYTES_PER_KILOBYTE = 1024;
+
+const describeAttachment = ({ attachment, uploadStatus, progress }) => {
+    if (progress !== undefined) {
+        return `Uploading, ${Math.round(progress * 100)}%`;
+    }
+    if (uploadStatus) {
+        return uploadStatus === 'failed'
+            ? 'This file wasn’t accepted. Choose another.'
+            : 'Kept on this device until it uploads';
+    }
+    return attachment
+        ? `${formatNumber(Math.ceil(attachment.size / BYTES_PER_KILOBYTE))} KB`
+        : 'Connect to open it';
+};
+
+const AttachedFileRow = ({ attachmentId, onRemove }) => {
+    const attachmentState = useAttachment(attachmentId);
+    const { shareDownload, isExporting } = useFileExport();
+    const { attachment, uploadStatus, progress } = attachmentState;
+
+    const openFile = () =>
+        shareDownload({
+            url: getAttachmentUrl(attachmentId),
+            name: attachment.name,
+            type: attachment.contentType,
+        });
+
+    const isImage = attachment?.contentType?.startsWith('image/');
+    return (
+        <View style={styles.tile}>
+            <ListRow
+                icon={isImage ? 'file-image-outline' : 'file-document-outline'}
+                title={attachment?.name ?? 'Attached file'}
+                subtitle={isExporting ? 'Downloading' : describeAttachment(attachmentState)}
+                hasChevron={!onRemove}
+                style={styles.row}
+                onPress={attachment && !uploadStatus && openFile}
+            />
+            {onRemove && <ToolbarButton icon="close" label="Remove file" onPress={onRemove} />}
+            {progress !== undefined && (
+                <View style={[styles.progress, { width: `${progress * 100}%` }]} />
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    tile: { ...panelStyle, alignItems: 'center', flexDirection: 'row' },
+    row: { flex: 1 },
+    progress: { backgroundColor: colors.accent, bottom: 0, height: 3, position: 'absolute' },
+});
+
+export default AttachedFileRow;

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import {
+    MAX_ATTACHMENT_BYTES,
+    MAX_ATTACHMENT_MEGABYTES,
+} from '@firmstead/domain/attachments/attachments';
+import { useDevice } from '../context/DeviceContext';
+import { selectUserWrites } from '../store/writeQueue.slice';
+import { createId } from '../utils/ids';
+import { useAction } from './useAction';
+import { useReferencedRecord } from './useRecord';
+import { useRecordWrites } from './useRecordWrites';
+
+const MESSAGES_BY_PICKER_STATUS = {
+    denied: 'Allow Firmstead to use the camera and photos in this device’s settings.',
+    failed: 'That file couldn’t be read. Try again, or choose another.',
+};
+
+const findPickerError = ({ status, file }) =>
+    file?.size > MAX_ATTACHMENT_BYTES
+        ? `Choose a file of at most ${MAX_ATTACHMENT_MEGABYTES} MB.`
+        : MESSAGES_BY_PICKER_STATUS[status];
+
+/**
+ * Returns { attachment, uploadStatus, progress }. `uploadStatus` is 'pending' or 'failed' while the
+ * upload is in the write queue, and `progress` is 0 to 1 while it is being sent.
+ */
+export const useAttachment = (attachmentId) => {
+    const write = useSelector((state) =>
+        selectUserWrites(state).find(({ recordId }) => recordId === attachmentId),
+    );
+    const progress = useSelector(({ connection: { upload } }) =>
+        upload && upload.recordId === attachmentId ? upload.progress : undefined,
+    );
+    const storedAttachment = useReferencedRecord('attachments', write ? null : attachmentId);
+    if (!write) {
+        return { attachment: storedAttachment };
+    }
+    return { attachment: write.body, uploadStatus: write.error ? 'failed' : 'pending', progress };
+};
+
+/**
+ * Queues picked files for upload. `onChange` receives the new attachment's id, or null on removal,
+ * and may throw a RequestError. `uploadingId` is the new id until `onChange` has resolved.
+ */
+export const useAttachmentUpload = (ownerResource, onChange) => {
+    const device = useDevice();
+    const { createRecord } = useRecordWrites('attachments');
+    const { runAction, isRunning, errorMessage } = useAction();
+    const [pickerError, setPickerError] = useState();
+    const [uploadingId, setUploadingId] = useState();
+
+    const uploadFile = async (pickedFile) => {
+        const id = createId(device);
+        const file = await device.files.storeFile(pickedFile);
+        setUploadingId(id);
+        try {
+            await createRecord({ id, ownerResource, name: file.name }, { file });
+            await onChange(id);
+        } finally {
+            setUploadingId(undefined);
+        }
+    };
+
+    /** `openPicker(device)` resolves to a picker adapter's result. */
+    const attachFile = (openPicker) =>
+        runAction(async () => {
+            const result = await openPicker(device);
+            const error = findPickerError(result);
+            setPickerError(error);
+            if (result.status === 'picked' && !error) {
+                await uploadFile(result.file);
+            }
+        });
+
+    const removeFile = () => runAction(() => onChange(null));
+
+    return {
+        attachFile,
+        removeFile,
+        uploadingId,
+        isBusy: isRunning,
+        errorMessage: errorMessage ?? pickerError,
+    };
+};
