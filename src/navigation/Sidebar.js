@@ -48,7 +48,11 @@ const Sidebar = ({ state, navigation }) => {
     };
 
     return (
-        <View role="navigation" style={[styles.sidebar, isRail && styles.rail]}>
+        <View
+            role="navigation"
+            aria-label="Modules"
+            style={[styles.sidebar, isRail && styles.rail]}
+        >
             <View style={styles.header}>
                 <BrandMark />
                 {!isRail && (

@@ -47,10 +47,17 @@ export const createQueueSender = (store, { minRetryDelayMs, maxRetryDelayMs }) =
         return runPromise;
     };
 
+    /** For a reconnect or Retry. An attempt in flight may fail for the old reason, so one follows it. */
+    const retryPendingWrites = async () => {
+        await runPromise;
+        retryDelayMs = minRetryDelayMs;
+        await sendPendingWrites();
+    };
+
     const stopSending = () => {
         isStopped = true;
         clearTimeout(retryTimer);
     };
 
-    return { sendPendingWrites, stopSending };
+    return { sendPendingWrites, retryPendingWrites, stopSending };
 };

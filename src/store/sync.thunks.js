@@ -16,7 +16,7 @@ export const resumeSync =
         }
         dispatch(invalidateData());
         await Promise.all([
-            queueSender.sendPendingWrites(),
+            queueSender.retryPendingWrites(),
             dispatch(loadMemberships()).catch(ignoreRequestError),
         ]);
         await dispatch(prefetchLists());

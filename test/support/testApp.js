@@ -79,6 +79,8 @@ export const pressButtons = async (...names) => {
 
 export const pressLink = (name) => pressElement('link', name);
 
+export const pressRadio = (name) => pressElement('radio', name);
+
 export const pressTab = (name) => pressElement('tab', name);
 
 export const pressMenuItem = async (name, menuLabel = 'More actions') => {

@@ -1,5 +1,5 @@
 // A fake device whose link to the test API can be cut or disturbed.
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
 import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createFaultInjector } from '../../dev/faultInjector';
@@ -7,7 +7,6 @@ import { startHttpServer } from '../../dev/startHttpServer';
 
 const servers = [];
 
-afterEach(() => AppState.addEventListener.mockClear());
 afterAll(() => Promise.all(servers.map((server) => server.close())));
 
 /** The device's `link` has addFault, clearFaults, disconnect, reconnect and the received `requests`. */
@@ -38,13 +37,15 @@ export const createTestDevice = async (api, { getRandomNumber, ...config } = {})
     };
 };
 
-/** Notifies the current AppState subscribers, through the mock in React Native's Jest preset. */
-export const emitAppState = (appState) => {
-    const { calls, results } = AppState.addEventListener.mock;
+/** Notifies the current subscribers of a module that React Native's Jest preset mocks. */
+const emitEvent = (mockedModule, eventName, payload) => {
+    const { calls, results } = mockedModule.addEventListener.mock;
+    const isSubscribed = (index) => results[index].value.remove.mock.calls.length === 0;
     calls
-        .filter(
-            ([eventName], index) =>
-                eventName === 'change' && results[index].value.remove.mock.calls.length === 0,
-        )
-        .forEach(([, listener]) => listener(appState));
+        .filter(([name], index) => name === eventName && isSubscribed(index))
+        .forEach(([, listener]) => listener(payload));
 };
+
+export const emitAppState = (appState) => emitEvent(AppState, 'change', appState);
+
+export const emitLink = (url) => emitEvent(Linking, 'url', { url });

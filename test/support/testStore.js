@@ -9,6 +9,8 @@ import { startSync } from '../../src/store/sync.thunks';
 const WAIT_TIMEOUT_MS = 100_000;
 const POLL_INTERVAL_MS = 10;
 
+const ignoreCall = () => {};
+
 const stopSyncByStore = new Map();
 
 /** Stops the store's background work, as when the app is killed. */
@@ -30,8 +32,21 @@ export const storeSession = async (device, client) => {
 
 /** Restores the store from `device` and starts syncing, as App does at launch. */
 export const openStore = async (device) => {
-    const store = await createAppStore(device);
-    stopSyncByStore.set(store, store.dispatch(startSync()));
+    const storage = { ...(await device.storage.openStorage()) };
+    const keychain = { ...device.keychain };
+    const store = await createAppStore({
+        ...device,
+        keychain,
+        storage: { openStorage: async () => storage },
+    });
+    const stopSync = store.dispatch(startSync());
+
+    stopSyncByStore.set(store, () => {
+        stopSync();
+        // A killed app cannot store the responses that are still in flight.
+        Object.assign(storage, { setItem: ignoreCall, removeItem: ignoreCall });
+        Object.assign(keychain, { writeTokens: ignoreCall, clearTokens: ignoreCall });
+    });
     return store;
 };
 

@@ -1,0 +1,90 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { addSeconds } from 'date-fns/addSeconds';
+
+import { createTestOrganization, TEST_PASSWORD } from '../../../test/support/clients';
+import { setUpTestApi } from '../../../test/support/testApi';
+import { fillFields, pressButtons, renderApp, restartApp } from '../../../test/support/testApp';
+import { createTestDevice, emitAppState } from '../../../test/support/testDevice';
+import { storeSession } from '../../../test/support/testStore';
+
+const LOCK_TITLE = 'Firmstead is locked';
+
+const api = setUpTestApi();
+let device;
+
+// Accepts the offer that a launch with a stored session makes.
+beforeEach(async () => {
+    device = await createTestDevice(api);
+    device.keychain.biometryName = 'Face ID';
+    await storeSession(device, await createTestOrganization(api));
+    await renderApp(device);
+    await pressButtons('Turn on');
+    await screen.findByRole('button', { name: 'Settings' });
+});
+
+const changeAppState = (appState) => act(async () => emitAppState(appState));
+
+test('verified biometrics open the app at launch', async () => {
+    await restartApp(device);
+
+    expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});
+
+test('a cancelled prompt keeps the app hidden', async () => {
+    device.keychain.biometricOutcome = 'cancelled';
+
+    await restartApp(device);
+
+    expect(await screen.findByText(LOCK_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByText('Meghna Builders')).not.toBeOnTheScreen();
+});
+
+test.each(['cancelled', 'invalidated'])(
+    'after outcome %s, the password unlocks with the queue intact',
+    async (outcome) => {
+        device.link.addFault({ kind: 'drop_request', pathPrefix: '/customers', method: 'POST' });
+        await pressButtons('CRM', 'Add customer');
+        await fillFields({ Name: 'Padma' });
+        await pressButtons('Save');
+        await screen.findByText('1 change pending');
+        device.keychain.biometricOutcome = outcome;
+        await restartApp(device);
+
+        await fillFields({ Password: TEST_PASSWORD });
+        await pressButtons('Unlock');
+
+        await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).not.toBeOnTheScreen());
+        expect(
+            screen.getByText('1 change pending', { includeHiddenElements: true }),
+        ).toBeOnTheScreen();
+    },
+);
+
+test.each([
+    [30, false],
+    [120, true],
+])('after %i s in the background, isLocked is %s', async (seconds, isLocked) => {
+    device.keychain.biometricOutcome = 'cancelled';
+    await changeAppState('background');
+    api.setNow(addSeconds(api.getNow(), seconds));
+
+    await changeAppState('active');
+
+    expect(screen.queryByText(LOCK_TITLE) !== null).toBe(isLocked);
+});
+
+test('the lock is offered again after a changed enrolment', async () => {
+    device.keychain.biometricOutcome = 'invalidated';
+    await restartApp(device);
+
+    await fillFields({ Password: TEST_PASSWORD });
+    await pressButtons('Unlock');
+
+    expect(await screen.findByText('Unlock with Face ID?')).toBeOnTheScreen();
+});
+
+test('the app switcher shows a cover', async () => {
+    await changeAppState('inactive');
+
+    expect(screen.getByLabelText('Firmstead is hidden')).toBeOnTheScreen();
+});
