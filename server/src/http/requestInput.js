@@ -42,13 +42,22 @@ export const readOrgId = (request) => {
     return orgId;
 };
 
+// React Native's FormData percent-encodes a file name. Other clients can send one like "15%.pdf".
+const decodeFileName = (name) => {
+    try {
+        return decodeURIComponent(name);
+    } catch {
+        return name;
+    }
+};
+
 export const parseRequestInput = ({ route, request }) => {
     const { query, body = {}, file } = request;
     const schema = route.schema ?? EMPTY_INPUT_SCHEMA;
     if (file) {
         return parseInput(schema, {
             ...body,
-            file: { name: file.originalname, content: file.buffer },
+            file: { name: decodeFileName(file.originalname), content: file.buffer },
         });
     }
     return parseInput(schema, route.method === 'GET' ? query : body);
