@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 const SIGN_IN_LINK_PATTERN = /^firmstead:\/\/sign-in\/?\?code=([\w-]+)/;
 
 // getInitialURL returns the launch link for as long as the app runs, also after a sign-out.
+// On Android it returns the latest link.
 const handledLaunchUrls = new Set();
 
 /** Calls `onCode` with the code of a magic link that launches the app, or arrives while it runs. */
@@ -24,7 +25,10 @@ export const useSignInLink = (onCode) => {
             }
         };
         handleLaunchUrl();
-        const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
+        const subscription = Linking.addEventListener('url', ({ url }) => {
+            handledLaunchUrls.add(url);
+            handleUrl(url);
+        });
         return () => subscription.remove();
     }, []);
 };

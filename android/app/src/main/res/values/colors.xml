@@ -1,0 +1,5 @@
+<!-- The same values as in src/theme/tokens.js. -->
+<resources>
+    <color name="accent">#4F46E5</color>
+    <color name="surface">#FFFFFF</color>
+</resources>
