@@ -1,11 +1,10 @@
 // Overlays the write queue on stored records. Nothing else in the app is optimistic.
 import { omitUndefined } from '@firmstead/domain/objects';
-import { getLocalDate } from '@firmstead/domain/timeZones';
 
 const buildPendingRecord = (resource, baseRecord, write, context) => {
     const record = { ...baseRecord, ...write.body, syncStatus: 'pending' };
-    const today = getLocalDate(write.createdAt, context.membership.organization.timeZone);
-    return { ...record, ...omitUndefined(resource.deriveFields(record, { ...context, today })) };
+    const derivedFields = resource.deriveFields(record, { ...context, today: write.localDate });
+    return { ...record, ...omitUndefined(derivedFields) };
 };
 
 /**

@@ -4,6 +4,7 @@
 //   userId, orgId           Whose it is.
 //   method, resourceName, recordId, body, previousValues?, file?, idempotencyKey
 //   title, createdAt        For the sync list.
+//   localDate               The organization's date at createdAt, for derived fields.
 //   attemptCount, serverErrorCount
 //   error                   Null while pending; set once the write has failed.
 import { createSelector, createSlice } from '@reduxjs/toolkit';

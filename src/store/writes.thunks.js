@@ -2,9 +2,10 @@
 import { getChangedFields } from '@firmstead/domain/changes';
 import { omitFields, pickFields } from '@firmstead/domain/objects';
 import { getResource } from '@firmstead/domain/resources';
+import { getLocalDate } from '@firmstead/domain/timeZones';
 import { createId } from '../utils/ids';
 import { invalidateData } from './connection.slice';
-import { selectRecordsById } from './records.selectors';
+import { selectOrganization, selectRecordsById } from './records.selectors';
 import { selectUserId } from './session.slice';
 import { DEPENDENCY_FAILED, findDependentWrites } from './writeDependencies';
 import {
@@ -58,6 +59,8 @@ const enqueueWrite =
     (fields, replacedWrite) =>
     (dispatch, getState, { device }) => {
         const state = getState();
+        const now = device.clock.getNow();
+        const { timeZone } = selectOrganization(state) ?? device.config;
         const lastSequence = selectUserWrites(state).at(-1)?.sequence ?? 0;
         return dispatch(
             submitWrite({
@@ -67,7 +70,8 @@ const enqueueWrite =
                 idempotencyKey: createId(device),
                 userId: selectUserId(state),
                 orgId: replacedWrite?.orgId ?? state.session.orgId,
-                createdAt: device.clock.getNow().toISOString(),
+                createdAt: now.toISOString(),
+                localDate: getLocalDate(now, timeZone),
                 attemptCount: 0,
             }),
         );
