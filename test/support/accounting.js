@@ -1,6 +1,9 @@
 // Creates accounting records through the API.
 import { randomUUID } from 'node:crypto';
 
+import { buildCreditLine, buildDebitLine } from '@firmstead/domain/accounting/postings';
+import { postJournalEntries } from '../../server/src/modules/accounting/ledger.service.js';
+import { runOrganizationWrite } from '../../server/src/modules/organization/writeTransactions.js';
 import { readBody } from './clients.js';
 
 /** Returns an object from each account's name to its id. */
@@ -51,3 +54,40 @@ export const createObligation = (client, fields) =>
     readBody(
         client.post('/obligations', { title: 'VAT return', dueDate: '2026-03-15', ...fields }),
     );
+
+/** 2 × 50.00 at 10% tax: net 100.00, tax 10.00, total 110.00. */
+export const createTaxedInvoice = (client, fields) =>
+    createIssuedInvoice(client, {
+        lines: [{ desc: 'Cement', qty: 2, unitPrice: 5000 }],
+        taxRate: 10,
+        ...fields,
+    });
+
+export const createCreditNote = (client, invoice, fields) =>
+    readBody(client.post('/credit-notes', { invoiceId: invoice.id, ...fields }));
+
+export const createBudget = async (
+    client,
+    { account = 'Rent', amount = 10000, ...fields } = {},
+) => {
+    const accountId = (await getAccountIds(client))[account];
+    const monthly = Array(12).fill(amount);
+    return readBody(client.post('/budgets', { fiscalYear: 2026, accountId, monthly, ...fields }));
+};
+
+export const getReport = (client, name, query) => readBody(client.get(`/reports/${name}`, query));
+
+/** Posts Dr `debitAccount` / Cr Opening equity as an opening balance, through the ledger service. */
+export const postOpeningBalance = async (client, { debitAccount, amount, ...fields }) => {
+    const accountIds = await getAccountIds(client);
+    const lines = [
+        buildDebitLine(accountIds[debitAccount], amount),
+        buildCreditLine(accountIds['Opening equity'], amount),
+    ];
+    const { database, getNow } = client.api;
+    return runOrganizationWrite(
+        { database, user: client.user, now: getNow() },
+        client.organization.id,
+        (context) => postJournalEntries(context, [{ sourceType: 'opening', lines, ...fields }]),
+    );
+};

@@ -31,6 +31,8 @@ export const getDefaultCashFlowCategory = (type) => (type === 'equity' ? 'financ
 export const convertToNormalBalance = (type, netDebit) =>
     type === 'asset' || type === 'expense' ? netDebit : 0 - netDebit;
 
+export const isProfitAndLossAccount = ({ type }) => type === 'income' || type === 'expense';
+
 export const getAccountTitle = (account) => `${account.code} · ${account.name}`;
 
 export const assertAccountNotArchived = (account, fieldPath) => {

@@ -17,6 +17,9 @@ export const getFiscalYearRange = (fiscalYear, fiscalStartMonth) => {
     return { from, to: addCalendarDays(addCalendarMonths(from, 12), -1) };
 };
 
+export const getFiscalYearStart = (date, fiscalStartMonth) =>
+    getFiscalYearRange(getFiscalYear(date, fiscalStartMonth), fiscalStartMonth).from;
+
 export const formatFiscalYear = (fiscalYear, fiscalStartMonth) =>
     fiscalStartMonth === 1
         ? `FY ${fiscalYear}`

@@ -46,6 +46,16 @@ export const getSettlementStatus = ({ total, paidAmount, creditedAmount }) => {
 export const isInvoiceOverdue = (invoice, today) =>
     UNPAID_INVOICE_STATUSES.includes(invoice.status) && invoice.dueDate < today;
 
+/** The fields that keep both parties on an invoice as they were at issue. */
+export const buildInvoiceParties = (organization, customer) => ({
+    sellerName: organization.name,
+    sellerAddress: organization.address,
+    sellerTaxNumber: organization.taxNumber,
+    buyerName: customer.name,
+    buyerAddress: customer.address,
+    buyerTaxNumber: customer.taxNumber,
+});
+
 export const assertInvoiceIsDraft = (invoice) => {
     if (invoice.status !== 'draft') {
         throw new RuleViolationError(

@@ -1,38 +1,15 @@
 import { defineResource } from '../defineResource.js';
 import { RuleViolationError } from '../errors.js';
-import { allowBlank, dateSchema, idSchema, nameSchema, positiveAmountSchema } from '../fields.js';
-import { filterById, filterByMaximum, filterByMinimum } from '../filters.js';
+import { allowBlank, idSchema, nameSchema } from '../fields.js';
 import { formatAmount } from '../money.js';
+import { SETTLEMENT_FIELDS, SETTLEMENT_FILTERS } from './settlements.js';
 
-export const assertPaymentAllowed = (invoice, { amount, date }) => {
-    if (invoice.status === 'draft' || invoice.status === 'void') {
+export const assertPaymentReversible = (payment) => {
+    if (payment.reversalDate) {
         throw new RuleViolationError(
-            'invoice_not_issued',
-            `invoice status is ${invoice.status}, expected issued or partial`,
-            {
-                invoiceId: 'Only an issued invoice can be paid.',
-            },
-        );
-    }
-    if (amount > invoice.balance) {
-        throw new RuleViolationError(
-            'payment_exceeds_balance',
-            `amount ${amount} exceeds invoice balance ${invoice.balance}`,
-            {
-                amount:
-                    invoice.balance === 0
-                        ? 'This invoice is already paid in full.'
-                        : `That’s more than the ${formatAmount(invoice.balance)} still owed.`,
-            },
-        );
-    }
-    if (date < invoice.issueDate) {
-        throw new RuleViolationError(
-            'date_before_invoice',
-            `date ${date} precedes issueDate ${invoice.issueDate}`,
-            {
-                date: 'That’s before the invoice was issued.',
-            },
+            'payment_already_reversed',
+            `payment ${payment.id} has reversalDate ${payment.reversalDate}`,
+            { id: 'This payment has already been reversed.' },
         );
     }
 };
@@ -41,19 +18,12 @@ export const paymentResource = defineResource({
     name: 'payments',
     label: 'Payment',
     fields: {
-        invoiceId: idSchema,
-        amount: positiveAmountSchema,
-        date: dateSchema.optional(),
+        ...SETTLEMENT_FIELDS,
         method: allowBlank(nameSchema),
         depositAccountId: idSchema.nullish(),
     },
-    filters: {
-        invoiceId: filterById('invoiceId'),
-        customerId: filterById('customerId'),
-        from: filterByMinimum('date'),
-        to: filterByMaximum('date'),
-    },
-    searchFields: ['method'],
+    filters: SETTLEMENT_FILTERS,
+    searchFields: ['method', 'customerName'],
     sortFields: { date: 'date' },
     defaultSort: '-date',
     getTitle: (payment) => `Payment of ${formatAmount(payment.amount)}`,

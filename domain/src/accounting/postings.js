@@ -1,10 +1,14 @@
 // Builds the journal entries that business events post. `systemAccountIds` is keyed by systemRole.
 import { getLaterDate } from '../dates.js';
 import { RuleViolationError } from '../errors.js';
+import { CREDIT_NOTE_KIND_LABELS } from './creditNotes.js';
 
 export const buildDebitLine = (accountId, amount) => ({ accountId, debit: amount, credit: 0 });
 
 export const buildCreditLine = (accountId, amount) => ({ accountId, debit: 0, credit: amount });
+
+const getIncomeAccountId = (invoice, systemAccountIds) =>
+    invoice.incomeAccountId ?? systemAccountIds.income;
 
 export const buildInvoiceEntry = (invoice, systemAccountIds) => ({
     date: invoice.issueDate,
@@ -14,7 +18,7 @@ export const buildInvoiceEntry = (invoice, systemAccountIds) => ({
     invoiceId: invoice.id,
     lines: [
         buildDebitLine(systemAccountIds.receivables, invoice.total),
-        buildCreditLine(invoice.incomeAccountId ?? systemAccountIds.income, invoice.net),
+        buildCreditLine(getIncomeAccountId(invoice, systemAccountIds), invoice.net),
         buildCreditLine(systemAccountIds.tax_payable, invoice.tax),
     ],
 });
@@ -30,6 +34,26 @@ export const buildPaymentEntry = (payment, systemAccountIds) => ({
         buildCreditLine(systemAccountIds.receivables, payment.amount),
     ],
 });
+
+export const buildCreditNoteEntry = (creditNote, invoice, systemAccountIds) => {
+    const { id, kind, number, date, amount, tax } = creditNote;
+    const debitAccountId =
+        kind === 'write_off'
+            ? systemAccountIds.bad_debt
+            : getIncomeAccountId(invoice, systemAccountIds);
+    return {
+        date,
+        memo: `${CREDIT_NOTE_KIND_LABELS[kind]} ${number} for ${invoice.number}`,
+        sourceType: 'credit_note',
+        sourceId: id,
+        invoiceId: invoice.id,
+        lines: [
+            buildDebitLine(debitAccountId, amount - tax),
+            buildDebitLine(systemAccountIds.tax_payable, tax),
+            buildCreditLine(systemAccountIds.receivables, amount),
+        ],
+    };
+};
 
 /** Without a `date`, the reversal is dated today, or with `entry` if that is in the future. */
 export const buildReversalEntry = (entry, { date, today }) => {

@@ -1,5 +1,6 @@
 import { accountResource } from './accounts.js';
 import { budgetResource } from './budgets.js';
+import { creditNoteResource } from './creditNotes.js';
 import { invoiceResource } from './invoices.js';
 import { journalResource } from './journal.js';
 import { obligationResource } from './obligations.js';
@@ -10,6 +11,7 @@ export const accountingResources = [
     journalResource,
     invoiceResource,
     paymentResource,
+    creditNoteResource,
     budgetResource,
     obligationResource,
 ];

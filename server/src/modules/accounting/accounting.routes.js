@@ -1,4 +1,6 @@
 import { accountRoutes } from './accounts.routes.js';
+import { budgetRoutes } from './budgets.routes.js';
+import { creditNoteRoutes } from './creditNotes.routes.js';
 import { invoiceRoutes } from './invoices.routes.js';
 import { journalRoutes } from './journal.routes.js';
 import { obligationRoutes } from './obligations.routes.js';
@@ -10,6 +12,8 @@ export const accountingRoutes = [
     ...journalRoutes,
     ...invoiceRoutes,
     ...paymentRoutes,
+    ...creditNoteRoutes,
+    ...budgetRoutes,
     ...obligationRoutes,
     ...reportRoutes,
 ];

@@ -14,6 +14,7 @@ import {
     findChartOfAccounts,
     isAccountUsed,
 } from './accounts.repository.js';
+import { rebuildCashFlows } from './cashFlows.repository.js';
 
 export const createStarterAccounts = (context) => {
     const accounts = getStarterAccounts(context.organization.industry);
@@ -49,7 +50,12 @@ export const updateAccount = async (context, account, changes) => {
         await assertTypeChangeable(context, account);
     }
     assertValidAccount({ ...account, ...changes }, await findChartOfAccounts(context));
-    return accountRepository.updateRecord(context, account, changes);
+
+    const updatedAccount = await accountRepository.updateRecord(context, account, changes);
+    if (updatedAccount.isCash !== account.isCash && (await isAccountUsed(context, account))) {
+        await rebuildCashFlows(context);
+    }
+    return updatedAccount;
 };
 
 /** `account` is undefined when the id at `fieldPath` matched none. */

@@ -10,3 +10,9 @@ export const incrementCounters = async (context, increments) => {
         RETURNING name, value`);
     return Object.fromEntries(rows.map((row) => [row.name, row.value]));
 };
+
+/** Returns the next number of a document series, such as "INV-00042". */
+export const allocateDocumentNumber = async (context, { counterName, prefix }) => {
+    const counters = await incrementCounters(context, { [counterName]: 1 });
+    return `${prefix}-${String(counters[counterName]).padStart(5, '0')}`;
+};

@@ -3,6 +3,7 @@ import {
     assertInvoiceIssuable,
     assertInvoiceVoidable,
     assertValidDraftInvoice,
+    buildInvoiceParties,
     calculateInvoiceTotals,
     getDefaultDueDate,
     getSettlementStatus,
@@ -11,9 +12,10 @@ import {
 import { buildInvoiceEntry } from '@firmstead/domain/accounting/postings';
 import { RuleViolationError } from '@firmstead/domain/errors';
 import { addUpdateEvent } from '../audit/auditEvents.js';
+import { customerRepository } from '../crm/customers.repository.js';
 import { getSystemAccountIds } from './accounts.repository.js';
 import { getPostableAccount } from './accounts.service.js';
-import { incrementCounters } from './counters.repository.js';
+import { allocateDocumentNumber } from './counters.repository.js';
 import {
     deleteInvoiceLines,
     insertInvoiceLines,
@@ -21,6 +23,8 @@ import {
 } from './invoices.repository.js';
 import { getSourceEntry } from './journal.repository.js';
 import { postJournalEntries, postReversal } from './ledger.service.js';
+
+const NUMBER_SERIES = { counterName: 'invoiceCount', prefix: 'INV' };
 
 const assertValidIncomeAccount = async (context, invoice) => {
     if (!invoice.incomeAccountId) {
@@ -36,11 +40,6 @@ const assertValidIncomeAccount = async (context, invoice) => {
             },
         );
     }
-};
-
-const allocateInvoiceNumber = async (context) => {
-    const { invoiceCount } = await incrementCounters(context, { invoiceCount: 1 });
-    return `INV-${String(invoiceCount).padStart(5, '0')}`;
 };
 
 export const createDraftInvoice = async (context, input) => {
@@ -82,9 +81,11 @@ export const issueInvoice = async (context, draft) => {
     assertInvoiceIssuable(draft);
     await assertValidIncomeAccount(context, draft);
 
+    const customer = await customerRepository.getRecord(context, draft.customerId);
     const invoice = await invoiceRepository.updateRecord(context, draft, {
+        ...buildInvoiceParties(context.organization, customer),
         status: 'issued',
-        number: await allocateInvoiceNumber(context),
+        number: await allocateDocumentNumber(context, NUMBER_SERIES),
         issueDate: draft.issueDate ?? context.today,
     });
     const systemAccountIds = await getSystemAccountIds(context);
@@ -94,8 +95,12 @@ export const issueInvoice = async (context, draft) => {
 
 export const voidInvoice = async (context, invoice, { date }) => {
     assertInvoiceVoidable(invoice);
-    await postReversal(context, await getSourceEntry(context, 'invoice', invoice.id), date);
-    return invoiceRepository.updateRecord(context, invoice, { status: 'void' });
+    const entry = await getSourceEntry(context, ['invoice', 'opening'], invoice.id);
+    const reversal = await postReversal(context, entry, date);
+    return invoiceRepository.updateRecord(context, invoice, {
+        status: 'void',
+        voidDate: reversal.date,
+    });
 };
 
 /** Stores a new `paidAmount` or `creditedAmount`, with the status that follows from it. */

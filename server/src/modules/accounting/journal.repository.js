@@ -30,10 +30,10 @@ export const journalRepository = createRepository({
 });
 
 /** Returns the entry that an invoice, payment or credit note posted. */
-export const getSourceEntry = async (context, sourceType, sourceId) => {
+export const getSourceEntry = async (context, sourceTypes, sourceId) => {
     const [entry] = await journalRepository.findRecords(
         context,
-        sql`source_type = ${sourceType} AND source_id = ${sourceId} AND reversal_of IS NULL`,
+        sql`source_type = ANY(${sourceTypes}) AND source_id = ${sourceId} AND reversal_of IS NULL`,
     );
     return entry;
 };

@@ -84,6 +84,6 @@ export const postDraftEntry = async (context, entry) => {
 
 export const reverseEntry = async (context, entry, { date }) => {
     assertEntryReversible(entry);
-    const reversalId = await postReversal(context, entry, date);
-    return journalRepository.getRecord(context, reversalId);
+    const reversal = await postReversal(context, entry, date);
+    return journalRepository.getRecord(context, reversal.id);
 };

@@ -4,6 +4,11 @@ import sql from 'sql-template-tag';
 import { getMonthEnd, getMonthStart } from '@firmstead/domain/dates';
 import { MIN_DATE } from '@firmstead/domain/limits';
 
+// The order of a ledger.
+const LINE_KEY = sql`(posted_date, entry_id, line_index)`;
+
+const buildLineKey = ({ date, entryId, lineIndex }) => sql`(${date}, ${entryId}, ${lineIndex})`;
+
 /** One statement, because the database checks an entry's balance when the statement ends. */
 export const insertPostedEntries = ({ database, organization, now }, entries) =>
     database.queryRows(sql`
@@ -55,6 +60,59 @@ export const sumPostingsByAccount = ({ database, organization }, { from = MIN_DA
                     AND posted_date > ${to} AND posted_date <= ${getMonthEnd(to)}
             ) AS amounts GROUP BY account_id
         )
-        SELECT account_id, code, name, type, net_debit
+        SELECT account_id, code, name, type, parent_id, net_debit
         FROM totals JOIN accounts ON org_id = ${organization.id} AND id = account_id
         ORDER BY code COLLATE "C"`);
+
+/** Returns debits minus credits of `accountIds` through `to`. `lineCondition` filters its month. */
+const sumNetDebitWhere = async ({ database, organization }, accountIds, to, lineCondition) => {
+    const accountCondition = sql`org_id = ${organization.id} AND account_id = ANY(${accountIds})`;
+    const row = await database.queryRow(sql`
+        SELECT (
+            SELECT coalesce(sum(net_debit), 0) FROM monthly_balances
+            WHERE ${accountCondition} AND month < ${getMonthStart(to)}
+        ) + (
+            SELECT coalesce(sum(debit - credit), 0) FROM journal_lines
+            WHERE ${accountCondition} AND posted_date BETWEEN ${getMonthStart(to)} AND ${to}
+                AND ${lineCondition}
+        ) AS net_debit`);
+    return row.netDebit;
+};
+
+export const sumNetDebit = (context, accountIds, to) =>
+    sumNetDebitWhere(context, accountIds, to, sql`TRUE`);
+
+/** Sums in ledger order, up to and including a line of findLedgerLines. */
+export const sumNetDebitThroughLine = (context, accountIds, line) =>
+    sumNetDebitWhere(context, accountIds, line.date, sql`${LINE_KEY} <= ${buildLineKey(line)}`);
+
+/** Returns the net debit that opening balances dated `from` through `to` posted to `accountIds`. */
+export const sumOpeningPostings = async ({ database, organization }, accountIds, { from, to }) => {
+    const row = await database.queryRow(sql`
+        SELECT coalesce(sum(debit - credit), 0) AS net_debit
+        FROM journal_entries AS entry
+        JOIN journal_lines AS line ON line.org_id = entry.org_id AND entry_id = entry.id
+        WHERE entry.org_id = ${organization.id} AND source_type = 'opening'
+            AND date BETWEEN ${from} AND ${to} AND account_id = ANY(${accountIds})`);
+    return row.netDebit;
+};
+
+/**
+ * Returns up to `limit` posted lines of `accountIds`, newest first, that precede `beforeLine`.
+ * The lateral join reads each account's lines in index order, so it never sorts a whole account.
+ */
+export const findLedgerLines = (context, accountIds, { from, to, beforeLine, limit }) =>
+    context.database.queryRows(sql`
+        SELECT line.*, number AS entry_number, memo FROM (
+            SELECT account_line.* FROM unnest(${accountIds}::uuid[]) AS account (id), LATERAL (
+                SELECT posted_date AS date, entry_id, line_index, account_id, debit, credit
+                FROM journal_lines
+                WHERE org_id = ${context.organization.id} AND account_id = account.id
+                    AND posted_date BETWEEN ${from} AND least(${to}::date, ${beforeLine?.date})
+                    AND ${beforeLine ? sql`${LINE_KEY} < ${buildLineKey(beforeLine)}` : sql`TRUE`}
+                ORDER BY posted_date DESC, entry_id DESC, line_index DESC LIMIT ${limit}
+            ) AS account_line
+            ORDER BY date DESC, entry_id DESC, line_index DESC LIMIT ${limit}
+        ) AS line
+        JOIN journal_entries ON org_id = ${context.organization.id} AND id = entry_id
+        ORDER BY line.date DESC, entry_id DESC, line_index DESC`);

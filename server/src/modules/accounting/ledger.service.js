@@ -10,6 +10,7 @@ import {
 import { buildReversalEntry } from '@firmstead/domain/accounting/postings';
 import { pickFields, sumField } from '@firmstead/domain/objects';
 import { addAuditEvent } from '../audit/auditEvents.js';
+import { addEntryCashFlows } from './cashFlows.repository.js';
 import { incrementCounters } from './counters.repository.js';
 import { journalRepository } from './journal.repository.js';
 import { insertPostedEntries } from './ledger.repository.js';
@@ -42,6 +43,7 @@ export const postJournalEntries = async (context, inputs) => {
     }));
 
     await insertPostedEntries(context, numberedEntries);
+    await addEntryCashFlows(context, numberedEntries);
     for (const entry of numberedEntries) {
         const newValues = pickFields(entry, ['number', 'date', 'total']);
         addAuditEvent(context, journalResource, entry, { action: 'post', newValues });
@@ -49,11 +51,11 @@ export const postJournalEntries = async (context, inputs) => {
     return numberedEntries;
 };
 
-/** Posts the mirror of a posted `entry`, marks `entry` reversed, and returns the reversal's id. */
+/** Posts the mirror of a posted `entry`, marks `entry` reversed, and returns the reversal. */
 export const postReversal = async (context, entry, date) => {
     const [reversal] = await postJournalEntries(context, [
         buildReversalEntry(entry, { date, today: context.today }),
     ]);
     await journalRepository.updateRecord(context, entry, { status: 'reversed' });
-    return reversal.id;
+    return reversal;
 };

@@ -1,6 +1,7 @@
+import { reversalSchema } from '@firmstead/domain/accounting/journal';
 import { paymentResource } from '@firmstead/domain/accounting/payments';
 import { paymentRepository } from './payments.repository.js';
-import { createPayment } from './payments.service.js';
+import { createPayment, reversePayment } from './payments.service.js';
 
 export const paymentRoutes = [
     {
@@ -23,5 +24,13 @@ export const paymentRoutes = [
         schema: paymentResource.createSchema,
         handle: createPayment,
         status: 201,
+    },
+    {
+        method: 'POST',
+        path: '/payments/:id/reverse',
+        permission: 'payments.reverse',
+        schema: reversalSchema,
+        load: paymentRepository.getRecord,
+        handle: reversePayment,
     },
 ];
