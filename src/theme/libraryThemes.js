@@ -1,6 +1,6 @@
 // The tokens in the shapes that React Navigation and Paper take.
 import { DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme as PaperDefaultTheme } from 'react-native-paper';
 
 import { colors, fonts } from './tokens';
 
@@ -9,8 +9,9 @@ export const navigationTheme = {
     colors: { ...DefaultTheme.colors, background: colors.background, primary: colors.accent },
 };
 
+// Paper's DefaultTheme is its MD3LightTheme. Importing it by that name bundles all of Paper.
 export const paperTheme = {
-    ...MD3LightTheme,
-    colors: { ...MD3LightTheme.colors, primary: colors.accent },
+    ...PaperDefaultTheme,
+    colors: { ...PaperDefaultTheme.colors, primary: colors.accent },
     fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
 };
