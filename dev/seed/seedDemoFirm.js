@@ -15,14 +15,24 @@ import { runAudited } from '../../server/src/modules/organization/writeTransacti
 import { createRandomGenerator } from '../createRandomGenerator.js';
 import { DEMO_LOGINS, DEMO_ORGANIZATION, DEMO_PASSWORD } from './demoLogins.js';
 import { seedAccounting } from './seedAccounting.js';
+import { seedAttendance } from './seedAttendance.js';
 import { seedCustomers } from './seedCustomers.js';
 import { seedEmployees } from './seedEmployees.js';
+import { seedLeave } from './seedLeave.js';
+import { seedReviews } from './seedReviews.js';
 
 const HISTORY_MONTH_COUNT = 18;
 const { timeZone } = DEMO_ORGANIZATION;
 
 // Each receives the `demo` object. The fields that it returns are added for the ones after it.
-const MODULE_SEEDERS = [seedEmployees, seedCustomers, seedAccounting];
+const MODULE_SEEDERS = [
+    seedEmployees,
+    seedLeave,
+    seedAttendance,
+    seedReviews,
+    seedCustomers,
+    seedAccounting,
+];
 
 const createUsersByRole = async (context) => {
     const passwordHash = await hashPassword(DEMO_PASSWORD);

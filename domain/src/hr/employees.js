@@ -50,6 +50,16 @@ export const assertValidEmploymentDates = ({ hireDate, endDate }) => {
     }
 };
 
+/** For `deriveFields` of a record that belongs to an employee, by default the member's own. */
+export const deriveEmployeeReference = (record, { findRecord, membership }) => {
+    const employeeId = record.employeeId ?? membership.employeeId;
+    return { employeeId, employeeName: findRecord('employees', employeeId)?.name };
+};
+
+/** For `getTitle` of such a record. A create body has no `employeeName`. */
+export const buildEmployeeRecordTitle = (label, { employeeName }) =>
+    employeeName ? `${label}, ${employeeName}` : label;
+
 export const employeeResource = defineResource({
     name: 'employees',
     label: 'Employee',

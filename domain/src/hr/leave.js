@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { defineResource } from '../defineResource.js';
 import {
     allowBlank,
@@ -7,21 +9,32 @@ import {
     idSchema,
     nameSchema,
     textSchema,
+    yearSchema,
 } from '../fields.js';
-import { filterByEnum, filterById } from '../filters.js';
+import { filterByEnum, filterById, filterByMaximum, filterByMinimum } from '../filters.js';
+import { buildEmployeeRecordTitle, deriveEmployeeReference } from './employees.js';
 
 const LEAVE_STATUSES = ['pending', 'approved', 'rejected', 'cancelled'];
+
+const buildDayCountSchema = (minimum) => {
+    const message = `Enter ${minimum} to 366.`;
+    return buildDecimalSchema(2).min(minimum, message).max(366, message);
+};
+
+const deriveLeaveReferences = (record, context) => ({
+    ...deriveEmployeeReference(record, context),
+    typeName: context.findRecord('leave-types', record.typeId)?.name,
+});
+
+export const leaveBalanceQuerySchema = z.strictObject({
+    employeeId: idSchema.optional(),
+    year: z.coerce.number('Enter a year.').pipe(yearSchema).optional(),
+});
 
 export const leaveTypeResource = defineResource({
     name: 'leave-types',
     label: 'Leave type',
-    fields: {
-        name: nameSchema,
-        annualDays: buildDecimalSchema(2)
-            .min(0, 'Enter 0 to 366.')
-            .max(366, 'Enter 0 to 366.')
-            .nullish(),
-    },
+    fields: { name: nameSchema, annualDays: buildDayCountSchema(0).nullish() },
     searchFields: ['name'],
     sortFields: { name: 'text' },
     defaultSort: 'name',
@@ -37,11 +50,44 @@ export const leaveRequestResource = defineResource({
         end: dateSchema,
         note: allowBlank(textSchema),
     },
-    updateOnlyFields: { status: buildEnumSchema(LEAVE_STATUSES) },
+    updateOnlyFields: {
+        status: buildEnumSchema(LEAVE_STATUSES),
+        rejectionReason: allowBlank(textSchema),
+    },
     defaults: { status: 'pending' },
-    readOnlyFields: ['status', 'days'],
+    immutableFields: ['employeeId'],
+    readOnlyFields: ['status', 'days', 'workingDates', 'employeeName', 'typeName'],
     filters: {
         employeeId: filterById('employeeId'),
+        typeId: filterById('typeId'),
         status: filterByEnum('status', LEAVE_STATUSES),
+        from: filterByMinimum('end'),
+        to: filterByMaximum('start'),
     },
+    searchFields: ['employeeName'],
+    sortFields: { start: 'date' },
+    defaultSort: '-start',
+    prefetchCount: 2000,
+    getTitle: (request) => buildEmployeeRecordTitle(request.typeName ?? 'Leave', request),
+    deriveFields: deriveLeaveReferences,
+});
+
+export const leaveAdjustmentResource = defineResource({
+    name: 'leave-adjustments',
+    label: 'Balance adjustment',
+    fields: {
+        employeeId: idSchema,
+        typeId: idSchema,
+        year: yearSchema,
+        days: buildDayCountSchema(-366).refine(
+            (days) => days !== 0,
+            'Enter days to add or remove.',
+        ),
+        reason: nameSchema,
+    },
+    readOnlyFields: ['employeeName', 'typeName'],
+    filters: { employeeId: filterById('employeeId'), typeId: filterById('typeId') },
+    prefetchCount: 2000,
+    getTitle: (adjustment) => buildEmployeeRecordTitle(adjustment.reason, adjustment),
+    deriveFields: deriveLeaveReferences,
 });

@@ -62,6 +62,9 @@ export const employeeRepository = {
         redactEmployee(await unredactedRepository.getRecord(context, id), context.membership),
 };
 
+export const findActiveEmployees = (context) =>
+    employeeRepository.findRecords(context, sql`end_date IS NULL OR end_date >= ${context.today}`);
+
 /** Returns `employeeId` and the ids of every manager above that employee. */
 export const findManagerChainIds = async ({ database, organization }, employeeId) => {
     const rows = await database.queryRows(sql`

@@ -6,6 +6,7 @@ import { ForbiddenError } from '../../errors.js';
 import { findCurrentMemberships } from '../organization/memberships.repository.js';
 import { assertAdminRemains } from '../organization/memberships.service.js';
 import { employeeRepository, findManagerChainIds } from './employees.repository.js';
+import { truncateLeaveAfterEmployment } from './leave.service.js';
 
 const assertNoManagerCycle = async (context, { id, managerId }) => {
     if (id && managerId && (await findManagerChainIds(context, managerId)).includes(id)) {
@@ -52,6 +53,9 @@ export const updateEmployee = async (context, employee, input) => {
     if ('endDate' in changes) {
         await assertEndDateChangeAllowed(context, employee);
         await assertAdminRemains(context, 'endDate');
+    }
+    if (changes.endDate) {
+        await truncateLeaveAfterEmployment(context, updatedEmployee);
     }
     return updatedEmployee;
 };
