@@ -3,6 +3,9 @@ import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createFakeKeychain } from '../fakes/createFakeKeychain';
 import FakeDateTimePickerDialog from '../fakes/FakeDateTimePickerDialog';
 import FakeRichTextEditor from '../fakes/FakeRichTextEditor';
+import { createBrowserFiles } from './createBrowserFiles';
+import { createBrowserPickers } from './createBrowserPickers';
+import { createBrowserSharing } from './createBrowserSharing';
 
 const createBrowserStorage = (prefix) => ({
     getItem: (key) => localStorage.getItem(prefix + key),
@@ -23,8 +26,12 @@ export const createPreviewDevice = (apiUrl) => {
     window.addEventListener('online', () => device.network.emitStatus(true));
     window.addEventListener('offline', () => device.network.emitStatus(false));
 
+    const files = createBrowserFiles();
     return {
         ...device,
+        ...createBrowserPickers(files),
+        ...createBrowserSharing(files),
+        files,
         storage: { openStorage: async () => createBrowserStorage('store:') },
         keychain: createFakeKeychain(createBrowserStorage('keychain:')),
         DateTimePickerDialog: FakeDateTimePickerDialog,
