@@ -20,6 +20,7 @@ const buildBundle = (platform) => {
         '--minify=false',
         '--entry-file=index.js',
         `--bundle-output=${bundlePath}`,
+        `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
         `--sourcemap-output=${bundlePath}.map`,
     ]);
     // The flags of React Native's release builds.
