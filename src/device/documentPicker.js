@@ -1,11 +1,18 @@
 // The system's document picker. The chosen file is copied, because access to it is temporary.
 import { stat } from '@dr.pogodin/react-native-fs';
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 
 import { convertUriToPath, moveToCache } from './fileSystem';
 
+// The library's `types.images` includes formats that the API rejects, such as HEIC.
+const IMAGE_TYPES = Platform.select({
+    ios: ['public.jpeg', 'public.png'],
+    android: ['image/jpeg', 'image/png'],
+});
+
 const TYPES_BY_KIND = {
-    attachment: [types.pdf, types.images],
+    attachment: [types.pdf, ...IMAGE_TYPES],
     // Android's providers also label a CSV file as plain text or as an Excel workbook.
     spreadsheet: [types.csv, types.plainText, types.xls, types.xlsx],
 };
