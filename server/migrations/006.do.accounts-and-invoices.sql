@@ -68,6 +68,8 @@ CREATE TABLE invoices (
 );
 CREATE INDEX ON invoices (org_id, created_at, id);
 CREATE INDEX ON invoices (org_id, status, due_date);
+CREATE INDEX ON invoices (org_id, due_date, id);
+CREATE INDEX ON invoices (org_id, total, id);
 CREATE INDEX ON invoices (org_id, issue_date);
 CREATE INDEX ON invoices (org_id, void_date) WHERE void_date IS NOT NULL;
 CREATE INDEX ON invoices (customer_id, created_at);

@@ -13,7 +13,7 @@ import { renderPage } from './pageLayout';
 const MAX_DATA_COLUMNS_PER_PAGE = 6;
 const INDENT_POINTS = 12;
 
-const formatCell = (cell) => {
+export const formatCell = (cell) => {
     if (cell instanceof AmountCell) {
         return formatAmount(cell.amount);
     }

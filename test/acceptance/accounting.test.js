@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createCustomer, createIssuedInvoice, createPayment } from '../support/accounting';
+import { createCustomer, createPayment, createTaxedInvoice } from '../support/accounting';
 import { createTestOrganization } from '../support/clients';
 import { setUpTestApi } from '../support/testApi';
 import { fillFields, launchApp, pressButtons, searchAndSelect } from '../support/testApp';
@@ -54,10 +54,7 @@ test('Acceptance check 3: Invoice payments', async () => {
 
 test('Acceptance check 4: Trial balance', async () => {
     const admin = await createTestOrganization(api);
-    const invoice = await createIssuedInvoice(admin, {
-        lines: [{ desc: 'Cement', qty: 2, unitPrice: 5000 }],
-        taxRate: 10,
-    });
+    const invoice = await createTaxedInvoice(admin);
     await createPayment(admin, invoice, { amount: 6000 });
     await createPayment(admin, invoice, { amount: 5000 });
     await launchApp(admin);

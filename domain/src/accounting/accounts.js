@@ -17,6 +17,14 @@ export const ACCOUNT_TYPE_LABELS = {
     expense: 'Expense',
 };
 
+export const ACCOUNT_TYPE_HEADINGS = {
+    asset: 'Assets',
+    liability: 'Liabilities',
+    equity: 'Equity',
+    income: 'Income',
+    expense: 'Expenses',
+};
+
 export const ACCOUNT_TYPES = Object.keys(ACCOUNT_TYPE_LABELS);
 
 export const CASH_FLOW_CATEGORY_LABELS = {

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { defineResource } from '../defineResource.js';
 import { amountSchema, idSchema, yearSchema } from '../fields.js';
 import { filterById, filterByValue } from '../filters.js';
+import { sumAmountColumns } from './accountOutline.js';
 
 const MONTH_COUNT = 12;
 const FAVOURABLE_SIGN_BY_TYPE = { income: 1, expense: -1 };
@@ -16,6 +17,17 @@ export const spreadYearlyAmount = (yearlyAmount) => {
     const baseAmount = Math.floor(yearlyAmount / MONTH_COUNT);
     const remainder = yearlyAmount - baseAmount * MONTH_COUNT;
     return EMPTY_MONTHLY_AMOUNTS.map((_, index) => baseAmount + (index < remainder ? 1 : 0));
+};
+
+/** Returns income minus expenses for each column of `rows`, which have `type` and `amounts`. */
+export const calculateNetProfits = (rows, columnCount) => {
+    const sumType = (type) =>
+        sumAmountColumns(
+            rows.filter((row) => row.type === type),
+            columnCount,
+        );
+    const expenses = sumType('expense');
+    return sumType('income').map((income, index) => income - expenses[index]);
 };
 
 /** `outcome` is 'favourable' or 'unfavourable'; it is null on budget, and for other account types. */

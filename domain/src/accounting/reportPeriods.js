@@ -2,7 +2,7 @@
 import { addCalendarDays, addCalendarMonths, getMonthEnd, getMonthStart } from '../dates.js';
 import { RuleViolationError } from '../errors.js';
 import { MIN_DATE } from '../limits.js';
-import { getFiscalMonthIndex, getFiscalYearStart } from './fiscalYears.js';
+import { getFiscalMonthIndex, getFiscalYearRange, getFiscalYearStart } from './fiscalYears.js';
 
 const MAX_COMPARED_MONTH_COUNT = 24;
 
@@ -42,7 +42,7 @@ export const resolvePeriod = (query, today, fiscalStartMonth) => {
 };
 
 /** The first and last periods are partial when `from` or `to` falls inside a month. */
-export const splitPeriodByMonth = ({ from, to }) => {
+const splitPeriodByMonth = ({ from, to }) => {
     const periods = [];
     for (let start = from; start <= to; start = addCalendarMonths(getMonthStart(start), 1)) {
         const monthEnd = getMonthEnd(start);
@@ -50,6 +50,9 @@ export const splitPeriodByMonth = ({ from, to }) => {
     }
     return periods;
 };
+
+export const listFiscalMonths = (fiscalYear, fiscalStartMonth) =>
+    splitPeriodByMonth(getFiscalYearRange(fiscalYear, fiscalStartMonth));
 
 /** A period that ends with February also ends with it in a leap year. */
 const getPreviousYearPeriod = ({ from, to }) => {

@@ -1,5 +1,11 @@
-// StatusIndicator's props for invoices and journal entries.
+// StatusIndicator's props for invoices, journal entries and obligations.
 import { isInvoiceOverdue } from '@firmstead/domain/accounting/invoices';
+import {
+    deriveObligationStatus,
+    isObligationDueSoon,
+} from '@firmstead/domain/accounting/obligations';
+import { countDaysBetween } from '@firmstead/domain/dates';
+import { formatCount } from '@firmstead/domain/text';
 
 const INVOICE_STATUSES = {
     draft: { label: 'Draft', tone: 'neutral' },
@@ -15,9 +21,25 @@ const ENTRY_STATUSES = {
     reversed: { label: 'Reversed', tone: 'warning' },
 };
 
+const OBLIGATION_STATUSES = {
+    open: { label: 'Open', tone: 'info' },
+    overdue: { label: 'Overdue', tone: 'danger', isHighlighted: true },
+    filed: { label: 'Filed', tone: 'success' },
+};
+
 export const getInvoiceStatus = (invoice, today) =>
     isInvoiceOverdue(invoice, today)
         ? { label: 'Overdue', tone: 'danger' }
         : INVOICE_STATUSES[invoice.status];
 
 export const getEntryStatus = (entry) => ENTRY_STATUSES[entry.status];
+
+/** Adds `isHighlighted` when the obligation is overdue or due soon. */
+export const getObligationStatus = (obligation, today) => {
+    if (!isObligationDueSoon(obligation, today)) {
+        return OBLIGATION_STATUSES[deriveObligationStatus(obligation, today)];
+    }
+    const dayCount = countDaysBetween(today, obligation.dueDate);
+    const label = dayCount === 0 ? 'Due today' : `Due in ${formatCount(dayCount, 'day')}`;
+    return { label, tone: 'warning', isHighlighted: true };
+};

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { getAttachmentUrl } from '@firmstead/domain/attachments/attachments';
 import { useAttachment } from '../../hooks/useAttachment';
 import { useFileExport } from '../../hooks/useFileExport';
-import { colors, panelStyle } from '../../theme/tokens';
+import { panelStyle, spacing } from '../../theme/tokens';
 import { formatNumber } from '../../utils/numberFormat';
 import ListRow from '../ui/ListRow';
+import ProgressIndicator from '../ui/ProgressIndicator';
 import ToolbarButton from '../ui/ToolbarButton';
 
 const BYTES_PER_KILOBYTE = 1024;
@@ -50,7 +51,7 @@ const AttachedFileRow = ({ attachmentId, onRemove }) => {
             />
             {onRemove && <ToolbarButton icon="close" label="Remove file" onPress={onRemove} />}
             {progress !== undefined && (
-                <View style={[styles.progress, { width: `${progress * 100}%` }]} />
+                <ProgressIndicator label="Upload" value={progress} style={styles.progress} />
             )}
         </View>
     );
@@ -59,7 +60,7 @@ const AttachedFileRow = ({ attachmentId, onRemove }) => {
 const styles = StyleSheet.create({
     tile: { ...panelStyle, alignItems: 'center', flexDirection: 'row' },
     row: { flex: 1 },
-    progress: { backgroundColor: colors.accent, bottom: 0, height: 3, position: 'absolute' },
+    progress: { marginRight: spacing.lg, width: 80 },
 });
 
 export default AttachedFileRow;

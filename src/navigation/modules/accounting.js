@@ -1,11 +1,19 @@
 import { hasRolePermission } from '@firmstead/domain/permissions';
-import AccountFormDialog from '../../components/accounting/AccountFormDialog';
+import AccountFormDialog from '../../components/accounting/accounts/AccountFormDialog';
+import ObligationFormDialog from '../../components/accounting/obligations/ObligationFormDialog';
+import AccountLedgerScreen from '../../screens/accounting/AccountLedgerScreen';
 import AccountTreeScreen from '../../screens/accounting/AccountTreeScreen';
+import BudgetFormScreen from '../../screens/accounting/BudgetFormScreen';
+import BudgetScreen from '../../screens/accounting/BudgetScreen';
+import CreditNoteListScreen from '../../screens/accounting/CreditNoteListScreen';
+import CustomerStatementScreen from '../../screens/accounting/CustomerStatementScreen';
 import InvoiceFormScreen from '../../screens/accounting/InvoiceFormScreen';
 import InvoiceListScreen from '../../screens/accounting/InvoiceListScreen';
 import JournalFormScreen from '../../screens/accounting/JournalFormScreen';
 import JournalListScreen from '../../screens/accounting/JournalListScreen';
-import TrialBalanceScreen from '../../screens/accounting/TrialBalanceScreen';
+import ObligationListScreen from '../../screens/accounting/ObligationListScreen';
+import PaymentListScreen from '../../screens/accounting/PaymentListScreen';
+import ReportScreen from '../../screens/accounting/ReportScreen';
 
 export const accountingModule = {
     label: 'Accounting',
@@ -34,21 +42,53 @@ export const accountingModule = {
             permission: 'invoices.read',
         },
         {
+            name: 'Budgets',
+            label: 'Budgets',
+            icon: 'table-large',
+            component: BudgetScreen,
+            permission: 'budgets.read',
+        },
+        {
             name: 'Reports',
             label: 'Reports',
             icon: 'chart-box-outline',
-            component: TrialBalanceScreen,
+            component: ReportScreen,
             permission: 'reports.read',
+        },
+        {
+            name: 'Compliance',
+            label: 'Compliance',
+            icon: 'calendar-check-outline',
+            component: ObligationListScreen,
+            permission: 'obligations.read',
         },
     ],
     screens: [
         { name: 'JournalForm', component: JournalFormScreen, permission: 'journal.create' },
         { name: 'InvoiceForm', component: InvoiceFormScreen, permission: 'invoices.create' },
+        { name: 'BudgetForm', component: BudgetFormScreen, permission: 'budgets.update' },
+        { name: 'AccountLedger', component: AccountLedgerScreen, permission: 'reports.read' },
+        { name: 'Payments', component: PaymentListScreen, permission: 'payments.read' },
+        { name: 'CreditNotes', component: CreditNoteListScreen, permission: 'credit-notes.read' },
+        {
+            name: 'CustomerStatement',
+            component: CustomerStatementScreen,
+            permission: 'invoices.read',
+        },
     ],
-    recordRoutes: { journal: 'Journal', invoices: 'Invoices' },
+    recordRoutes: {
+        accounts: 'AccountLedger',
+        journal: 'Journal',
+        invoices: 'Invoices',
+        payments: 'Payments',
+        'credit-notes': 'CreditNotes',
+        obligations: 'Compliance',
+    },
     recordForms: {
         accounts: { dialog: AccountFormDialog },
         journal: { routeName: 'JournalForm' },
         invoices: { routeName: 'InvoiceForm' },
+        budgets: { routeName: 'BudgetForm' },
+        obligations: { dialog: ObligationFormDialog },
     },
 };

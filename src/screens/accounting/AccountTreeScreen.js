@@ -1,10 +1,8 @@
 // The chart of accounts as a tree under each account type.
 import { useState } from 'react';
 
-import { ACCOUNT_TYPES } from '@firmstead/domain/accounting/accounts';
-import { flattenTree } from '@firmstead/domain/trees';
-import AccountTreeRow from '../../components/accounting/AccountTreeRow';
-import { ACCOUNT_TYPE_HEADINGS } from '../../components/accounting/accountTypeHeadings';
+import AccountTreeRow from '../../components/accounting/accounts/AccountTreeRow';
+import { buildAccountTreeRows } from '../../components/accounting/accounts/accountTreeRows';
 import ListControls from '../../components/records/ListControls';
 import EmptyListMessage from '../../components/ui/EmptyListMessage';
 import ListPane from '../../components/ui/ListPane';
@@ -23,12 +21,6 @@ const VIEWS = [
     { value: 'cash', label: 'Cash', query: { isCash: true } },
     { value: 'archived', label: 'Archived', query: { archived: true } },
 ];
-
-const buildRows = (accounts) =>
-    ACCOUNT_TYPES.flatMap((type) => {
-        const tree = flattenTree(accounts.filter((account) => account.type === type));
-        return tree.length > 0 ? [{ id: type, heading: ACCOUNT_TYPE_HEADINGS[type] }, ...tree] : [];
-    });
 
 const renderRow = (row) =>
     row.heading ? (
@@ -73,7 +65,7 @@ const AccountTreeScreen = ({ navigation, route }) => {
             <ListPane controls={controls} isNarrow={isCompact}>
                 <LoadBoundary loadState={list}>
                     <VirtualList
-                        rows={buildRows(list.records)}
+                        rows={buildAccountTreeRows(list.records)}
                         renderRow={renderRow}
                         loadState={list}
                         getItemType={(row) => (row.heading ? 'heading' : 'account')}

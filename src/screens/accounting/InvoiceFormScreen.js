@@ -2,7 +2,7 @@
 import { getDefaultDueDate } from '@firmstead/domain/accounting/invoices';
 import InvoiceLinesEditor, {
     EMPTY_INVOICE_LINE,
-} from '../../components/accounting/InvoiceLinesEditor';
+} from '../../components/accounting/invoices/InvoiceLinesEditor';
 import { buildIssueCommand } from '../../components/accounting/ledgerCommands';
 import { useDraftFormScreen } from '../../components/accounting/useDraftFormScreen';
 import RecordSelectField from '../../components/records/RecordSelectField';

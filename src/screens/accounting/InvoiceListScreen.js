@@ -1,10 +1,16 @@
 import { UNPAID_INVOICE_STATUSES } from '@firmstead/domain/accounting/invoices';
 import { addCalendarDays } from '@firmstead/domain/dates';
 import { formatAmount } from '@firmstead/domain/money';
-import InvoiceDetailPane from '../../components/accounting/InvoiceDetailPane';
+import InvoiceDetailPane from '../../components/accounting/invoices/InvoiceDetailPane';
+import {
+    CREDIT_NOTE_TYPE,
+    PAYMENT_TYPE,
+} from '../../components/accounting/settlements/settlementTypes';
 import { getInvoiceStatus } from '../../components/accounting/statuses';
 import RecordBrowser from '../../components/records/RecordBrowser';
+import OverflowMenu from '../../components/ui/OverflowMenu';
 import StatusIndicator from '../../components/ui/StatusIndicator';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { formatDate, formatShortDate } from '../../utils/dateFormat';
@@ -52,14 +58,34 @@ const buildColumns = (today) => [
     },
 ];
 
+const describeInvoice = ({ number, status, dueDate, settledDate }, today) => {
+    if (status === 'draft' || status === 'void') {
+        return number ?? 'Not issued yet';
+    }
+    return settledDate
+        ? `${number} · paid ${formatShortDate(settledDate, today)}`
+        : `${number} · due ${formatShortDate(dueDate, today)}`;
+};
+
+const SettlementListsMenu = () => {
+    const { openRoute } = useRecordNavigation();
+    const items = [
+        { label: 'All payments', icon: PAYMENT_TYPE.icon, onPress: () => openRoute('Payments') },
+        {
+            label: 'All credit notes',
+            icon: CREDIT_NOTE_TYPE.icon,
+            onPress: () => openRoute('CreditNotes'),
+        },
+    ];
+    return <OverflowMenu icon="cash-multiple" label="Payments and credit notes" items={items} />;
+};
+
 const InvoiceListScreen = () => {
     const { today } = useSession();
     const { isExpanded } = useWindowSizeClass();
     const getRowProps = (invoice) => ({
         title: invoice.customerName,
-        subtitle: invoice.number
-            ? `${invoice.number} · due ${formatShortDate(invoice.dueDate, today)}`
-            : 'Not issued yet',
+        subtitle: describeInvoice(invoice, today),
         value: formatAmount(invoice.total),
         status: getInvoiceStatus(invoice, today),
     });
@@ -70,6 +96,7 @@ const InvoiceListScreen = () => {
             title="Invoices"
             addLabel="New invoice"
             emptyHint="Bill a customer, and the books update themselves."
+            toolbarActions={<SettlementListsMenu />}
             views={buildViews(today)}
             columns={[...buildColumns(today), ...(isExpanded ? [BALANCE_COLUMN] : [])]}
             getRowProps={getRowProps}

@@ -3,10 +3,10 @@ import { calculateEntryTotals, findPostingError } from '@firmstead/domain/accoun
 import { formatAmount } from '@firmstead/domain/money';
 import JournalLinesEditor, {
     EMPTY_JOURNAL_LINE,
-} from '../../components/accounting/JournalLinesEditor';
+} from '../../components/accounting/journal/JournalLinesEditor';
+import { useEnteredJournalLines } from '../../components/accounting/journal/useEnteredJournalLines';
 import { buildPostCommand } from '../../components/accounting/ledgerCommands';
 import { useDraftFormScreen } from '../../components/accounting/useDraftFormScreen';
-import { useEnteredJournalLines } from '../../components/accounting/useEnteredJournalLines';
 import Banner from '../../components/ui/Banner';
 import DateInputField from '../../components/ui/DateInputField';
 import FieldRow from '../../components/ui/FieldRow';

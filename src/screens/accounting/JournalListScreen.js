@@ -1,5 +1,5 @@
 import { formatAmount } from '@firmstead/domain/money';
-import JournalDetailPane from '../../components/accounting/JournalDetailPane';
+import JournalDetailPane from '../../components/accounting/journal/JournalDetailPane';
 import { getEntryStatus } from '../../components/accounting/statuses';
 import RecordBrowser from '../../components/records/RecordBrowser';
 import StatusIndicator from '../../components/ui/StatusIndicator';

@@ -1,7 +1,7 @@
 import { isProfitAndLossAccount } from '@firmstead/domain/accounting/accounts';
 import { EMPTY_MONTHLY_AMOUNTS } from '@firmstead/domain/accounting/budgets';
-import { getFiscalYear, getFiscalYearRange } from '@firmstead/domain/accounting/fiscalYears';
-import { splitPeriodByMonth } from '@firmstead/domain/accounting/reportPeriods';
+import { getFiscalYear } from '@firmstead/domain/accounting/fiscalYears';
+import { listFiscalMonths } from '@firmstead/domain/accounting/reportPeriods';
 import { RuleViolationError } from '@firmstead/domain/errors';
 import { indexByField } from '@firmstead/domain/objects';
 import { getPostableAccount } from './accounts.service.js';
@@ -25,7 +25,7 @@ export const createBudget = async (context, input) => {
 export const getBudgetVariance = async (context, query) => {
     const { fiscalStartMonth } = context.organization;
     const fiscalYear = query.fiscalYear ?? getFiscalYear(context.today, fiscalStartMonth);
-    const months = splitPeriodByMonth(getFiscalYearRange(fiscalYear, fiscalStartMonth));
+    const months = listFiscalMonths(fiscalYear, fiscalStartMonth);
     const budgets = indexByField(await findBudgetsOfYear(context, fiscalYear), 'accountId');
 
     const isReported = (row) =>

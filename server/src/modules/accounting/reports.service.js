@@ -59,6 +59,7 @@ export const getProfitAndLoss = async (context, query) => {
         }));
     return {
         ...summary,
+        comparison: query.comparison,
         comparisons,
         rows,
         parentAccounts: await findParentAccounts(context, rows),

@@ -1,0 +1,32 @@
+// One account of flattenTree, indented by its depth, with its own balance.
+import { formatAmount } from '@firmstead/domain/money';
+import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
+import { spacing } from '../../../theme/tokens';
+import SyncBadge from '../../sync/SyncBadge';
+import AppText from '../../ui/AppText';
+import ListRow from '../../ui/ListRow';
+
+const AccountTreeRow = ({ account }) => {
+    const { getRecordLink } = useRecordNavigation();
+    const isEmptyParent = account.hasChildren && account.balance === 0;
+
+    return (
+        <ListRow
+            leading={
+                <AppText
+                    variant="secondary"
+                    isNumeric
+                    style={{ marginLeft: account.depth * spacing.lg }}
+                >
+                    {account.code}
+                </AppText>
+            }
+            title={account.name}
+            value={isEmptyParent ? undefined : formatAmount(account.balance)}
+            trailing={<SyncBadge record={account} />}
+            onPress={getRecordLink('accounts', account.id)}
+        />
+    );
+};
+
+export default AccountTreeRow;

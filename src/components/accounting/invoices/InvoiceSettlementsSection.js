@@ -1,0 +1,38 @@
+// An invoice's payments or credit notes. `settlementType` is one of settlementTypes.js.
+import { formatAmount } from '@firmstead/domain/money';
+import { useCompleteRecordList } from '../../../hooks/useRecordList';
+import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
+import { formatDate } from '../../../utils/dateFormat';
+import ListRow from '../../ui/ListRow';
+import ListSection from '../../ui/ListSection';
+import LoadBoundary from '../../ui/LoadBoundary';
+
+const InvoiceSettlementsSection = ({ invoice, settlementType }) => {
+    const { resourceName, title, icon, getLabel, getStatus } = settlementType;
+    const { records, ...loadState } = useCompleteRecordList(resourceName, {
+        invoiceId: invoice.id,
+        sort: 'date',
+    });
+    const { getRecordLink } = useRecordNavigation();
+
+    if (records.length === 0) {
+        return invoice[settlementType.invoiceField] > 0 && <LoadBoundary loadState={loadState} />;
+    }
+    return (
+        <ListSection title={title}>
+            {records.map((settlement) => (
+                <ListRow
+                    key={settlement.id}
+                    icon={icon}
+                    title={getLabel(settlement)}
+                    subtitle={`${formatDate(settlement.date)} · entry ${settlement.entryNumber}`}
+                    value={formatAmount(settlement.amount)}
+                    status={getStatus?.(settlement)}
+                    onPress={getRecordLink(resourceName, settlement.id)}
+                />
+            ))}
+        </ListSection>
+    );
+};
+
+export default InvoiceSettlementsSection;

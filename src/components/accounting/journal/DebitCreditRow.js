@@ -1,0 +1,57 @@
+// An account with its debit and credit: in two columns, or on a compact window as "Dr" and "Cr".
+import { formatAmount } from '@firmstead/domain/money';
+import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
+import { formatNonZeroAmount } from '../../../utils/numberFormat';
+import ListRow from '../../ui/ListRow';
+import TableHeader from '../../ui/TableHeader';
+import TableRow from '../../ui/TableRow';
+
+const COLUMNS = [
+    { title: 'Account', renderCell: ({ title }) => title },
+    {
+        title: 'Debit',
+        width: 150,
+        isNumeric: true,
+        renderCell: ({ debit }) => formatNonZeroAmount(debit),
+    },
+    {
+        title: 'Credit',
+        width: 150,
+        isNumeric: true,
+        renderCell: ({ credit }) => formatNonZeroAmount(credit),
+    },
+];
+
+const formatSides = (debit, credit) =>
+    [debit && `${formatAmount(debit)} Dr`, credit && `${formatAmount(credit)} Cr`]
+        .filter(Boolean)
+        .join('\n') || formatAmount(0);
+
+export const DebitCreditHeader = () => {
+    const { isCompact } = useWindowSizeClass();
+    return <TableHeader columns={isCompact ? COLUMNS.slice(0, 1) : COLUMNS} />;
+};
+
+const DebitCreditRow = ({ title, debit, credit, isTotal, onPress }) => {
+    const { isCompact } = useWindowSizeClass();
+    const label = `${title}: debit ${formatAmount(debit)}, credit ${formatAmount(credit)}`;
+    return isCompact ? (
+        <ListRow
+            label={label}
+            title={title}
+            value={formatSides(debit, credit)}
+            hasChevron={false}
+            onPress={onPress}
+        />
+    ) : (
+        <TableRow
+            label={label}
+            columns={COLUMNS}
+            row={{ title, debit, credit }}
+            textVariant={isTotal ? 'strong' : 'body'}
+            onPress={onPress}
+        />
+    );
+};
+
+export default DebitCreditRow;

@@ -1,0 +1,54 @@
+// The records that a journal entry came from or led to.
+import RecordLinkRow from '../../records/RecordLinkRow';
+import ListSection from '../../ui/ListSection';
+import { CREDIT_NOTE_TYPE, PAYMENT_TYPE } from '../settlements/settlementTypes';
+
+const SETTLEMENT_LINKS = {
+    payment: {
+        resourceName: 'payments',
+        icon: PAYMENT_TYPE.icon,
+        subtitle: 'The payment behind this entry',
+    },
+    credit_note: {
+        resourceName: 'credit-notes',
+        icon: CREDIT_NOTE_TYPE.icon,
+        subtitle: 'The credit behind this entry',
+    },
+};
+
+const JournalLinksSection = ({ entry }) => {
+    const settlementLink = SETTLEMENT_LINKS[entry.sourceType];
+    const links = [
+        { ...settlementLink, id: settlementLink && entry.sourceId },
+        {
+            resourceName: 'invoices',
+            id: entry.invoiceId,
+            icon: 'file-document-outline',
+            subtitle: 'The invoice behind this entry',
+        },
+        {
+            resourceName: 'journal',
+            id: entry.reversalOf,
+            icon: 'undo',
+            subtitle: 'The entry that this one reverses',
+        },
+        {
+            resourceName: 'journal',
+            id: entry.reversedBy,
+            icon: 'undo',
+            subtitle: 'The reversal of this entry',
+        },
+    ].filter(({ id }) => id);
+
+    return (
+        links.length > 0 && (
+            <ListSection title="Related">
+                {links.map((link) => (
+                    <RecordLinkRow key={link.id} {...link} />
+                ))}
+            </ListSection>
+        )
+    );
+};
+
+export default JournalLinksSection;

@@ -1,0 +1,107 @@
+// A period's `movements` with their running balance. `report` is the result of a data hook.
+import { StyleSheet, View } from 'react-native';
+
+import { formatAmount } from '@firmstead/domain/money';
+import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
+import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
+import { formatDate } from '../../../utils/dateFormat';
+import { formatNonZeroAmount } from '../../../utils/numberFormat';
+import AppText from '../../ui/AppText';
+import EmptyListMessage from '../../ui/EmptyListMessage';
+import ListPane from '../../ui/ListPane';
+import ListRow from '../../ui/ListRow';
+import LoadBoundary from '../../ui/LoadBoundary';
+import MetricPanel from '../../ui/MetricPanel';
+import TableHeader from '../../ui/TableHeader';
+import TableRow from '../../ui/TableRow';
+import VirtualList from '../../ui/VirtualList';
+import ControlStack from './ControlStack';
+import PeriodControls from './PeriodControls';
+
+const buildNumericColumn = (title, renderCell) => ({
+    title,
+    renderCell,
+    isNumeric: true,
+    width: 124,
+});
+
+const buildColumns = ([debitTitle, creditTitle]) => [
+    { title: 'Date', width: 100, renderCell: ({ date }) => formatDate(date) },
+    { title: 'Reference', width: 92, renderCell: ({ reference }) => reference },
+    { title: 'Details', renderCell: ({ description }) => description },
+    buildNumericColumn(debitTitle, ({ debit }) => formatNonZeroAmount(debit)),
+    buildNumericColumn(creditTitle, ({ credit }) => formatNonZeroAmount(credit)),
+    buildNumericColumn('Balance', ({ balance }) => formatAmount(balance)),
+];
+
+const buildMetrics = ({ openingBalance, closingBalance }) => [
+    { label: 'Opening balance', value: formatAmount(openingBalance) },
+    { label: 'Change', value: formatAmount(closingBalance - openingBalance) },
+    { label: 'Closing balance', value: formatAmount(closingBalance) },
+];
+
+const MovementListRow = ({ movement, onPress }) => (
+    <ListRow
+        title={movement.description}
+        subtitle={`${formatDate(movement.date)} · ${movement.reference}`}
+        trailing={
+            <View style={styles.amounts}>
+                <AppText isNumeric>
+                    {movement.debit
+                        ? `${formatAmount(movement.debit)} Dr`
+                        : `${formatAmount(movement.credit)} Cr`}
+                </AppText>
+                <AppText variant="secondary" isNumeric>
+                    Balance {formatAmount(movement.balance)}
+                </AppText>
+            </View>
+        }
+        hasChevron={false}
+        onPress={onPress}
+    />
+);
+
+const RunningBalancePane = ({ report, movements, sideTitles, period, onPeriodChange }) => {
+    const { isCompact, isExpanded } = useWindowSizeClass();
+    const { getRecordLink } = useRecordNavigation();
+    const columns = buildColumns(sideTitles);
+
+    const renderRow = (movement) => {
+        const onPress = getRecordLink(movement.resourceName, movement.recordId);
+        return isExpanded ? (
+            <TableRow columns={columns} row={movement} onPress={onPress} />
+        ) : (
+            <MovementListRow movement={movement} onPress={onPress} />
+        );
+    };
+    const controls = (
+        <ControlStack>
+            <PeriodControls period={period} onChange={onPeriodChange} />
+            {report.data && (
+                <MetricPanel metrics={buildMetrics(report.data).slice(isCompact ? 1 : 0)} />
+            )}
+        </ControlStack>
+    );
+
+    return (
+        <ListPane controls={controls} isNarrow={isCompact}>
+            <LoadBoundary loadState={report}>
+                {isExpanded && movements.length > 0 && <TableHeader columns={columns} />}
+                <VirtualList
+                    rows={movements}
+                    renderRow={renderRow}
+                    loadState={report}
+                    ListEmptyComponent={
+                        <EmptyListMessage message="Nothing was posted in this period. Try a longer one." />
+                    }
+                />
+            </LoadBoundary>
+        </ListPane>
+    );
+};
+
+const styles = StyleSheet.create({
+    amounts: { alignItems: 'flex-end', gap: 1 },
+});
+
+export default RunningBalancePane;

@@ -1,0 +1,80 @@
+// A virtualized grid that scrolls sideways under its first column. `columns` have a `title`, and
+// all but the first a `width`. `renderRow` and `footer` give FrozenColumnRows.
+// Other props go to VirtualList.
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+
+import { sumField } from '@firmstead/domain/objects';
+import { FrozenColumnContext } from '../../context/FrozenColumnContext';
+import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import { colors } from '../../theme/tokens';
+import FrozenColumnRow from './FrozenColumnRow';
+import GridCell from './GridCell';
+import VirtualList from './VirtualList';
+
+const MIN_FROZEN_WIDTH = 126;
+// The frozen column's width when the other columns do not fit, by window size class.
+const OVERFLOW_FROZEN_WIDTHS = { compact: 150, regular: 260 };
+
+const calculateColumnLayout = ([, ...scrollingColumns], viewportWidth, isCompact) => {
+    const scrollingWidth = sumField(scrollingColumns, 'width');
+    const remainingWidth = viewportWidth - scrollingWidth;
+    const isScrollable = remainingWidth < MIN_FROZEN_WIDTH;
+    const frozenWidth = isScrollable
+        ? OVERFLOW_FROZEN_WIDTHS[isCompact ? 'compact' : 'regular']
+        : remainingWidth;
+    return {
+        scrollingColumns,
+        isScrollable,
+        frozenWidth,
+        contentWidth: frozenWidth + scrollingWidth,
+    };
+};
+
+const renderTitle = ({ title, isNumeric }) => (
+    <GridCell text={title} variant="column" isNumeric={isNumeric} />
+);
+
+const FrozenColumnList = ({ columns, footer, ...listProps }) => {
+    const { isCompact } = useWindowSizeClass();
+    const [viewportWidth, setViewportWidth] = useState(0);
+    const scrollX = useSharedValue(0);
+    const handleScroll = useAnimatedScrollHandler((event) => {
+        scrollX.value = event.contentOffset.x;
+    });
+
+    const [frozenColumn, ...scrollingColumns] = columns;
+    const layout = useMemo(
+        () => ({ ...calculateColumnLayout(columns, viewportWidth, isCompact), scrollX }),
+        [columns, viewportWidth, isCompact, scrollX],
+    );
+
+    return (
+        <Animated.ScrollView
+            horizontal
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+            onScroll={handleScroll}
+        >
+            <View style={{ width: layout.contentWidth }}>
+                <FrozenColumnContext value={layout}>
+                    <FrozenColumnRow
+                        frozenCell={renderTitle(frozenColumn)}
+                        cells={scrollingColumns.map(renderTitle)}
+                        isMuted
+                    />
+                    <VirtualList {...listProps} />
+                    {footer && <View style={styles.footer}>{footer}</View>}
+                </FrozenColumnContext>
+            </View>
+        </Animated.ScrollView>
+    );
+};
+
+const styles = StyleSheet.create({
+    footer: { borderTopColor: colors.border, borderTopWidth: 1 },
+});
+
+export default FrozenColumnList;

@@ -1,0 +1,38 @@
+// A cell of a FrozenColumnRow: `text` over an optional `caption`. Other props go to AppText.
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '../../theme/tokens';
+import AppText from './AppText';
+import RowContainer from './RowContainer';
+
+const GridCell = ({ text, caption, label, depth = 0, isNumeric, onPress, ...textProps }) => (
+    <RowContainer
+        label={label}
+        style={[styles.cell, { paddingLeft: spacing.md * (isNumeric ? 0 : depth + 1) }]}
+        onPress={onPress}
+    >
+        <View style={[styles.content, isNumeric && styles.numeric]}>
+            <AppText
+                isNumeric={isNumeric}
+                adjustsFontSizeToFit={isNumeric}
+                numberOfLines={isNumeric ? 1 : 3}
+                {...textProps}
+            >
+                {text}
+            </AppText>
+            {caption && (
+                <AppText variant="status" tone="accent" isNumeric>
+                    {caption}
+                </AppText>
+            )}
+        </View>
+    </RowContainer>
+);
+
+const styles = StyleSheet.create({
+    cell: { flexGrow: 1, minHeight: sizes.touchTarget, paddingRight: spacing.md },
+    content: { flex: 1 },
+    numeric: { alignItems: 'flex-end' },
+});
+
+export default GridCell;

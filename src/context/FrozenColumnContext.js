@@ -1,0 +1,4 @@
+// The scroll offset and column layout that a FrozenColumnList shares with its rows.
+import { createContext } from 'react';
+
+export const FrozenColumnContext = createContext(null);

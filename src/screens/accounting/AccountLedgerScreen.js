@@ -1,0 +1,77 @@
+// The postings of the account `selectedId`. Optional params are `from`, `to` and `includeSubaccounts`.
+import { getAccountTitle } from '@firmstead/domain/accounting/accounts';
+import { MAX_PAGE_SIZE } from '@firmstead/domain/limits';
+import RunningBalancePane from '../../components/accounting/reports/RunningBalancePane';
+import { usePeriod } from '../../components/accounting/reports/usePeriod';
+import ExportMenu from '../../components/files/ExportMenu';
+import ScreenLayout from '../../components/ui/ScreenLayout';
+import ToolbarAction from '../../components/ui/ToolbarAction';
+import { formatReportSubtitle } from '../../documents/accounting/periodFormat';
+import {
+    buildRunningBalanceTable,
+    convertLedgerRowToMovement,
+    LEDGER_SIDE_TITLES,
+} from '../../documents/accounting/runningBalanceTable';
+import { useComputedPages } from '../../hooks/useComputedPages';
+import { usePermission } from '../../hooks/usePermission';
+import { useReferencedRecord } from '../../hooks/useRecord';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useSession } from '../../hooks/useSession';
+
+const AccountLedgerScreen = ({ route }) => {
+    const { selectedId: accountId, includeSubaccounts = false } = route.params;
+    const { organization } = useSession();
+    const { openRecordForm } = useRecordNavigation();
+    const canEdit = usePermission('accounts.update');
+    const account = useReferencedRecord('accounts', accountId);
+    const [period, setPeriod] = usePeriod();
+    const ledger = useComputedPages('/reports/account-ledger', {
+        accountId,
+        includeSubaccounts,
+        from: period.from,
+        to: period.to,
+        limit: MAX_PAGE_SIZE,
+    });
+
+    const movements = ledger.rows.map(convertLedgerRowToMovement);
+    const accountTitle = account ? getAccountTitle(account) : 'Account';
+    const title = includeSubaccounts ? `${accountTitle} and sub-accounts` : accountTitle;
+
+    const buildTable = () => ({
+        title,
+        subtitle: formatReportSubtitle(period, organization.currency),
+        ...buildRunningBalanceTable(ledger.data, [...movements].reverse(), LEDGER_SIDE_TITLES),
+    });
+    const incompleteReason = ledger.data
+        ? 'Scroll to the end first, or choose a shorter period'
+        : 'Nothing to share yet';
+    const actions = (
+        <>
+            <ExportMenu
+                buildTable={buildTable}
+                disabledReason={!ledger.isComplete && incompleteReason}
+            />
+            {canEdit && account && (
+                <ToolbarAction
+                    icon="pencil-outline"
+                    label="Edit account"
+                    onPress={() => openRecordForm('accounts', { record: account })}
+                />
+            )}
+        </>
+    );
+
+    return (
+        <ScreenLayout title={title} actions={actions}>
+            <RunningBalancePane
+                report={ledger}
+                movements={movements}
+                sideTitles={LEDGER_SIDE_TITLES}
+                period={period}
+                onPeriodChange={setPeriod}
+            />
+        </ScreenLayout>
+    );
+};
+
+export default AccountLedgerScreen;

@@ -1,0 +1,95 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+    createCustomer,
+    createDraftInvoice,
+    createPayment,
+    createTaxedInvoice,
+} from '../../../test/support/accounting';
+import { readSharedFile } from '../../../test/support/attachments';
+import { createTestOrganization } from '../../../test/support/clients';
+import { listRerenderedInputs } from '../../../test/support/rerenderedInputs';
+import { setUpTestApi } from '../../../test/support/testApi';
+import { fillFields, launchApp, pressButtons, pressMenuItem } from '../../../test/support/testApp';
+
+const api = setUpTestApi();
+let admin;
+let customerId;
+
+beforeEach(async () => {
+    admin = await createTestOrganization(api);
+    customerId = (await createCustomer(admin, { name: 'Padma Textiles', address: 'Old mill' })).id;
+});
+
+const openInvoice = async () => {
+    const device = await launchApp(admin);
+    await pressButtons('Accounting', 'Invoices', /Padma Textiles/);
+    return device;
+};
+
+test('a credit note reduces the balance', async () => {
+    await createTaxedInvoice(admin, { customerId });
+    await openInvoice();
+    await pressMenuItem('Add credit note');
+
+    await fillFields({ Amount: '22' });
+    await pressButtons('Issue credit note');
+
+    expect(await screen.findByLabelText('Balance: 88.00')).toBeOnTheScreen();
+});
+
+test('a write-off defaults to the whole balance', async () => {
+    await createTaxedInvoice(admin, { customerId });
+    await openInvoice();
+
+    await pressMenuItem('Write off');
+    await pressButtons('Write off');
+
+    expect(await screen.findByLabelText('Balance: 0.00')).toBeOnTheScreen();
+});
+
+test('reversing a payment restores the balance', async () => {
+    const invoice = await createTaxedInvoice(admin, { customerId });
+    await createPayment(admin, invoice, { amount: 6000, method: 'Cheque' });
+    await openInvoice();
+
+    await pressButtons(/Cheque/, 'Reverse', 'Reverse payment', 'Back');
+
+    expect(await screen.findByLabelText('Balance: 110.00')).toBeOnTheScreen();
+});
+
+test('the invoice PDF has the customer’s address as it was at issue', async () => {
+    await createTaxedInvoice(admin, { customerId });
+    await admin.patch(`/customers/${customerId}`, { address: 'New mill' });
+    const device = await openInvoice();
+
+    await pressButtons('Share PDF');
+
+    expect(await waitFor(() => readSharedFile(device))).toMatchObject({
+        name: 'INV-00001.pdf',
+        text: expect.stringContaining('Old mill'),
+    });
+});
+
+test('the statement PDF lists the customer’s invoice', async () => {
+    await createTaxedInvoice(admin, { customerId });
+    const device = await openInvoice();
+    await pressMenuItem('Customer statement');
+    await screen.findByLabelText('Closing balance: 110.00');
+
+    await pressButtons('Share PDF');
+
+    expect(await waitFor(() => readSharedFile(device))).toMatchObject({
+        name: 'Statement for Padma Textiles.pdf',
+        text: expect.stringContaining('INV-00001'),
+    });
+});
+
+test('a keystroke in a 60-line invoice re-renders one input', async () => {
+    const lines = Array(60).fill({ desc: 'Cement', qty: 1, unitPrice: 100 });
+    await createDraftInvoice(admin, { customerId, lines });
+    await openInvoice();
+    await pressButtons('Edit');
+
+    expect(await listRerenderedInputs('Unit price, item 30')).toEqual(['Unit price, item 30']);
+});
