@@ -9,6 +9,8 @@ import {
     MAX_TEXT_LENGTH,
     MIN_DATE,
 } from './limits.js';
+import { convertToPlainText } from './rich-text/parseRichText.js';
+import { sanitizeRichText } from './rich-text/sanitizeRichText.js';
 
 // PostgreSQL text cannot hold NUL or an unpaired surrogate.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/u;
@@ -51,7 +53,10 @@ export const nameSchema = buildTextSchema(MAX_NAME_LENGTH).min(1, 'Fill this in.
 
 export const textSchema = buildTextSchema(MAX_TEXT_LENGTH).min(1, 'Fill this in.');
 
-export const richTextSchema = buildTextSchema(MAX_RICH_TEXT_LENGTH).min(1, 'Write a note.');
+/** HTML. Parsing sanitizes it, so a form queues exactly what the server will store. */
+export const richTextSchema = buildTextSchema(MAX_RICH_TEXT_LENGTH)
+    .transform(sanitizeRichText)
+    .refine((html) => convertToPlainText(html) !== '', 'Write a note.');
 
 export const emailSchema = z
     .string('Enter an e-mail address.')

@@ -1,5 +1,6 @@
 // Any field's name and value in the user's words, for views that span resources.
 import { formatAmount } from '@firmstead/domain/money';
+import { convertToPlainText } from '@firmstead/domain/rich-text/parseRichText';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { formatDate, formatTime } from './dateFormat';
 import { formatNumber } from './numberFormat';
@@ -41,6 +42,7 @@ const ENUM_FIELDS = [
     'status',
     'type',
 ];
+const RICH_TEXT_FIELDS = ['summary', 'text'];
 const DATE_FIELD_PATTERN = /^(date|start|end|due|expectedClose)$|Date$/;
 const TIMESTAMP_FIELD_PATTERN = /^(at|clockIn|clockOut)$|At$/;
 
@@ -59,6 +61,9 @@ export const getFieldLabel = (fieldName) =>
 const formatText = (fieldName, text, { timeZone, findRecordTitle }) => {
     if (fieldName.endsWith('Id')) {
         return findRecordTitle(text) ?? 'Another record';
+    }
+    if (RICH_TEXT_FIELDS.includes(fieldName)) {
+        return convertToPlainText(text);
     }
     if (DATE_FIELD_PATTERN.test(fieldName)) {
         return formatDate(text);
