@@ -28,7 +28,7 @@ const seedCycle = async (context, demo) => {
     const { today: date } = context;
     const { employees, random } = demo;
     const cycle = await createReviewCycle(context, {
-        name: `Half-year review, ${format(parseCalendarDate(date), 'MMM yyyy')}`,
+        name: `${format(parseCalendarDate(date), 'MMMM yyyy')} review`,
         criteria: CRITERIA,
         dueDate: addCalendarDays(date, 21),
     });

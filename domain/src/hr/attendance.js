@@ -10,7 +10,7 @@ export const MAX_EMPLOYEE_IDS_PER_QUERY = 100;
 
 const employeeIdsSchema = z
     .string()
-    .transform((text) => text.split(','))
+    .transform((text) => text.split(',').filter(Boolean))
     .pipe(z.array(idSchema).max(MAX_EMPLOYEE_IDS_PER_QUERY));
 
 export const attendanceResource = defineResource({

@@ -35,6 +35,7 @@ export const leaveTypeResource = defineResource({
     name: 'leave-types',
     label: 'Leave type',
     fields: { name: nameSchema, annualDays: buildDayCountSchema(0).nullish() },
+    defaults: { annualDays: null },
     searchFields: ['name'],
     sortFields: { name: 'text' },
     defaultSort: 'name',

@@ -1,5 +1,28 @@
 // StatusIndicator's props for HR records.
+import { isClockOutMissed } from '@firmstead/domain/hr/shifts';
 import { formatShortDate } from '../../utils/dateFormat';
+
+export const MISSED_CLOCK_OUT_STATUS = { label: 'No clock-out', tone: 'danger' };
+
+const ON_SITE_STATUSES = {
+    yes: { label: 'On site', tone: 'success' },
+    no: { label: 'Off site', tone: 'info' },
+    unknown: { label: 'Unknown', tone: 'neutral' },
+};
+
+// "Pending" alone is the sync badge's word.
+const LEAVE_STATUSES = {
+    pending: { label: 'Requested', tone: 'warning' },
+    approved: { label: 'Approved', tone: 'success' },
+    rejected: { label: 'Rejected', tone: 'danger' },
+    cancelled: { label: 'Cancelled', tone: 'neutral' },
+};
+
+const REVIEW_STATUSES = {
+    draft: { label: 'Draft', tone: 'neutral' },
+    submitted: { label: 'Submitted', tone: 'info' },
+    acknowledged: { label: 'Acknowledged', tone: 'success' },
+};
 
 export const getEmployeeStatus = ({ status, endDate }, today) => {
     if (status === 'terminated') {
@@ -8,4 +31,30 @@ export const getEmployeeStatus = ({ status, endDate }, today) => {
     return endDate
         ? { label: `Leaves ${formatShortDate(endDate, today)}`, tone: 'warning' }
         : { label: 'Active', tone: 'success' };
+};
+
+/** For one day's `shifts`, earliest first. A missed clock-out outranks the place of the first. */
+export const getShiftsStatus = (shifts, now) =>
+    shifts.some((shift) => isClockOutMissed(shift, now))
+        ? MISSED_CLOCK_OUT_STATUS
+        : ON_SITE_STATUSES[shifts[0].onSite];
+
+export const getLeaveStatus = (request) => LEAVE_STATUSES[request.status];
+
+export const getReviewStatus = (review) => REVIEW_STATUSES[review.status];
+
+/** For a day of buildAttendanceRows. A status without a `tone` is shown as plain text. */
+export const getDayStatus = ({ status, shifts, holiday }, now) => {
+    switch (status) {
+        case 'present':
+            return getShiftsStatus(shifts, now);
+        case 'on_leave':
+            return { label: 'On leave', tone: 'violet' };
+        case 'holiday':
+            return { label: holiday.name };
+        case 'absent':
+            return { label: 'Not in' };
+        default:
+            return { label: '' };
+    }
 };

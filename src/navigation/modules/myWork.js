@@ -1,10 +1,31 @@
 // Every member has these sections. Each screen wraps itself in LinkedEmployeeBoundary.
+import MyLeaveScreen from '../../screens/my-work/MyLeaveScreen';
 import MyProfileScreen from '../../screens/my-work/MyProfileScreen';
+import MyReviewsScreen from '../../screens/my-work/MyReviewsScreen';
+import TimeClockScreen from '../../screens/my-work/TimeClockScreen';
 
 export const myWorkModule = {
     label: 'My work',
     icon: 'account-outline',
     sections: [
+        {
+            name: 'TimeClock',
+            label: 'Time clock',
+            icon: 'clock-outline',
+            component: TimeClockScreen,
+        },
+        {
+            name: 'MyLeave',
+            label: 'Leave',
+            icon: 'calendar-blank-outline',
+            component: MyLeaveScreen,
+        },
+        {
+            name: 'MyReviews',
+            label: 'Reviews',
+            icon: 'star-outline',
+            component: MyReviewsScreen,
+        },
         {
             name: 'MyProfile',
             label: 'Profile',

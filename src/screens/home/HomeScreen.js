@@ -5,6 +5,9 @@ import { getLocalTime } from '@firmstead/domain/timeZones';
 import ChartOfAccountsSection from '../../components/home/ChartOfAccountsSection';
 import KpiPanel from '../../components/home/KpiPanel';
 import ModuleSections from '../../components/home/ModuleSections';
+import TimeClockFooter from '../../components/my-work/TimeClockFooter';
+import TodaySection from '../../components/my-work/TodaySection';
+import UnlinkedMemberMessage from '../../components/my-work/UnlinkedMemberMessage';
 import AppText from '../../components/ui/AppText';
 import BrandMark from '../../components/ui/BrandMark';
 import LoadBoundary from '../../components/ui/LoadBoundary';
@@ -27,11 +30,12 @@ const getSalutation = (localTime) => {
 
 const HomeScreen = ({ navigation }) => {
     const { clock } = useDevice();
-    const { user, organization, timeZone, today } = useSession();
+    const { user, membership, organization, timeZone, today } = useSession();
     const { isCompact } = useWindowSizeClass();
     const dashboard = useComputedResponse('/dashboard');
     const canReadAccounts = usePermission('accounts.read');
 
+    const { employeeId, role } = membership;
     const salutation = getSalutation(getLocalTime(clock.getNow(), timeZone));
     return (
         <ScreenLayout
@@ -57,9 +61,17 @@ const HomeScreen = ({ navigation }) => {
                 <LoadBoundary loadState={dashboard}>
                     <KpiPanel dashboard={dashboard.data} />
                 </LoadBoundary>
+                {employeeId && (
+                    <TodaySection
+                        employeeId={employeeId}
+                        onOpenHistory={() => navigation.navigate('TimeClock')}
+                    />
+                )}
+                {!employeeId && role === 'employee' && <UnlinkedMemberMessage />}
                 {isCompact && <ModuleSections />}
                 {canReadAccounts && <ChartOfAccountsSection />}
             </ScrollContent>
+            {employeeId && <TimeClockFooter employeeId={employeeId} />}
         </ScreenLayout>
     );
 };

@@ -1,0 +1,187 @@
+import { createTestEmployee, readBody } from '../../../../test/support/clients.js';
+import {
+    createApprovedLeave,
+    createHrFixture,
+    createShift,
+    describeOutcome,
+    listItems,
+} from '../../../../test/support/hr.js';
+import { setUpTestApi } from '../../../../test/support/testApi.js';
+
+const api = setUpTestApi();
+let fixture;
+let admin;
+let member;
+
+beforeEach(async () => {
+    fixture = await createHrFixture(api);
+    ({ admin, member } = fixture);
+});
+
+const buildThursdayTime = (time) => new Date(`2027-01-07T${time}:00+06:00`).toISOString();
+
+const buildThursdayShift = (startTime, endTime) => ({
+    clockIn: buildThursdayTime(startTime),
+    clockOut: endTime && buildThursdayTime(endTime),
+});
+
+const updateShift = (client, shift, changes) => client.patch(`/attendance/${shift.id}`, changes);
+
+describe('clock-in', () => {
+    test('defaults to the member’s employee, the current day and onSite unknown', async () => {
+        expect(await createShift(member, {})).toMatchObject({
+            employeeId: member.employee.id,
+            date: '2027-01-08',
+            clockOut: null,
+            onSite: 'unknown',
+        });
+    });
+
+    test('is accepted with onSite no', async () => {
+        expect((await createShift(member, { onSite: 'no' })).onSite).toBe('no');
+    });
+
+    test('returns 422 for a body with coordinates', async () => {
+        const response = await member.post('/attendance', { latitude: 23.8, longitude: 90.4 });
+
+        expect(describeOutcome(response)).toBe('422 validation_failed');
+    });
+
+    test('returns 422 while a shift has been open for less than 16 hours', async () => {
+        await createShift(member, buildThursdayShift('18:30'));
+
+        expect(describeOutcome(await member.post('/attendance', {}))).toBe('422 shift_overlap');
+    });
+
+    test('returns 422 for a clockIn on a later day', async () => {
+        const response = await member.post('/attendance', { clockIn: '2027-01-09T10:00:00+06:00' });
+
+        expect(describeOutcome(response)).toBe('422 shift_in_future');
+    });
+
+    test('returns 422 without employeeId for an unlinked admin', async () => {
+        expect(describeOutcome(await admin.post('/attendance', {}))).toBe('422 employee_required');
+    });
+
+    test('returns 422 after the employee’s endDate', async () => {
+        const employee = await createTestEmployee(admin, { endDate: '2027-01-07' });
+
+        const response = await admin.post('/attendance', { employeeId: employee.id });
+
+        expect(describeOutcome(response)).toBe('422 shift_after_employment');
+    });
+});
+
+describe('clock-out', () => {
+    test('is accepted when it arrives a day after its clockOut time', async () => {
+        const shift = await createShift(member, buildThursdayShift('08:00'));
+
+        const response = await updateShift(member, shift, { clockOut: buildThursdayTime('17:00') });
+
+        expect(response.body).toMatchObject({
+            clockOut: buildThursdayTime('17:00'),
+            isClockOutMissed: false,
+        });
+    });
+
+    test('returns 422 when clockOut precedes clockIn', async () => {
+        const shift = await createShift(member, buildThursdayShift('08:00'));
+
+        const response = await updateShift(member, shift, { clockOut: buildThursdayTime('07:59') });
+
+        expect(describeOutcome(response)).toBe('422 invalid_shift_duration');
+    });
+
+    test('returns 403 for an employee 16 hours after clockIn', async () => {
+        const shift = await createShift(member, buildThursdayShift('06:00'));
+
+        const response = await updateShift(member, shift, { clockOut: buildThursdayTime('22:00') });
+
+        expect(response.status).toBe(403);
+    });
+});
+
+describe('a correction', () => {
+    let shift;
+
+    beforeEach(async () => {
+        shift = await createShift(member, buildThursdayShift('08:00', '12:00'));
+    });
+
+    test('returns 422 without correctionReason', async () => {
+        const response = await updateShift(admin, shift, { clockOut: buildThursdayTime('13:00') });
+
+        expect(describeOutcome(response)).toBe('422 correction_reason_required');
+    });
+
+    test('of clockIn moves the shift to that local day', async () => {
+        const response = await updateShift(admin, shift, {
+            clockIn: '2027-01-06T23:00:00+06:00',
+            correctionReason: 'Night pour',
+        });
+
+        expect(response.body).toMatchObject({ date: '2027-01-06', correctionReason: 'Night pour' });
+    });
+
+    test('returns 422 when it overlaps another shift', async () => {
+        await createShift(member, buildThursdayShift('13:00', '17:00'));
+
+        const response = await updateShift(admin, shift, {
+            clockOut: buildThursdayTime('13:01'),
+            correctionReason: 'No lunch',
+        });
+
+        expect(describeOutcome(response)).toBe('422 shift_overlap');
+    });
+
+    test.each([
+        { onSite: 'yes' },
+        { clockIn: buildThursdayTime('07:00') },
+        { clockOut: buildThursdayTime('18:00') },
+        { clockOut: null },
+    ])('to %j returns 403 for the employee', async (changes) => {
+        const response = await updateShift(member, shift, {
+            ...changes,
+            correctionReason: 'Mistake',
+        });
+
+        expect(response.status).toBe(403);
+    });
+});
+
+test('employeeIds lists only the shifts of those employees', async () => {
+    const shift = await createShift(member, {});
+    await createShift(admin, { employeeId: (await createTestEmployee(admin)).id });
+
+    expect(await listItems(admin, '/attendance', { employeeIds: member.employee.id })).toEqual([
+        shift,
+    ]);
+});
+
+describe('the timesheet', () => {
+    const getRows = async (from, to) =>
+        (await readBody(admin.get('/timesheet', { from, to }))).rows;
+
+    test('counts two shifts of one day as one day present', async () => {
+        await createShift(member, buildThursdayShift('08:00', '12:00'));
+        await createShift(member, buildThursdayShift('13:00', '17:30'));
+
+        expect(await getRows('2027-01-01', '2027-01-31')).toMatchObject([
+            { workedMinutes: 510, presentDays: 1 },
+        ]);
+    });
+
+    test('counts only the leave days inside the period', async () => {
+        await createApprovedLeave(fixture, { start: '2027-01-28', end: '2027-02-03' });
+
+        expect(await getRows('2027-01-01', '2027-01-31')).toMatchObject([
+            { leaveDays: 2, leaveDaysByTypeId: { [fixture.annualLeave.id]: 2 } },
+        ]);
+    });
+
+    test('returns 422 when to precedes from', async () => {
+        expect(
+            (await admin.get('/timesheet', { from: '2027-02-01', to: '2027-01-31' })).status,
+        ).toBe(422);
+    });
+});

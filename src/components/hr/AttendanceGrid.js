@@ -1,0 +1,57 @@
+// Loads and shows the attendance of the `employees` that match `search`, for one day or one week.
+import { useMemo } from 'react';
+
+import { MAX_EMPLOYEE_IDS_PER_QUERY } from '@firmstead/domain/hr/attendance';
+import { employeeResource, isEmployedDuring } from '@firmstead/domain/hr/employees';
+import { isInWorkWeek, listDates } from '@firmstead/domain/hr/workCalendar';
+import { filterRecords } from '@firmstead/domain/listQuery';
+import { MAX_RECORDS_PER_RESOURCE } from '../../config/storeLimits';
+import Banner from '../ui/Banner';
+import AttendanceTable from './AttendanceTable';
+import { useAttendanceRows } from './useAttendanceRows';
+
+const AttendanceGrid = ({ employees, search, from, to, emptyMessage }) => {
+    // A large firm's week has more shifts than the device stores, and evicted ones would look absent.
+    const isLimited = employees.length * listDates(from, to).length > MAX_RECORDS_PER_RESOURCE;
+    const shownEmployees = useMemo(() => {
+        const matches = filterRecords(employeeResource, employees, { search });
+        return isLimited
+            ? matches
+                  .filter((employee) => isEmployedDuring(employee, from, to))
+                  .slice(0, MAX_EMPLOYEE_IDS_PER_QUERY)
+            : matches;
+    }, [employees, search, from, to, isLimited]);
+    const employeeIds = isLimited ? shownEmployees.map(({ id }) => id) : undefined;
+    const { rows, calendar, ...loadState } = useAttendanceRows(shownEmployees, {
+        from,
+        to,
+        employeeIds,
+    });
+
+    const dates = listDates(from, to).filter(
+        (date, index) =>
+            from === to ||
+            isInWorkWeek(date, calendar) ||
+            rows.some(({ days }) => days[index].status === 'present'),
+    );
+    return (
+        <>
+            {isLimited && rows.length === MAX_EMPLOYEE_IDS_PER_QUERY && (
+                <Banner
+                    tone="info"
+                    icon="information-outline"
+                    message={`These are the first ${rows.length} people. Search to find others, or view one day.`}
+                    isFullWidth
+                />
+            )}
+            <AttendanceTable
+                rows={rows}
+                dates={dates}
+                loadState={loadState}
+                emptyMessage={emptyMessage}
+            />
+        </>
+    );
+};
+
+export default AttendanceGrid;

@@ -1,0 +1,24 @@
+// How many of `employees` are in, on leave and absent on `date`.
+import { summarizeAttendanceDays } from '@firmstead/domain/hr/attendanceGrid';
+import { useSession } from '../../hooks/useSession';
+import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import MetricPanel from '../ui/MetricPanel';
+import { useAttendanceRows } from './useAttendanceRows';
+
+const AttendanceMetrics = ({ employees, date }) => {
+    const { today } = useSession();
+    const { isCompact } = useWindowSizeClass();
+    const { rows, isLoading, error } = useAttendanceRows(employees, { from: date, to: date });
+    const summary = summarizeAttendanceDays(rows.flatMap(({ days }) => days));
+
+    const presentLabel = isCompact ? 'In' : 'Clocked in';
+    const metrics = [
+        [date === today ? `${presentLabel} today` : presentLabel, summary.presentCount],
+        ['On site', summary.onSiteCount],
+        ['On leave', summary.onLeaveCount],
+        ['Not in', summary.absentCount],
+    ].map(([label, count]) => ({ label, value: isLoading || error ? '–' : count }));
+    return <MetricPanel metrics={metrics} />;
+};
+
+export default AttendanceMetrics;

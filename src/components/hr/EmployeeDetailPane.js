@@ -1,0 +1,96 @@
+import { useState } from 'react';
+
+import { useOpenDialog } from '../../context/DialogContext';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useDeleteMenuItem } from '../../hooks/useDeleteMenuItem';
+import { usePermission } from '../../hooks/usePermission';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useRecordWrites } from '../../hooks/useRecordWrites';
+import { useSession } from '../../hooks/useSession';
+import { showWriteConfirmation } from '../../utils/confirmations';
+import { convertLabelsToOptions } from '../../utils/options';
+import RecordDetailLayout from '../records/RecordDetailLayout';
+import SegmentedControl from '../ui/SegmentedControl';
+import AttendanceHistory from './AttendanceHistory';
+import EmployeeLoginSection from './EmployeeLoginSection';
+import EmployeeProfileSection from './EmployeeProfileSection';
+import EmployeeReviewsSection from './EmployeeReviewsSection';
+import LeaveOverview from './LeaveOverview';
+import { getEmployeeStatus } from './statuses';
+import TerminationDialog from './TerminationDialog';
+
+const TABS = convertLabelsToOptions({
+    profile: 'Profile',
+    attendance: 'Attendance',
+    leave: 'Leave',
+    reviews: 'Reviews',
+});
+
+const useEmploymentMenuItem = (employee) => {
+    const { updateRecord } = useRecordWrites('employees');
+    const confirmAction = useConfirmation();
+    const openDialog = useOpenDialog();
+
+    const confirmReinstatement = () =>
+        confirmAction({
+            title: `Reinstate ${employee.name}?`,
+            message: 'Their last day is removed. Leave that was cancelled stays cancelled.',
+            confirmLabel: 'Reinstate',
+            onConfirm: async () =>
+                showWriteConfirmation(
+                    'Employee reinstated',
+                    await updateRecord(employee, { endDate: null }),
+                ),
+        });
+    return employee.endDate
+        ? { label: 'Reinstate', icon: 'account-check-outline', onPress: confirmReinstatement }
+        : {
+              label: 'Terminate',
+              icon: 'account-off-outline',
+              isDestructive: true,
+              onPress: () => openDialog(TerminationDialog, { employee }),
+          };
+};
+
+const EmployeeDetailPane = ({ record: employee, loadState, onClose }) => {
+    const { today } = useSession();
+    const { openRoute, openRecordForm } = useRecordNavigation();
+    const canEdit = usePermission('employees.update');
+    const canReadMembers = usePermission('memberships.read');
+    const employmentItem = useEmploymentMenuItem(employee);
+    const deleteItem = useDeleteMenuItem('employees', employee, onClose);
+    const [tab, setTab] = useState('profile');
+
+    return (
+        <RecordDetailLayout
+            resourceName="employees"
+            record={employee}
+            loadState={loadState}
+            subtitle={[employee.jobTitle, employee.department].filter(Boolean).join(' · ')}
+            status={getEmployeeStatus(employee, today)}
+            onEdit={canEdit && (() => openRecordForm('employees', { record: employee }))}
+            menuItems={[canEdit && employmentItem, deleteItem]}
+        >
+            <SegmentedControl options={TABS} value={tab} onChange={setTab} />
+            {tab === 'profile' && <EmployeeProfileSection employee={employee} />}
+            {tab === 'profile' && canReadMembers && <EmployeeLoginSection employee={employee} />}
+            {tab === 'attendance' && <AttendanceHistory employee={employee} />}
+            {tab === 'leave' && (
+                <LeaveOverview
+                    employeeId={employee.id}
+                    isEditable={canEdit}
+                    onSelect={({ id }) => openRoute('Leave', { selectedId: id })}
+                />
+            )}
+            {tab === 'reviews' && (
+                <EmployeeReviewsSection
+                    query={{ employeeId: employee.id }}
+                    emptyHint="No reviews yet. They start from a review cycle."
+                    onSelect={({ id }) => openRoute('Reviews', { selectedId: id })}
+                />
+            )}
+        </RecordDetailLayout>
+    );
+};
+
+export default EmployeeDetailPane;

@@ -1,0 +1,34 @@
+// One employee's reviews that match `query`, newest first.
+import { useCompleteRecordList } from '../../hooks/useRecordList';
+import SyncBadge from '../sync/SyncBadge';
+import EmptyListMessage from '../ui/EmptyListMessage';
+import ListRow from '../ui/ListRow';
+import ListSection from '../ui/ListSection';
+import LoadBoundary from '../ui/LoadBoundary';
+import { formatAverageScore } from './hrFormat';
+import { getReviewStatus } from './statuses';
+
+const EmployeeReviewsSection = ({ query, emptyHint, onSelect }) => {
+    const { records: reviews, ...loadState } = useCompleteRecordList('reviews', query);
+    return (
+        <LoadBoundary loadState={loadState}>
+            <ListSection>
+                {reviews.map((review) => (
+                    <ListRow
+                        key={review.id}
+                        title={review.cycleName}
+                        value={formatAverageScore(review)}
+                        status={getReviewStatus(review)}
+                        trailing={<SyncBadge record={review} />}
+                        onPress={() => onSelect(review)}
+                    />
+                ))}
+                {reviews.length === 0 && (
+                    <EmptyListMessage icon="star-outline" message={emptyHint} />
+                )}
+            </ListSection>
+        </LoadBoundary>
+    );
+};
+
+export default EmployeeReviewsSection;

@@ -1,0 +1,27 @@
+// What is left of each leave type in `year`, or for a type without a cap, what has been taken.
+import { calculateLeaveBalances } from '@firmstead/domain/hr/leaveBalances';
+import { formatNumber } from '../../utils/numberFormat';
+import MetricPanel from '../ui/MetricPanel';
+import { formatDays } from './hrFormat';
+
+const buildMetric = ({ typeName, remainingDays, approvedDays, pendingDays }) => {
+    const captions = [
+        remainingDays === null
+            ? 'taken, no limit'
+            : `left of ${formatNumber(remainingDays + approvedDays)}`,
+        pendingDays > 0 && `${pendingDays} requested`,
+    ];
+    return {
+        label: typeName,
+        value: formatDays(remainingDays ?? approvedDays),
+        caption: captions.filter(Boolean).join(' · '),
+        tone: remainingDays < 0 && 'danger',
+    };
+};
+
+const LeaveBalancePanel = ({ year, leaveData }) => {
+    const metrics = calculateLeaveBalances(year, leaveData).map(buildMetric);
+    return metrics.length > 0 && <MetricPanel metrics={metrics} minColumnWidth={125} />;
+};
+
+export default LeaveBalancePanel;

@@ -1,0 +1,40 @@
+import { MISSED_CLOCK_OUT_HOURS } from '@firmstead/domain/hr/shifts';
+import { usePermission } from '../../hooks/usePermission';
+import { useRecordList } from '../../hooks/useRecordList';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useSession } from '../../hooks/useSession';
+import { formatPastInstant } from '../../utils/dateFormat';
+import RecordTable from '../records/RecordTable';
+import EmptyListMessage from '../ui/EmptyListMessage';
+import InitialsAvatar from '../ui/InitialsAvatar';
+import { MISSED_CLOCK_OUT_STATUS } from './statuses';
+
+const MissedClockOutList = ({ search }) => {
+    const session = useSession();
+    const list = useRecordList('attendance', { isClockOutMissed: true, search });
+    const { openRecordForm } = useRecordNavigation();
+    const canCorrect = usePermission('attendance.update');
+
+    const getRowProps = (shift) => ({
+        leading: <InitialsAvatar name={shift.employeeName} />,
+        title: shift.employeeName,
+        subtitle: `Clocked in ${formatPastInstant(shift.clockIn, session)}`,
+        status: MISSED_CLOCK_OUT_STATUS,
+        hasChevron: true,
+    });
+    const emptyText = search
+        ? 'Nothing matches. Try another search.'
+        : `No shift has been open for ${MISSED_CLOCK_OUT_HOURS} hours or more.`;
+
+    return (
+        <RecordTable
+            list={list}
+            isNarrow
+            getRowProps={getRowProps}
+            onSelect={canCorrect && ((record) => openRecordForm('attendance', { record }))}
+            emptyMessage={<EmptyListMessage icon="clock-check-outline" message={emptyText} />}
+        />
+    );
+};
+
+export default MissedClockOutList;

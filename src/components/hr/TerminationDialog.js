@@ -1,0 +1,23 @@
+import { useSession } from '../../hooks/useSession';
+import RecordFormDialog from '../records/RecordFormDialog';
+import DateInputField from '../ui/DateInputField';
+
+const TerminationDialog = ({ employee, onClose }) => {
+    const { today } = useSession();
+    return (
+        <RecordFormDialog
+            resourceName="employees"
+            record={employee}
+            initialValues={{ endDate: today }}
+            title={`Terminate ${employee.name}?`}
+            message="After their last day they can’t open this firm, and any later leave is cancelled. Their history stays."
+            submitLabel="Terminate"
+            confirmation="Last day saved"
+            onClose={onClose}
+        >
+            <DateInputField name="endDate" label="Last day" />
+        </RecordFormDialog>
+    );
+};
+
+export default TerminationDialog;

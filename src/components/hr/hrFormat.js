@@ -1,0 +1,53 @@
+// Durations, date ranges and scores as text for the user.
+import { calculateAverageScore, getCycleProgress } from '@firmstead/domain/hr/reviews';
+import { formatDate, formatShortDate, formatTime } from '../../utils/dateFormat';
+import { formatNumber } from '../../utils/numberFormat';
+
+export const SCORE_LABELS = {
+    1: 'Well below expectations',
+    2: 'Below expectations',
+    3: 'Meets expectations',
+    4: 'Above expectations',
+    5: 'Outstanding',
+};
+
+/** Gives "36:05". */
+export const formatHours = (minutes) =>
+    `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+
+/** Gives "44 min" or "1 h 44 min". */
+export const formatDuration = (minutes) =>
+    minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+
+export const formatDays = (days) =>
+    `${formatNumber(days)} ${Math.abs(days) === 1 ? 'day' : 'days'}`;
+
+/** Gives "8:02–17:10", or "8:02–" without a clock-out. */
+export const formatShiftTimes = ({ clockIn, clockOut }, timeZone) =>
+    `${formatTime(clockIn, timeZone)}–${clockOut ? formatTime(clockOut, timeZone) : ''}`;
+
+/** Gives "11 Jan", "11–13 Jan" or "28 Dec 2026 – 5 Jan 2027". */
+export const formatDateRange = ({ start, end }, today) => {
+    if (start.slice(0, 4) !== end.slice(0, 4)) {
+        return `${formatDate(start)} – ${formatDate(end)}`;
+    }
+    const endText = formatShortDate(end, today);
+    if (start.slice(0, 7) !== end.slice(0, 7)) {
+        return `${formatDate(start, 'd MMM')} – ${endText}`;
+    }
+    return start === end ? endText : `${formatDate(start, 'd')}–${endText}`;
+};
+
+/** Gives "3.8 of 5", or undefined without scores. */
+export const formatAverageScore = ({ scores }) => {
+    const averageScore = calculateAverageScore(scores);
+    return averageScore ? `${formatNumber(averageScore)} of 5` : undefined;
+};
+
+/** Names an ISO `weekday`. 1 January 2024 was a Monday. */
+export const formatWeekday = (weekday, pattern) => formatDate(`2024-01-0${weekday}`, pattern);
+
+export const formatCycleProgress = (cycle) => {
+    const { writtenCount, reviewCount } = getCycleProgress(cycle);
+    return reviewCount > 0 ? `${writtenCount} of ${reviewCount} written` : 'No reviews yet';
+};

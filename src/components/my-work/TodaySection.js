@@ -1,0 +1,68 @@
+// Whether the employee is clocked in, and for how long. `onOpenHistory` adds the History link.
+import {
+    calculateElapsedMinutes,
+    isClockOutMissed,
+    sumWorkedMinutes,
+} from '@firmstead/domain/hr/shifts';
+import { getLocalDate } from '@firmstead/domain/timeZones';
+import { useSession } from '../../hooks/useSession';
+import { formatPastInstant, formatShortDate } from '../../utils/dateFormat';
+import { formatDuration } from '../hr/hrFormat';
+import { getShiftsStatus } from '../hr/statuses';
+import SyncBadge from '../sync/SyncBadge';
+import ListRow from '../ui/ListRow';
+import ListSection from '../ui/ListSection';
+import LoadBoundary from '../ui/LoadBoundary';
+import { useRecentShifts } from './useRecentShifts';
+
+const describeToday = ({ shifts, openShift, now }, session) => {
+    if (openShift) {
+        return {
+            shift: openShift,
+            title: `Clocked in ${formatPastInstant(openShift.clockIn, session)}`,
+            subtitle: `${formatDuration(calculateElapsedMinutes(openShift.clockIn, now))} so far`,
+        };
+    }
+    const endedShifts = shifts.filter(
+        ({ clockOut }) => clockOut && getLocalDate(clockOut, session.timeZone) === session.today,
+    );
+    if (endedShifts.length > 0) {
+        return {
+            shift: endedShifts[0],
+            title: `Clocked out ${formatPastInstant(endedShifts[0].clockOut, session)}`,
+            subtitle: `${formatDuration(sumWorkedMinutes(endedShifts))} worked`,
+        };
+    }
+    return { title: 'Not clocked in yet' };
+};
+
+const TodaySection = ({ employeeId, onOpenHistory }) => {
+    const session = useSession();
+    const recent = useRecentShifts(employeeId);
+    const { shift, title, subtitle } = describeToday(recent, session);
+    const missedShift = recent.shifts.find((candidate) => isClockOutMissed(candidate, recent.now));
+
+    return (
+        <ListSection
+            title="Today"
+            actionLabel="History"
+            onAction={onOpenHistory}
+            footnote={
+                missedShift &&
+                `You didn’t clock out on ${formatShortDate(missedShift.date, session.today)}. Those hours count once HR corrects the shift.`
+            }
+        >
+            <LoadBoundary loadState={recent}>
+                <ListRow
+                    icon="clock-outline"
+                    title={title}
+                    subtitle={subtitle}
+                    status={shift && !shift.syncStatus && getShiftsStatus([shift], recent.now)}
+                    trailing={shift && <SyncBadge record={shift} />}
+                />
+            </LoadBoundary>
+        </ListSection>
+    );
+};
+
+export default TodaySection;

@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import EmployeeDetailPane from '../../components/hr/EmployeeDetailPane';
+import { getEmployeeStatus } from '../../components/hr/statuses';
+import NameCell from '../../components/records/NameCell';
+import RecordBrowser from '../../components/records/RecordBrowser';
+import InitialsAvatar from '../../components/ui/InitialsAvatar';
+import SelectInput from '../../components/ui/SelectInput';
+import StatusIndicator from '../../components/ui/StatusIndicator';
+import { usePermission } from '../../hooks/usePermission';
+import { useStoredRecords } from '../../hooks/useRecordList';
+import { useSession } from '../../hooks/useSession';
+import { formatDate } from '../../utils/dateFormat';
+
+const STATUS_VIEWS = [
+    { value: 'active', label: 'Active', query: { status: ['active'] } },
+    { value: 'terminated', label: 'Terminated', query: { status: ['terminated'] } },
+    { value: 'all', label: 'All' },
+];
+
+const NO_SALARY_VIEW = {
+    value: 'no-salary',
+    label: 'No salary',
+    query: { status: ['active'], hasSalary: false },
+};
+
+const buildColumns = (today) => [
+    {
+        title: 'Name',
+        flex: 1.6,
+        sortField: 'name',
+        renderCell: ({ name }) => <NameCell name={name} />,
+    },
+    {
+        title: 'Job title',
+        flex: 1.2,
+        sortField: 'jobTitle',
+        renderCell: ({ jobTitle }) => jobTitle,
+    },
+    { title: 'Department', sortField: 'department', renderCell: ({ department }) => department },
+    {
+        title: 'Hired',
+        width: 108,
+        sortField: 'hireDate',
+        renderCell: ({ hireDate }) => formatDate(hireDate),
+    },
+    {
+        title: 'Status',
+        width: 108,
+        renderCell: (employee) => <StatusIndicator {...getEmployeeStatus(employee, today)} />,
+    },
+];
+
+const useDepartmentOptions = () => {
+    const departments = useStoredRecords('employees', { sort: 'department' }).map(
+        ({ department }) => department,
+    );
+    return [...new Set(departments)].filter(Boolean).map((name) => ({ value: name, label: name }));
+};
+
+const EmployeeListScreen = () => {
+    const { today } = useSession();
+    const canReadSalary = usePermission('employees.readSalary');
+    const departmentOptions = useDepartmentOptions();
+    const [department, setDepartment] = useState(null);
+
+    const getRowProps = (employee) => ({
+        leading: <InitialsAvatar name={employee.name} />,
+        title: employee.name,
+        subtitle: employee.jobTitle,
+        status: employee.endDate && getEmployeeStatus(employee, today),
+    });
+    const departmentFilter = (department || departmentOptions.length > 0) && (
+        <SelectInput
+            label="Department"
+            isLabelHidden
+            placeholder="All departments"
+            options={departmentOptions}
+            value={department}
+            text={department ?? undefined}
+            onChange={setDepartment}
+            isClearable
+            style={styles.filter}
+        />
+    );
+
+    return (
+        <RecordBrowser
+            resourceName="employees"
+            title="Employees"
+            addLabel="Add employee"
+            emptyHint="Add the people who work here. They don’t need a sign-in."
+            views={canReadSalary ? [...STATUS_VIEWS, NO_SALARY_VIEW] : STATUS_VIEWS}
+            query={{ department: department ?? undefined }}
+            filterControls={departmentFilter}
+            columns={buildColumns(today)}
+            getRowProps={getRowProps}
+            DetailPane={EmployeeDetailPane}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    filter: { minWidth: 180 },
+});
+
+export default EmployeeListScreen;

@@ -1,0 +1,78 @@
+// Scores a draft review, or a new one in the cycle `initialValues.cycleId`, and submits it.
+import { useWatch } from 'react-hook-form';
+
+import { listUnscoredCriteria } from '@firmstead/domain/hr/reviews';
+import { formatCount } from '@firmstead/domain/text';
+import EmployeeSelectField from '../../components/hr/EmployeeSelectField';
+import ReviewScoresField from '../../components/hr/ReviewScoresField';
+import AppText from '../../components/ui/AppText';
+import FooterBar from '../../components/ui/FooterBar';
+import Form from '../../components/ui/Form';
+import LoadBoundary from '../../components/ui/LoadBoundary';
+import ScreenLayout from '../../components/ui/ScreenLayout';
+import ScrollContent from '../../components/ui/ScrollContent';
+import TextInputField from '../../components/ui/TextInputField';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordFormScreen } from '../../hooks/useRecordFormScreen';
+import { showWriteConfirmation } from '../../utils/confirmations';
+
+const EMPTY_VALUES = { scores: {}, comment: '', status: 'draft' };
+
+const ReviewFormScreen = ({ route }) => {
+    const { record } = route.params;
+    const form = useRecordFormScreen({
+        resourceName: 'reviews',
+        emptyValues: record ? EMPTY_VALUES : { ...EMPTY_VALUES, employeeId: null },
+        onSaved: (result, status) =>
+            showWriteConfirmation(status === 'draft' ? 'Draft saved' : 'Review submitted', result),
+    });
+    const review = { ...record, ...useWatch({ control: form.methods.control }) };
+    const { record: cycle, ...loadState } = useRecord('review-cycles', review.cycleId);
+    const criteria = cycle?.criteria ?? [];
+    const unscoredCount = listUnscoredCriteria({ ...review, criteria }).length;
+
+    const saveWithStatus = (status) => {
+        form.methods.setValue('status', status);
+        return form.submitForm(status);
+    };
+
+    return (
+        <ScreenLayout title={record ? `Review of ${record.employeeName}` : 'New review'}>
+            <LoadBoundary loadState={loadState}>
+                <Form form={form}>
+                    <ScrollContent isNarrow>
+                        <AppText variant="title" role="heading">
+                            {cycle?.name}
+                        </AppText>
+                        {!record && <EmployeeSelectField />}
+                        <ReviewScoresField criteria={criteria} />
+                        <TextInputField name="comment" label="Comments" multiline />
+                    </ScrollContent>
+                </Form>
+                <FooterBar
+                    hint={
+                        unscoredCount > 0
+                            ? `Score ${formatCount(unscoredCount, 'more criterion', 'more criteria')} to submit.`
+                            : 'Once you submit, the employee can read it.'
+                    }
+                    errorMessage={form.errorMessage}
+                    actions={[
+                        {
+                            label: 'Save draft',
+                            variant: 'secondary',
+                            onPress: () => saveWithStatus('draft'),
+                        },
+                        {
+                            label: 'Submit',
+                            isBusy: form.isSubmitting,
+                            isDisabled: unscoredCount > 0,
+                            onPress: () => saveWithStatus('submitted'),
+                        },
+                    ]}
+                />
+            </LoadBoundary>
+        </ScreenLayout>
+    );
+};
+
+export default ReviewFormScreen;

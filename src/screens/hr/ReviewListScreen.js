@@ -1,0 +1,50 @@
+// The reviews of the cycle in the route's `cycleId` param, or without it, of every cycle.
+import { formatAverageScore } from '../../components/hr/hrFormat';
+import ReviewDetailPane from '../../components/hr/ReviewDetailPane';
+import { getReviewStatus } from '../../components/hr/statuses';
+import NameCell from '../../components/records/NameCell';
+import RecordBrowser from '../../components/records/RecordBrowser';
+import StatusIndicator from '../../components/ui/StatusIndicator';
+
+const buildViews = (cycleId) => [
+    { value: 'all', label: 'All', query: { cycleId } },
+    { value: 'to-write', label: 'To write', query: { cycleId, status: ['draft'] } },
+    { value: 'submitted', label: 'Submitted', query: { cycleId, status: ['submitted'] } },
+    { value: 'acknowledged', label: 'Acknowledged', query: { cycleId, status: ['acknowledged'] } },
+];
+
+const COLUMNS = [
+    {
+        title: 'Employee',
+        sortField: 'employeeName',
+        renderCell: ({ employeeName }) => <NameCell name={employeeName} />,
+    },
+    { title: 'Cycle', renderCell: ({ cycleName }) => cycleName },
+    {
+        title: 'Status',
+        width: 116,
+        renderCell: (review) => <StatusIndicator {...getReviewStatus(review)} />,
+    },
+    { title: 'Average', width: 72, isNumeric: true, renderCell: formatAverageScore },
+];
+
+const getRowProps = (review) => ({
+    title: review.employeeName,
+    subtitle: review.cycleName,
+    value: formatAverageScore(review),
+    status: getReviewStatus(review),
+});
+
+const ReviewListScreen = ({ route }) => (
+    <RecordBrowser
+        resourceName="reviews"
+        title="Reviews"
+        emptyHint="No reviews yet. Add one from its review cycle."
+        views={buildViews(route.params?.cycleId)}
+        columns={COLUMNS}
+        getRowProps={getRowProps}
+        DetailPane={ReviewDetailPane}
+    />
+);
+
+export default ReviewListScreen;

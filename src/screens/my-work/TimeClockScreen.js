@@ -1,0 +1,34 @@
+// The member's own clock-in and clock-out, over their attendance history.
+import AttendanceHistory from '../../components/hr/AttendanceHistory';
+import LinkedEmployeeBoundary from '../../components/my-work/LinkedEmployeeBoundary';
+import TimeClockFooter from '../../components/my-work/TimeClockFooter';
+import TodaySection from '../../components/my-work/TodaySection';
+import RecordLoader from '../../components/records/RecordLoader';
+import ScreenLayout from '../../components/ui/ScreenLayout';
+import ScrollContent from '../../components/ui/ScrollContent';
+
+const TITLE = 'Time clock';
+
+const AttendancePane = ({ record: employee, loadState }) => (
+    <ScrollContent loadState={loadState}>
+        <TodaySection employeeId={employee.id} />
+        <AttendanceHistory employee={employee} />
+    </ScrollContent>
+);
+
+const TimeClockScreen = () => (
+    <LinkedEmployeeBoundary title={TITLE}>
+        {(employeeId) => (
+            <ScreenLayout title={TITLE}>
+                <RecordLoader
+                    resourceName="employees"
+                    id={employeeId}
+                    DetailPane={AttendancePane}
+                />
+                <TimeClockFooter employeeId={employeeId} />
+            </ScreenLayout>
+        )}
+    </LinkedEmployeeBoundary>
+);
+
+export default TimeClockScreen;
