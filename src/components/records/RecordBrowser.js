@@ -32,6 +32,7 @@ const RecordBrowser = ({
     emptyHint,
     views = SINGLE_VIEW,
     query = {},
+    initialSort,
     filterControls,
     toolbarActions,
     columns,
@@ -47,7 +48,7 @@ const RecordBrowser = ({
     const { openRecordForm } = useRecordNavigation();
     const canCreate = usePermission(`${resourceName}.create`);
     const [search, setSearch] = useState('');
-    const [sort, setSort] = useState(resource.defaultSort);
+    const [sort, setSort] = useState(initialSort ?? resource.defaultSort);
 
     const view = views.find(({ value }) => value === params?.view) ?? views[0];
     const list = useRecordList(resourceName, { ...view.query, ...query, search, sort });

@@ -8,6 +8,7 @@ const RecordFormDialog = ({
     title,
     message,
     submitLabel,
+    isDestructive,
     confirmation,
     onSaved,
     onClose,
@@ -30,6 +31,7 @@ const RecordFormDialog = ({
             title={title ?? `${formOptions.record ? 'Edit' : 'New'} ${label.toLowerCase()}`}
             message={message}
             submitLabel={submitLabel}
+            isDestructive={isDestructive}
             onClose={onClose}
         >
             {children}
