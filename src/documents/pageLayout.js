@@ -51,13 +51,17 @@ const STYLE_SHEET = html`<style>
         font-size: 9pt;
         width: 100%;
     }
+    table + section,
+    .total {
+        break-before: avoid;
+    }
     table + table {
         break-before: page;
     }
     th,
     td {
         border-bottom: 0.5pt solid ${colors.border};
-        padding: 5pt 6pt;
+        padding: 4pt 6pt;
         text-align: left;
         vertical-align: top;
     }

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import {
+    ATTACHMENT_CONTENT_TYPES,
+    ATTACHMENT_TYPES_LABEL,
     MAX_ATTACHMENT_BYTES,
     MAX_ATTACHMENT_MEGABYTES,
 } from '@firmstead/domain/attachments/attachments';
@@ -12,15 +14,26 @@ import { useAction } from './useAction';
 import { useReferencedRecord } from './useRecord';
 import { useRecordWrites } from './useRecordWrites';
 
+// A file provider may report a JPEG as image/jpg, or report no specific type.
+const PICKABLE_TYPES = [...ATTACHMENT_CONTENT_TYPES, 'image/jpg', 'application/octet-stream'];
+
 const MESSAGES_BY_PICKER_STATUS = {
     denied: 'Allow Firmstead to use the camera and photos in this device’s settings.',
     failed: 'That file couldn’t be read. Try again, or choose another.',
 };
 
-const findPickerError = ({ status, file }) =>
-    file?.size > MAX_ATTACHMENT_BYTES
-        ? `Choose a file of at most ${MAX_ATTACHMENT_MEGABYTES} MB.`
-        : MESSAGES_BY_PICKER_STATUS[status];
+// The server checks the content. These checks reject a file at once, also while offline.
+const findPickerError = ({ status, file }) => {
+    if (status !== 'picked') {
+        return MESSAGES_BY_PICKER_STATUS[status];
+    }
+    if (file.size > MAX_ATTACHMENT_BYTES) {
+        return `Choose a file of at most ${MAX_ATTACHMENT_MEGABYTES} MB.`;
+    }
+    return PICKABLE_TYPES.includes(file.type)
+        ? undefined
+        : `Choose a ${ATTACHMENT_TYPES_LABEL} file.`;
+};
 
 /**
  * Returns { attachment, uploadStatus, progress }. `uploadStatus` is 'pending' or 'failed' while the

@@ -1,7 +1,7 @@
 // A virtualized grid that scrolls sideways under its first column. `columns` have a `title`, and
 // all but the first a `width`. `renderRow` and `footer` give FrozenColumnRows.
 // Other props go to VirtualList.
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
@@ -39,19 +39,29 @@ const renderTitle = ({ title, isNumeric }) => (
 const FrozenColumnList = ({ columns, footer, ...listProps }) => {
     const { isCompact } = useWindowSizeClass();
     const [viewportWidth, setViewportWidth] = useState(0);
+    const scrollViewRef = useRef(null);
     const scrollX = useSharedValue(0);
     const handleScroll = useAnimatedScrollHandler((event) => {
         scrollX.value = event.contentOffset.x;
     });
 
     const [frozenColumn, ...scrollingColumns] = columns;
-    const layout = useMemo(
-        () => ({ ...calculateColumnLayout(columns, viewportWidth, isCompact), scrollX }),
-        [columns, viewportWidth, isCompact, scrollX],
-    );
+    const layout = useMemo(() => {
+        const columnLayout = calculateColumnLayout(columns, viewportWidth, isCompact);
+        // The platform's own scroll to a focused input can leave it under the frozen column.
+        const scrollToColumn = (index) => {
+            const maxOffset = sumField(columnLayout.scrollingColumns.slice(0, index), 'width');
+            const visibleWidth = viewportWidth - columnLayout.frozenWidth;
+            const minOffset = maxOffset + columnLayout.scrollingColumns[index].width - visibleWidth;
+            const x = Math.min(Math.max(scrollX.value, minOffset), maxOffset);
+            scrollViewRef.current.scrollTo({ x, animated: false });
+        };
+        return { ...columnLayout, scrollX, scrollToColumn };
+    }, [columns, viewportWidth, isCompact, scrollX]);
 
     return (
         <Animated.ScrollView
+            ref={scrollViewRef}
             horizontal
             bounces={false}
             keyboardShouldPersistTaps="handled"

@@ -7,7 +7,7 @@ import { FrozenColumnContext } from '../../context/FrozenColumnContext';
 import { colors } from '../../theme/tokens';
 
 const FrozenColumnRow = ({ frozenCell, cells = [], isMuted }) => {
-    const { scrollX, frozenWidth, scrollingColumns, isScrollable } =
+    const { scrollX, frozenWidth, scrollingColumns, isScrollable, scrollToColumn } =
         useContext(FrozenColumnContext);
     const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.value }] }));
     const fillStyle = isMuted ? styles.mutedFill : styles.fill;
@@ -26,7 +26,11 @@ const FrozenColumnRow = ({ frozenCell, cells = [], isMuted }) => {
                 {frozenCell}
             </Animated.View>
             {cells.map((cell, index) => (
-                <View key={index} style={{ width: scrollingColumns[index].width }}>
+                <View
+                    key={index}
+                    style={{ width: scrollingColumns[index].width }}
+                    onFocus={() => scrollToColumn(index)}
+                >
                     {cell}
                 </View>
             ))}

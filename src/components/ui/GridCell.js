@@ -5,10 +5,10 @@ import { sizes, spacing } from '../../theme/tokens';
 import AppText from './AppText';
 import RowContainer from './RowContainer';
 
-const GridCell = ({ text, caption, label, depth = 0, isNumeric, onPress, ...textProps }) => (
+const GridCell = ({ text, caption, label, indent = 0, isNumeric, onPress, ...textProps }) => (
     <RowContainer
         label={label}
-        style={[styles.cell, { paddingLeft: spacing.md * (isNumeric ? 0 : depth + 1) }]}
+        style={[styles.cell, !isNumeric && { paddingLeft: spacing.md + indent }]}
         onPress={onPress}
     >
         <View style={[styles.content, isNumeric && styles.numeric]}>
@@ -30,7 +30,7 @@ const GridCell = ({ text, caption, label, depth = 0, isNumeric, onPress, ...text
 );
 
 const styles = StyleSheet.create({
-    cell: { flexGrow: 1, minHeight: sizes.touchTarget, paddingRight: spacing.md },
+    cell: { flexGrow: 1, minHeight: sizes.touchTarget, paddingLeft: 0, paddingRight: spacing.md },
     content: { flex: 1 },
     numeric: { alignItems: 'flex-end' },
 });

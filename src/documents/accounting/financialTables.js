@@ -1,5 +1,6 @@
 // The { columns, rows } of the four financial statements, from their API responses.
 import { CASH_FLOW_CATEGORY_LABELS } from '@firmstead/domain/accounting/accounts';
+import { getLaterDate } from '@firmstead/domain/dates';
 import { addCalendarDays } from '@firmstead/domain/dates';
 import { MIN_DATE } from '@firmstead/domain/limits';
 import { formatPeriodMonth } from './periodFormat';
@@ -89,6 +90,11 @@ export const buildBalanceSheetTable = (report) => {
     };
 };
 
+const buildCashLine = (title, amount, to) => ({
+    ...buildTotalLine(title, [amount]),
+    link: { routeName: 'Reports', params: { report: 'balance-sheet', to } },
+});
+
 export const buildCashFlowTable = (report) => {
     const buildCategorySection = ([category, label]) => {
         const rows = addAmounts(report.rows.filter((row) => row.category === category));
@@ -98,12 +104,13 @@ export const buildCashFlowTable = (report) => {
             `Net cash from ${label.toLowerCase()}`,
         );
     };
+    const openingDate = getLaterDate(addCalendarDays(report.from, -1), MIN_DATE);
     const netChange = report.netOperating + report.netInvesting + report.netFinancing;
     const lines = [
-        buildTotalLine('Opening cash', [report.openingCash]),
+        buildCashLine('Opening cash', report.openingCash, openingDate),
         ...CASH_FLOW_SECTIONS.flatMap(buildCategorySection),
         buildTotalLine('Net change in cash', [netChange]),
-        buildTotalLine('Closing cash', [report.closingCash]),
+        buildCashLine('Closing cash', report.closingCash, report.to),
     ];
     return {
         columns: [ACCOUNT_COLUMN, buildAmountColumn('Amount')],

@@ -2,6 +2,7 @@
 import { formatAmount } from '@firmstead/domain/money';
 import { useCompleteRecordList } from '../../../hooks/useRecordList';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
+import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
 import { formatDate } from '../../../utils/dateFormat';
 import ListRow from '../../ui/ListRow';
 import ListSection from '../../ui/ListSection';
@@ -14,6 +15,9 @@ const InvoiceSettlementsSection = ({ invoice, settlementType }) => {
         sort: 'date',
     });
     const { getRecordLink } = useRecordNavigation();
+    const { isCompact } = useWindowSizeClass();
+    const getSubtitle = ({ date, entryNumber }) =>
+        isCompact ? formatDate(date) : `${formatDate(date)} · entry ${entryNumber}`;
 
     if (records.length === 0) {
         return invoice[settlementType.invoiceField] > 0 && <LoadBoundary loadState={loadState} />;
@@ -25,7 +29,7 @@ const InvoiceSettlementsSection = ({ invoice, settlementType }) => {
                     key={settlement.id}
                     icon={icon}
                     title={getLabel(settlement)}
-                    subtitle={`${formatDate(settlement.date)} · entry ${settlement.entryNumber}`}
+                    subtitle={getSubtitle(settlement)}
                     value={formatAmount(settlement.amount)}
                     status={getStatus?.(settlement)}
                     onPress={getRecordLink(resourceName, settlement.id)}

@@ -13,22 +13,22 @@ const describeRow = ({ cells: [title, ...values] }, columns) => {
     return figures.length > 0 ? `${title}: ${figures.join(', ')}` : title;
 };
 
-const ReportRow = ({ row, columns }) => {
+const ReportRow = ({ row, columns, density: { variants, indent } }) => {
     const { openRoute } = useRecordNavigation();
-    const { kind, link } = row;
+    const { kind, link, depth = 0 } = row;
 
     const [frozenCell, ...cells] = row.cells.map((cell, index) => {
         const { isNumeric, hasTone, period } = columns[index];
         return (
             <GridCell
                 text={formatCell(cell)}
-                variant={kind ? 'strong' : 'body'}
+                variant={kind ? variants.strong : variants.plain}
                 tone={hasTone && row.tone}
                 isNumeric={isNumeric}
                 onPress={
                     link && cell && (() => openRoute(link.routeName, { ...link.params, ...period }))
                 }
-                {...(index === 0 && { depth: row.depth, label: describeRow(row, columns) })}
+                {...(index === 0 && { indent: depth * indent, label: describeRow(row, columns) })}
             />
         );
     });

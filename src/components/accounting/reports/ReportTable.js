@@ -1,6 +1,7 @@
 // Shows a table of documents/tableDocument.js, so that a report and its exports always agree.
 // Here a row may add `link` ({ routeName, params }) and `tone`; a column `period` and `hasTone`.
-import { useMemo } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { formatCell } from '../../../documents/tableDocument';
@@ -9,34 +10,45 @@ import { MAX_FONT_SCALE } from '../../../theme/tokens';
 import FrozenColumnList from '../../ui/FrozenColumnList';
 import ReportRow from './ReportRow';
 
-const CHARACTER_WIDTH = 8.6;
+const REGULAR_DENSITY = {
+    variants: { plain: 'body', strong: 'strong' },
+    characterWidth: 8.6,
+    padding: 28,
+    indent: 12,
+};
+const COMPACT_DENSITY = {
+    variants: { plain: 'secondary', strong: 'label' },
+    characterWidth: 7.5,
+    padding: 20,
+    indent: 6,
+};
 const TITLE_CHARACTER_WIDTH = 7;
-const CELL_PADDING = 28;
-const COMPACT_CELL_PADDING = 20;
 // A longer table keeps its last row, the result, in view.
 const MAX_UNPINNED_ROW_COUNT = 10;
 
-const estimateTextWidth = ({ columns, rows }, columnIndex) =>
+const estimateTextWidth = ({ columns, rows }, columnIndex, { characterWidth }) =>
     rows.reduce(
         (width, { cells }) =>
-            Math.max(width, (formatCell(cells[columnIndex])?.length ?? 0) * CHARACTER_WIDTH),
+            Math.max(width, (formatCell(cells[columnIndex])?.length ?? 0) * characterWidth),
         columns[columnIndex].title.length * TITLE_CHARACTER_WIDTH,
     );
 
 const ReportTable = ({ table, loadState }) => {
     const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-    const padding = useWindowSizeClass().isCompact ? COMPACT_CELL_PADDING : CELL_PADDING;
+    const density = useWindowSizeClass().isCompact ? COMPACT_DENSITY : REGULAR_DENSITY;
     const columns = useMemo(
         () =>
             table.columns.map((column, index) => ({
                 ...column,
-                width: Math.ceil(estimateTextWidth(table, index) * fontScale) + padding,
+                width:
+                    Math.ceil(estimateTextWidth(table, index, density) * fontScale) +
+                    density.padding,
             })),
-        [table, fontScale, padding],
+        [table, fontScale, density],
     );
     const { rows } = table;
     const isResultPinned = rows.length > MAX_UNPINNED_ROW_COUNT;
-    const renderRow = (row) => <ReportRow row={row} columns={columns} />;
+    const renderRow = (row) => <ReportRow row={row} columns={columns} density={density} />;
 
     return (
         <FrozenColumnList
@@ -50,4 +62,9 @@ const ReportTable = ({ table, loadState }) => {
     );
 };
 
-export default ReportTable;
+// A reload or a confirmed write usually rebuilds an equal table, whose cells need no re-render.
+const arePropsEqual = (previous, next) =>
+    previous.loadState.isRefreshing === next.loadState.isRefreshing &&
+    isEqual(previous.table, next.table);
+
+export default memo(ReportTable, arePropsEqual);
