@@ -31,6 +31,8 @@ export const attendanceResource = defineResource({
         employeeIds: { field: 'employeeId', operator: 'isOneOf', schema: employeeIdsSchema },
         from: filterByMinimum('date'),
         to: filterByMaximum('date'),
+        clockInFrom: filterByMinimum('clockIn', timestampSchema),
+        clockInTo: filterByMaximum('clockIn', timestampSchema),
         isClockOutMissed: filterByBoolean('isClockOutMissed'),
     },
     searchFields: ['employeeName'],

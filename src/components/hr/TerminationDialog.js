@@ -12,6 +12,7 @@ const TerminationDialog = ({ employee, onClose }) => {
             title={`Terminate ${employee.name}?`}
             message="After their last day they can’t open this firm, and any later leave is cancelled. Their history stays."
             submitLabel="Terminate"
+            isDestructive
             confirmation="Last day saved"
             onClose={onClose}
         >

@@ -41,6 +41,7 @@ const ReviewListScreen = ({ route }) => (
         title="Reviews"
         emptyHint="No reviews yet. Add one from its review cycle."
         views={buildViews(route.params?.cycleId)}
+        initialSort="employeeName"
         columns={COLUMNS}
         getRowProps={getRowProps}
         DetailPane={ReviewDetailPane}

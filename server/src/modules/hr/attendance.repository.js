@@ -1,6 +1,7 @@
 import { addHours } from 'date-fns/addHours';
 import sql from 'sql-template-tag';
 
+import { addCalendarDays } from '@firmstead/domain/dates';
 import { attendanceResource } from '@firmstead/domain/hr/attendance';
 import { MAX_SHIFT_HOURS, MISSED_CLOCK_OUT_HOURS } from '@firmstead/domain/hr/shifts';
 import { createRepository } from '../../database/createRepository.js';
@@ -20,6 +21,17 @@ export const attendanceRepository = createRepository({
     buildSearchCondition: buildEmployeeSearchCondition,
     buildVisibilityCondition: (context) => buildOwnRecordsCondition(context, 'attendance.read'),
 });
+
+/**
+ * The list is ordered by clock_in, so `from` and `to` alone would scan that whole index. They
+ * also become clock_in bounds that are wide enough for any time zone.
+ */
+export const listShifts = (context, query) =>
+    attendanceRepository.listRecords(context, {
+        clockInFrom: query.from && `${addCalendarDays(query.from, -1)}T00:00:00Z`,
+        clockInTo: query.to && `${addCalendarDays(query.to, 2)}T00:00:00Z`,
+        ...query,
+    });
 
 /** Returns the employee's shifts that start close enough to `clockIn` to overlap it. */
 export const findNearbyShifts = (context, { employeeId, clockIn }) =>

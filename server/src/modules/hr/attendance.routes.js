@@ -1,6 +1,6 @@
 import { attendanceResource } from '@firmstead/domain/hr/attendance';
 import { timesheetQuerySchema } from '@firmstead/domain/hr/timesheet';
-import { attendanceRepository } from './attendance.repository.js';
+import { attendanceRepository, listShifts } from './attendance.repository.js';
 import { createShift, getTimesheet, updateShift } from './attendance.service.js';
 
 export const attendanceRoutes = [
@@ -9,7 +9,7 @@ export const attendanceRoutes = [
         path: '/attendance',
         permission: 'attendance.read',
         schema: attendanceResource.querySchema,
-        handle: attendanceRepository.listRecords,
+        handle: listShifts,
     },
     {
         method: 'GET',
