@@ -43,12 +43,13 @@ const useList = (resourceName, query, loadList) => {
     const isLoaded = Boolean(read.result || listLoad || prefetch?.isComplete);
     const loadedAt = [listLoad?.loadedAt, prefetch?.loadedAt].filter(Boolean).sort().at(-1);
     const loadState = useLoadState(read, { hasData: isLoaded || records.length > 0, loadedAt });
-    return { list: { ...loadState, records }, firstPage: read.result };
+    return { list: { ...loadState, records, isLoaded }, firstPage: read.result };
 };
 
 /**
  * Returns the stored matches of `query` at once, and loads the server's first page.
- * The result is { records, loadNextPage, isLoading, error, isRefreshing, refreshData }.
+ * The result is { records, loadNextPage, isLoading, error, isRefreshing, refreshData }, and
+ * `isLoaded`, which is false while `records` holds only matches that other reads have stored.
  */
 export const useRecordList = (resourceName, query = {}) => {
     const dispatch = useDispatch();
