@@ -55,24 +55,26 @@ export const useAttachment = (attachmentId) => {
 
 /**
  * Queues picked files for upload. `onChange` receives the new attachment's id, or null on removal,
- * and may throw a RequestError. `uploadingId` is the new id until `onChange` has resolved.
+ * and may throw a RequestError. `onFailure` is called if the upload is then rejected.
  */
-export const useAttachmentUpload = (ownerResource, onChange) => {
+export const useAttachmentUpload = ({ ownerResource, onChange, onFailure }) => {
     const device = useDevice();
     const { createRecord } = useRecordWrites('attachments');
     const { runAction, isRunning, errorMessage } = useAction();
     const [pickerError, setPickerError] = useState();
-    const [uploadingId, setUploadingId] = useState();
 
     const uploadFile = async (pickedFile) => {
         const id = createId(device);
         const file = await device.files.storeFile(pickedFile);
-        setUploadingId(id);
         try {
-            await createRecord({ id, ownerResource, name: file.name }, { file });
-            await onChange(id);
-        } finally {
-            setUploadingId(undefined);
+            // onChange does not wait for the upload, so a record saved meanwhile includes the file.
+            await Promise.all([
+                createRecord({ id, ownerResource, name: file.name }, { file }),
+                onChange(id),
+            ]);
+        } catch (error) {
+            onFailure?.();
+            throw error;
         }
     };
 
@@ -92,7 +94,6 @@ export const useAttachmentUpload = (ownerResource, onChange) => {
     return {
         attachFile,
         removeFile,
-        uploadingId,
         isBusy: isRunning,
         errorMessage: errorMessage ?? pickerError,
     };

@@ -9,6 +9,7 @@ const AttachmentField = ({ name, ...tileProps }) => {
             attachmentId={value}
             errorMessage={errorMessage}
             onChange={setValue}
+            onFailure={() => setValue(value)}
             {...tileProps}
         />
     );

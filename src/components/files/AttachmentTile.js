@@ -30,10 +30,16 @@ const SOURCES = [
     },
 ];
 
-const AttachmentTile = ({ label, ownerResource, attachmentId, errorMessage, onChange }) => {
-    const upload = useAttachmentUpload(ownerResource, onChange);
+const AttachmentTile = ({
+    label,
+    ownerResource,
+    attachmentId,
+    errorMessage,
+    onChange,
+    onFailure,
+}) => {
+    const upload = useAttachmentUpload({ ownerResource, onChange, onFailure });
     const confirmAction = useConfirmation();
-    const visibleId = upload.uploadingId ?? attachmentId;
 
     const confirmRemoval = () =>
         confirmAction({
@@ -63,17 +69,19 @@ const AttachmentTile = ({ label, ownerResource, attachmentId, errorMessage, onCh
     return (
         <FieldLayout
             label={label}
-            hint={onChange && (visibleId ? `A new file replaces it. ${LIMITS_HINT}` : LIMITS_HINT)}
+            hint={
+                onChange && (attachmentId ? `A new file replaces it. ${LIMITS_HINT}` : LIMITS_HINT)
+            }
             errorMessage={upload.errorMessage ?? errorMessage}
         >
-            {visibleId && (
+            {attachmentId && (
                 <AttachedFileRow
-                    attachmentId={visibleId}
+                    attachmentId={attachmentId}
                     onRemove={onChange && !upload.isBusy && confirmRemoval}
                 />
             )}
             {onChange && <View style={styles.sources}>{SOURCES.map(renderSource)}</View>}
-            {!visibleId && !onChange && <AppText tone="neutral">Nothing is attached.</AppText>}
+            {!attachmentId && !onChange && <AppText tone="neutral">Nothing is attached.</AppText>}
         </FieldLayout>
     );
 };

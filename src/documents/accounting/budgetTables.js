@@ -89,3 +89,13 @@ export const buildVarianceTable = (report, period) => {
         rows: buildBudgetLines(rows, { ...report, ...period }, 2).map(convertVarianceLineToRow),
     };
 };
+
+/** Moves the variance and outcome columns of `table` ahead of actual and budget. */
+export const moveVarianceColumnsFirst = (table) => {
+    const reorderItems = ([title, ...values]) => [title, ...values.slice(2), ...values.slice(0, 2)];
+    return {
+        ...table,
+        columns: reorderItems(table.columns),
+        rows: table.rows.map((row) => ({ ...row, cells: reorderItems(row.cells) })),
+    };
+};

@@ -1,7 +1,6 @@
 // The { columns, rows } of the four financial statements, from their API responses.
 import { CASH_FLOW_CATEGORY_LABELS } from '@firmstead/domain/accounting/accounts';
-import { getLaterDate } from '@firmstead/domain/dates';
-import { addCalendarDays } from '@firmstead/domain/dates';
+import { addCalendarDays, getLaterDate } from '@firmstead/domain/dates';
 import { MIN_DATE } from '@firmstead/domain/limits';
 import { formatPeriodMonth } from './periodFormat';
 import {

@@ -68,6 +68,17 @@ test('an offline edit shows at once, and is sent on reconnect', async () => {
     );
 });
 
+test('clearing every month deletes the account’s budget', async () => {
+    await createBudget(admin, { account: 'Income', monthly: [500, ...Array(11).fill(0)] });
+    await openBudgets();
+    await pressButtons('Edit budget');
+
+    await fillFields({ 'Income, Jan 2026': '' });
+    await saveBudget();
+
+    expect(await listSavedAmounts()).toEqual([]);
+});
+
 test.each([
     ['Year to date', 'actual 150.00, budget 200.00, variance -50.00, outcome Favourable'],
     ['Month only', 'actual 150.00, budget 100.00, variance 50.00, outcome Unfavourable'],

@@ -34,6 +34,18 @@ const attachDocument = async (content) => {
     await pressButtons('Choose file');
 };
 
+const fillNewFiling = async () => {
+    await pressButtons('Add filing');
+    await fillFields({ Title: 'Trade licence' });
+    await pickDateOrTime('Due date', '2026-06-30');
+};
+
+const downloadSyncedDocument = async () => {
+    await screen.findByText('All changes saved');
+    const { items } = await readBody(admin.get('/obligations', { search: 'Trade licence' }));
+    return readBody(admin.get(items[0].fileUrl));
+};
+
 test('highlights an obligation that is due within 7 days', async () => {
     expect(await screen.findByText('Due in 5 days')).toBeOnTheScreen();
 });
@@ -68,9 +80,7 @@ test.each([
 test('a filing created offline with a document is uploaded after a restart', async () => {
     await screen.findByText('VAT return');
     device.link.disconnect();
-    await pressButtons('Add filing');
-    await fillFields({ Title: 'Trade licence' });
-    await pickDateOrTime('Due date', '2026-06-30');
+    await fillNewFiling();
     await attachDocument(PDF_CONTENT);
     await screen.findByRole('button', { name: 'Remove file' });
     await pressButtons('Save');
@@ -79,7 +89,27 @@ test('a filing created offline with a document is uploaded after a restart', asy
     await restartApp(device);
     device.link.reconnect();
 
-    await screen.findByText('All changes saved');
-    const { items } = await readBody(admin.get('/obligations', { search: 'Trade licence' }));
-    expect(await readBody(admin.get(items[0].fileUrl))).toEqual(PDF_CONTENT);
+    expect(await downloadSyncedDocument()).toEqual(PDF_CONTENT);
+});
+
+test('a filing that is saved during its upload keeps the document', async () => {
+    await fillNewFiling();
+    device.link.addFault({ kind: 'delay', delayMs: 500 });
+    await attachDocument(PDF_CONTENT);
+    await screen.findByText('Receipt.pdf');
+
+    await pressButtons('Save');
+
+    await screen.findByText('Filing saved');
+    expect(await downloadSyncedDocument()).toEqual(PDF_CONTENT);
+});
+
+test('a filing can be saved after its document was rejected', async () => {
+    await fillNewFiling();
+    await attachDocument(Buffer.from('plain text'));
+    await screen.findByText('Choose a PDF, JPEG or PNG file.');
+
+    await pressButtons('Save');
+
+    expect(await screen.findByText('Filing saved')).toBeOnTheScreen();
 });

@@ -241,3 +241,14 @@ describe('account ledger', () => {
         await expect(getLedger('Cash', { cursor: 'abc' })).rejects.toThrow('invalid_cursor');
     });
 });
+
+test.each([
+    'profit-and-loss?from=1900-01-01&to=2199-12-31&comparison=previous-year',
+    'balance-sheet?to=1900-01-01',
+    'cash-flow?from=1900-01-01&to=2199-12-31',
+    'tax-summary?from=1900-01-01&to=1900-01-01',
+    'receivables-ageing?to=2199-12-31',
+    'budget-variance?fiscalYear=2199',
+])('returns no rows for empty books at the date limits: %s', async (path) => {
+    expect((await getReport(admin, path)).rows).toEqual([]);
+});

@@ -3,7 +3,10 @@ import { useState } from 'react';
 
 import { listFiscalMonths } from '@firmstead/domain/accounting/reportPeriods';
 import { getMonthStart } from '@firmstead/domain/dates';
-import { buildVarianceTable } from '../../../documents/accounting/budgetTables';
+import {
+    buildVarianceTable,
+    moveVarianceColumnsFirst,
+} from '../../../documents/accounting/budgetTables';
 import {
     formatPeriodMonth,
     formatReportSubtitle,
@@ -65,7 +68,7 @@ const BudgetVarianceView = ({ fiscalYear, renderControls, ...layoutProps }) => {
     return (
         <ReportLayout
             controls={renderControls(periodFields)}
-            table={table}
+            table={table && isCompact ? moveVarianceColumnsFirst(table) : table}
             loadState={loadState}
             {...layoutProps}
         />
