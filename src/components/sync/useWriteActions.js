@@ -19,8 +19,11 @@ export const useWriteActions = (write, description) => {
 
     const record = write.resourceName === 'organizations' ? organization : storedRecord;
     const isConflict = Boolean(write.error?.currentRecord);
+    // A write that refers to a rejected record, such as an upload, can be edited to omit it.
+    const hasInvalidValues =
+        [413, 422].includes(write.error?.status) || write.error?.code === 'dependency_failed';
     const canCorrect =
-        [413, 422].includes(write.error?.status) &&
+        hasInvalidValues &&
         write.orgId === organization?.id &&
         canOpenRecordForm(write.resourceName) &&
         (write.method === 'POST' || (write.method === 'PATCH' && record));

@@ -113,3 +113,21 @@ test('a filing can be saved after its document was rejected', async () => {
 
     expect(await screen.findByText('Filing saved')).toBeOnTheScreen();
 });
+
+test('an offline filing whose document is later rejected can be saved without it', async () => {
+    await screen.findByText('VAT return');
+    device.link.disconnect();
+    await fillNewFiling();
+    await attachDocument(Buffer.from('plain text'));
+    await screen.findByRole('button', { name: 'Remove file' });
+    await pressButtons('Save');
+    await screen.findByText('Filing saved');
+    device.link.reconnect();
+
+    await pressButtons(/not saved/i, 'Correct', 'Remove file', 'Remove', 'Save');
+
+    await waitFor(async () => {
+        const { items } = await readBody(admin.get('/obligations', { search: 'Trade licence' }));
+        expect(items).toMatchObject([{ attachmentId: null }]);
+    });
+});
