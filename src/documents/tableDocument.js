@@ -11,7 +11,7 @@ import { renderPage } from './pageLayout';
 
 // A wider table continues on a new page, which repeats the first column.
 const MAX_DATA_COLUMNS_PER_PAGE = 6;
-const INDENT_POINTS = 12;
+const INDENT_POINTS = 14;
 
 export const formatCell = (cell) => {
     if (cell instanceof AmountCell) {
@@ -37,7 +37,7 @@ const renderHeaderCell = (column) =>
     html`<th class="${getColumnClass(column)}">${column.title}</th>`;
 
 const renderCell = ({ cells, depth = 0 }, column) => {
-    const style = column.index === 0 && `text-indent: ${depth * INDENT_POINTS}pt`;
+    const style = column.index === 0 && depth > 0 && `padding-left: ${depth * INDENT_POINTS}pt`;
     const text = formatCell(cells[column.index]);
     return html`<td class="${getColumnClass(column)}" style="${style}">${text}</td>`;
 };
