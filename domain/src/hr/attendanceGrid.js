@@ -24,18 +24,19 @@ const getDayStatus = ({ date, shifts, leaveRequest, holiday, isAttendanceDue }, 
 /**
  * Returns { id, employee, days, workedMinutes } for each employee who was employed or present from
  * `from` to `to`. A day is { date, status, shifts, leaveRequest, holiday }, and its status one of
- * 'present', 'on_leave', 'holiday', 'absent' and 'not_due'.
+ * 'present', 'on_leave', 'holiday', 'absent' and 'not_due'. Without `hasAllShifts`, a missing shift
+ * is no evidence of absence.
  */
 export const buildAttendanceRows = (
     { from, to, today },
-    { employees, shifts, approvedLeave, calendar },
+    { employees, shifts, approvedLeave, calendar, hasAllShifts = true },
 ) => {
     const shiftsByEmployeeId = groupByField(shifts, 'employeeId');
     const leaveByEmployeeId = groupByField(approvedLeave, 'employeeId');
     const calendarDays = listDates(from, to).map((date) => ({
         date,
         holiday: calendar.holidaysByDate.get(date),
-        isAttendanceDue: date <= today && isWorkingDay(date, calendar),
+        isAttendanceDue: hasAllShifts && date <= today && isWorkingDay(date, calendar),
     }));
 
     const buildRow = (employee) => {

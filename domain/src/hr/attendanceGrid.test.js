@@ -42,3 +42,9 @@ test('an employee who left before the period has no row', () => {
 
     expect(buildAttendanceRows(PERIOD, { ...DATA, employees })).toEqual([]);
 });
+
+test('no day is absent without hasAllShifts', () => {
+    const [{ days }] = buildAttendanceRows(PERIOD, { ...DATA, hasAllShifts: false });
+
+    expect(days.map(({ status }) => status)).not.toContain('absent');
+});

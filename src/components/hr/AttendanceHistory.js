@@ -15,7 +15,7 @@ import LoadBoundary from '../ui/LoadBoundary';
 import MetricPanel from '../ui/MetricPanel';
 import AttendanceDayDialog from './AttendanceDayDialog';
 import AttendanceDaySummary from './AttendanceDaySummary';
-import { formatDuration, formatHours } from './hrFormat';
+import { formatDuration, formatHours, UNKNOWN_COUNT_TEXT } from './hrFormat';
 import { useAttendanceRows } from './useAttendanceRows';
 
 const getDaySubtitle = ({ shifts, leaveRequest }) => {
@@ -28,7 +28,7 @@ const AttendanceHistory = ({ employee }) => {
     const openDialog = useOpenDialog();
     const [from, setFrom] = useState(getMonthStart(today));
     const employees = useMemo(() => [employee], [employee]);
-    const { rows, ...loadState } = useAttendanceRows(employees, {
+    const { rows, hasAllShifts, ...loadState } = useAttendanceRows(employees, {
         from,
         to: getMonthEnd(from),
         employeeId: employee.id,
@@ -46,7 +46,7 @@ const AttendanceHistory = ({ employee }) => {
         },
         { label: 'Present', value: presentCount },
         { label: 'On leave', value: onLeaveCount },
-        { label: 'Not in', value: absentCount },
+        { label: 'Not in', value: hasAllShifts ? absentCount : UNKNOWN_COUNT_TEXT },
     ];
 
     return (

@@ -3,12 +3,16 @@ import { summarizeAttendanceDays } from '@firmstead/domain/hr/attendanceGrid';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import MetricPanel from '../ui/MetricPanel';
+import { UNKNOWN_COUNT_TEXT } from './hrFormat';
 import { useAttendanceRows } from './useAttendanceRows';
 
 const AttendanceMetrics = ({ employees, date }) => {
     const { today } = useSession();
     const { isCompact } = useWindowSizeClass();
-    const { rows, isLoading, error } = useAttendanceRows(employees, { from: date, to: date });
+    const { rows, hasAllShifts, isLoading, error } = useAttendanceRows(employees, {
+        from: date,
+        to: date,
+    });
     const summary = summarizeAttendanceDays(rows.flatMap(({ days }) => days));
 
     const presentLabel = isCompact ? 'In' : 'Clocked in';
@@ -16,8 +20,8 @@ const AttendanceMetrics = ({ employees, date }) => {
         [date === today ? `${presentLabel} today` : presentLabel, summary.presentCount],
         ['On site', summary.onSiteCount],
         ['On leave', summary.onLeaveCount],
-        ['Not in', summary.absentCount],
-    ].map(([label, count]) => ({ label, value: isLoading || error ? '–' : count }));
+        ['Not in', hasAllShifts ? summary.absentCount : UNKNOWN_COUNT_TEXT],
+    ].map(([label, count]) => ({ label, value: isLoading || error ? UNKNOWN_COUNT_TEXT : count }));
     return <MetricPanel metrics={metrics} />;
 };
 

@@ -15,7 +15,7 @@ import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import TextLink from '../ui/TextLink';
-import { formatAverageScore, SCORE_LABELS } from './hrFormat';
+import { describeScore, formatAverageScore } from './hrFormat';
 import ReviewFooter from './ReviewFooter';
 import { getReviewStatus } from './statuses';
 
@@ -75,7 +75,7 @@ const ReviewDetailPane = ({ record: review, loadState, onClose }) => {
                         <ListRow
                             key={criterion}
                             title={criterion}
-                            subtitle={SCORE_LABELS[score] ?? 'Not scored yet'}
+                            subtitle={describeScore(score)}
                             value={score && `${score} of 5`}
                         />
                     );

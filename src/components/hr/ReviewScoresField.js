@@ -9,13 +9,13 @@ import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';
 import ListSection from '../ui/ListSection';
 import ChoiceButtons from './ChoiceButtons';
-import { SCORE_LABELS } from './hrFormat';
+import { describeScore } from './hrFormat';
 
 const ScoreRow = ({ criterion, score, onSelect }) => (
     <View style={styles.row}>
         <View style={styles.column}>
             <AppText variant="emphasis">{criterion}</AppText>
-            <AppText variant="secondary">{SCORE_LABELS[score] ?? 'Not scored yet'}</AppText>
+            <AppText variant="secondary">{describeScore(score)}</AppText>
         </View>
         <View style={styles.column}>
             <ChoiceButtons

@@ -3,7 +3,9 @@ import { calculateAverageScore, getCycleProgress } from '@firmstead/domain/hr/re
 import { formatDate, formatShortDate, formatTime } from '../../utils/dateFormat';
 import { formatNumber } from '../../utils/numberFormat';
 
-export const SCORE_LABELS = {
+export const UNKNOWN_COUNT_TEXT = '–';
+
+const SCORE_LABELS = {
     1: 'Well below expectations',
     2: 'Below expectations',
     3: 'Meets expectations',
@@ -37,6 +39,8 @@ export const formatDateRange = ({ start, end }, today) => {
     }
     return start === end ? endText : `${formatDate(start, 'd')}–${endText}`;
 };
+
+export const describeScore = (score) => SCORE_LABELS[score] ?? 'Not scored yet';
 
 /** Gives "3.8 of 5", or undefined without scores. */
 export const formatAverageScore = ({ scores }) => {

@@ -17,12 +17,6 @@ export const assertRolePermission = ({ membership }, permission, fieldErrors) =>
     }
 };
 
-export const assertOwnRecordOrRolePermission = (context, record, permission) => {
-    if (!isOwnRecord(context, record)) {
-        assertRolePermission(context, permission);
-    }
-};
-
 /** A manager decides on their own record only when no other manager exists. */
 export const assertIndependentManager = async (context, record, userMessage) => {
     if (isOwnRecord(context, record) && (await hasOtherManager(context))) {
@@ -33,7 +27,10 @@ export const assertIndependentManager = async (context, record, userMessage) => 
     }
 };
 
-/** Loads the employee that `input.employeeId` names, by default the member's own. */
+/**
+ * Loads the employee that `input.employeeId` names, by default the member's own.
+ * Any other employee needs a role that holds `permission`.
+ */
 export const getTargetEmployee = (context, input, permission) => {
     const employeeId = input.employeeId ?? context.membership.employeeId;
     if (!employeeId) {
@@ -43,6 +40,8 @@ export const getTargetEmployee = (context, input, permission) => {
             { employeeId: 'Choose an employee.' },
         );
     }
-    assertOwnRecordOrRolePermission(context, { employeeId }, permission);
+    if (!isOwnRecord(context, { employeeId })) {
+        assertRolePermission(context, permission);
+    }
     return getReferencedRecord(context, employeeRepository, { employeeId }, 'employeeId');
 };
