@@ -1,27 +1,26 @@
-// Rows of buildAttendanceRows with a column for each of `dates`. It scrolls sideways when narrow.
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+// Rows of buildAttendanceRows with a column for each of `dates`.
+import { Pressable, StyleSheet } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
 import { useOpenDialog } from '../../context/DialogContext';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
-import { sizes, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatDate } from '../../utils/dateFormat';
 import NameCell from '../records/NameCell';
 import AppText from '../ui/AppText';
+import FrozenColumnList from '../ui/FrozenColumnList';
+import FrozenColumnRow from '../ui/FrozenColumnRow';
+import GridCell from '../ui/GridCell';
 import LoadBoundary from '../ui/LoadBoundary';
-import TableHeader from '../ui/TableHeader';
-import TableRow from '../ui/TableRow';
-import VirtualList from '../ui/VirtualList';
 import AttendanceDayDialog from './AttendanceDayDialog';
 import AttendanceDaySummary from './AttendanceDaySummary';
 import { formatHours, formatShiftTimes } from './hrFormat';
 import { getDayStatus } from './statuses';
 
-// Both include the gaps between columns.
-const MIN_DAY_WIDTH = 98;
-const MIN_NAME_AND_HOURS_WIDTH = 200;
+const DAY_COLUMN_WIDTH = 100;
+const HOURS_COLUMN = { title: 'Hours', width: 72, isNumeric: true };
 
 const DayCell = ({ employee, day, timeZone }) => {
     const openDialog = useOpenDialog();
@@ -43,87 +42,77 @@ const DayCell = ({ employee, day, timeZone }) => {
     );
 };
 
+const EmployeeCell = ({ employee, isExpanded, onPress }) => (
+    <Pressable
+        role="link"
+        onPress={onPress}
+        style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
+    >
+        {isExpanded ? (
+            <NameCell name={employee.name} subtitle={employee.jobTitle} />
+        ) : (
+            <AppText variant="emphasis" numberOfLines={2} style={styles.name}>
+                {employee.name}
+            </AppText>
+        )}
+    </Pressable>
+);
+
 const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
     const { timeZone } = useSession();
     const { isExpanded } = useWindowSizeClass();
     const { getRecordLink } = useRecordNavigation();
 
-    const columns = [
-        {
-            title: 'Employee',
-            flex: isExpanded ? 1.8 : 1.2,
-            renderCell: ({ employee }) => (
-                <Pressable
-                    role="link"
-                    onPress={getRecordLink('employees', employee.id)}
-                    style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
-                >
-                    {isExpanded ? (
-                        <NameCell name={employee.name} subtitle={employee.jobTitle} />
-                    ) : (
-                        <AppText variant="emphasis" numberOfLines={2} style={styles.name}>
-                            {employee.name}
-                        </AppText>
-                    )}
-                </Pressable>
-            ),
-        },
-        ...dates.map((date) => ({
-            title: formatDate(date, 'EEE d'),
-            renderCell: ({ employee, days }) => (
-                <DayCell
+    const dayColumns = dates.map((date) => ({
+        title: formatDate(date, 'EEE d'),
+        width: DAY_COLUMN_WIDTH,
+    }));
+    const renderRow = ({ employee, days, workedMinutes }) => (
+        <FrozenColumnRow
+            frozenCell={
+                <EmployeeCell
                     employee={employee}
-                    day={days.find((day) => day.date === date)}
-                    timeZone={timeZone}
+                    isExpanded={isExpanded}
+                    onPress={getRecordLink('employees', employee.id)}
                 />
-            ),
-        })),
-        {
-            title: 'Hours',
-            width: 52,
-            isNumeric: true,
-            renderCell: ({ workedMinutes }) =>
-                workedMinutes > 0 ? formatHours(workedMinutes) : '',
-        },
-    ];
+            }
+            cells={[
+                ...days
+                    .filter(({ date }) => dates.includes(date))
+                    .map((day) => <DayCell employee={employee} day={day} timeZone={timeZone} />),
+                <GridCell text={workedMinutes > 0 ? formatHours(workedMinutes) : ''} isNumeric />,
+            ]}
+        />
+    );
 
     return (
         <LoadBoundary loadState={loadState}>
-            <ScrollView
-                horizontal
-                contentContainerStyle={styles.fill}
-                keyboardShouldPersistTaps="handled"
-            >
-                <View
-                    style={[
-                        styles.fill,
-                        { width: MIN_NAME_AND_HOURS_WIDTH + dates.length * MIN_DAY_WIDTH },
-                    ]}
-                >
-                    {rows.length > 0 && <TableHeader columns={columns} />}
-                    <VirtualList
-                        rows={rows}
-                        renderRow={(row) => <TableRow columns={columns} row={row} />}
-                        loadState={loadState}
-                        ListEmptyComponent={emptyMessage}
-                    />
-                </View>
-            </ScrollView>
+            {rows.length === 0 ? (
+                emptyMessage
+            ) : (
+                <FrozenColumnList
+                    columns={[{ title: 'Employee' }, ...dayColumns, HOURS_COLUMN]}
+                    rows={rows}
+                    renderRow={renderRow}
+                    loadState={loadState}
+                />
+            )}
         </LoadBoundary>
     );
 };
 
 const styles = StyleSheet.create({
-    fill: { flexGrow: 1 },
     cell: {
         alignItems: 'center',
-        flex: 1,
         flexDirection: 'row',
+        flexGrow: 1,
         gap: spacing.md,
-        minHeight: sizes.touchTarget,
+        minHeight: 60,
+        paddingLeft: spacing.md,
+        paddingVertical: spacing.sm,
     },
-    // The longest status needs the gap after its column.
-    dayCell: { marginRight: -spacing.md },
+    // The longest status extends into the next column's padding.
+    dayCell: { marginRight: -spacing.sm },
     name: { flexShrink: 1 },
     pressed: { opacity: 0.6 },
 });
