@@ -20,11 +20,14 @@ CREATE TABLE contacts (
     name text NOT NULL,
     email text,
     phone text,
+    search_text text GENERATED ALWAYS AS (fold_text(name || E'\n' || coalesce(email, ''))) STORED,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, customer_id) REFERENCES customers ON DELETE CASCADE
 );
 CREATE INDEX ON contacts (customer_id);
+CREATE INDEX ON contacts (org_id, (fold_text(name) COLLATE "C"), id);
+CREATE INDEX ON contacts USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE interactions (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -39,6 +42,7 @@ CREATE TABLE interactions (
     FOREIGN KEY (org_id, customer_id) REFERENCES customers
 );
 CREATE INDEX ON interactions (customer_id, at);
+CREATE INDEX ON interactions (org_id, at, id);
 
 CREATE TABLE deals (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -47,10 +51,13 @@ CREATE TABLE deals (
     title text NOT NULL,
     value bigint NOT NULL CHECK (value >= 0),
     stage text NOT NULL CHECK (stage IN ('lead', 'qualified', 'proposal', 'won', 'lost')),
+    stage_changed_at timestamptz NOT NULL,
     expected_close date,
+    search_text text GENERATED ALWAYS AS (fold_text(title)) STORED,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, customer_id) REFERENCES customers
 );
 CREATE INDEX ON deals (customer_id);
-CREATE INDEX ON deals (org_id, stage);
+CREATE INDEX ON deals (org_id, stage, stage_changed_at, id) INCLUDE (value);
+CREATE INDEX ON deals (org_id, stage_changed_at, id);

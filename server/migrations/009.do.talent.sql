@@ -17,9 +17,11 @@ CREATE TABLE candidates (
     phone text,
     stage text NOT NULL
         CHECK (stage IN ('applied', 'screen', 'interview', 'offer', 'hired', 'rejected')),
+    stage_changed_at timestamptz NOT NULL,
     rating smallint CHECK (rating BETWEEN 1 AND 5),
     attachment_id uuid,
     employee_id uuid,
+    search_text text GENERATED ALWAYS AS (fold_text(name || E'\n' || coalesce(email, ''))) STORED,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, opening_id) REFERENCES openings,
@@ -27,7 +29,9 @@ CREATE TABLE candidates (
     FOREIGN KEY (org_id, employee_id) REFERENCES employees,
     CHECK ((stage = 'hired') = (employee_id IS NOT NULL))
 );
-CREATE INDEX ON candidates (opening_id);
+CREATE INDEX ON candidates (opening_id, org_id, stage);
+CREATE INDEX ON candidates (org_id, stage, stage_changed_at, id);
+CREATE INDEX ON candidates (org_id, stage_changed_at, id);
 
 CREATE TABLE courses (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -50,5 +54,6 @@ CREATE TABLE assignments (
     FOREIGN KEY (org_id, course_id) REFERENCES courses,
     FOREIGN KEY (org_id, employee_id) REFERENCES employees
 );
-CREATE INDEX ON assignments (course_id);
+CREATE INDEX ON assignments (org_id, created_at, id);
+CREATE INDEX ON assignments (course_id, org_id) INCLUDE (due, completed_at);
 CREATE INDEX ON assignments (employee_id);

@@ -12,9 +12,13 @@ export const contactResource = defineResource({
         email: allowBlank(emailSchema),
         phone: phoneSchema,
     },
+    readOnlyFields: ['customerName'],
     filters: { customerId: filterById('customerId') },
     searchFields: ['name', 'email'],
     sortFields: { name: 'text' },
     defaultSort: 'name',
     prefetchCount: 5000,
+    deriveFields: (contact, { findRecord }) => ({
+        customerName: findRecord('customers', contact.customerId)?.name,
+    }),
 });

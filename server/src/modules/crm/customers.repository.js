@@ -1,5 +1,6 @@
 import sql, { raw } from 'sql-template-tag';
 
+import { getFiscalYear, getFiscalYearRange } from '@firmstead/domain/accounting/fiscalYears';
 import { customerResource } from '@firmstead/domain/crm/customers';
 import { createRepository } from '../../database/createRepository.js';
 
@@ -13,13 +14,35 @@ export const buildCustomerSearchCondition = (pattern, context) => sql`
         SELECT id FROM customers
         WHERE org_id = ${context.organization.id} AND search_text LIKE ${pattern})`;
 
+const BELONGS_TO_CUSTOMER = sql`org_id = customers.org_id AND customer_id = customers.id`;
+
+const buildInvoicedThisYear = ({ today, organization: { fiscalStartMonth } }) => {
+    const fiscalYear = getFiscalYear(today, fiscalStartMonth);
+    const { from, to } = getFiscalYearRange(fiscalYear, fiscalStartMonth);
+    return sql`(
+        SELECT coalesce(sum(total) FILTER (WHERE issue_date BETWEEN ${from} AND ${to}), 0)
+        FROM invoices WHERE ${BELONGS_TO_CUSTOMER} AND status NOT IN ('draft', 'void'))`;
+};
+
 export const customerRepository = createRepository({
     resource: customerResource,
     tableName: 'customers',
-    buildColumns: () => sql`
+    buildColumns: (context) => sql`
         name, industry, address, tax_number, archived, (
             SELECT coalesce(sum(balance), 0) FROM invoices
-            WHERE org_id = customers.org_id AND customer_id = customers.id AND balance > 0
-        ) AS balance`,
+            WHERE ${BELONGS_TO_CUSTOMER} AND balance > 0
+        ) AS balance,
+        ${buildInvoicedThisYear(context)} AS invoiced_this_year,
+        (SELECT count(*) FROM invoices WHERE ${BELONGS_TO_CUSTOMER}) AS invoice_count,
+        (SELECT count(*) FROM payments WHERE ${BELONGS_TO_CUSTOMER}) AS payment_count`,
     buildSearchCondition: (pattern) => sql`search_text LIKE ${pattern}`,
 });
+
+export const hasCustomerHistory = async (context, { orgId, id }) => {
+    const { hasHistory } = await context.database.queryRow(sql`
+        SELECT EXISTS (SELECT FROM interactions WHERE ${BELONGS_TO_CUSTOMER})
+            OR EXISTS (SELECT FROM deals WHERE ${BELONGS_TO_CUSTOMER})
+            OR EXISTS (SELECT FROM invoices WHERE ${BELONGS_TO_CUSTOMER}) AS has_history
+        FROM customers WHERE org_id = ${orgId} AND id = ${id}`);
+    return hasHistory;
+};

@@ -1,5 +1,6 @@
 import { customerResource } from '@firmstead/domain/crm/customers';
 import { customerRepository } from './customers.repository.js';
+import { deleteCustomer } from './customers.service.js';
 
 export const customerRoutes = [
     {
@@ -36,6 +37,6 @@ export const customerRoutes = [
         path: '/customers/:id',
         permission: 'customers.delete',
         load: customerRepository.getRecord,
-        handle: customerRepository.deleteRecord,
+        handle: deleteCustomer,
     },
 ];

@@ -1,0 +1,29 @@
+import sql from 'sql-template-tag';
+
+import { dealResource } from '@firmstead/domain/crm/deals';
+import { createRepository } from '../../database/createRepository.js';
+import { buildSearchPattern } from '../../database/listQuery.js';
+import { buildCustomerName, buildCustomerSearchCondition } from './customers.repository.js';
+
+const buildSearchCondition = (pattern, context) =>
+    sql`search_text LIKE ${pattern} OR ${buildCustomerSearchCondition(pattern, context)}`;
+
+export const dealRepository = createRepository({
+    resource: dealResource,
+    tableName: 'deals',
+    buildColumns: () => sql`
+        customer_id, title, value, stage, stage_changed_at, expected_close,
+        ${buildCustomerName('deals')} AS customer_name, EXISTS (
+            SELECT FROM invoices
+            WHERE org_id = deals.org_id AND deal_id = deals.id AND status <> 'void'
+        ) AS has_invoice`,
+    buildSearchCondition,
+});
+
+export const listDealTotals = async (context, { search }) => ({
+    items: await context.database.queryRows(sql`
+        SELECT stage, count(*) AS count, sum(value) AS value FROM deals
+        WHERE org_id = ${context.organization.id}
+            AND (${search ? buildSearchCondition(buildSearchPattern(search), context) : sql`TRUE`})
+        GROUP BY stage ORDER BY stage`),
+});

@@ -1,0 +1,12 @@
+import sql from 'sql-template-tag';
+
+import { interactionResource } from '@firmstead/domain/crm/interactions';
+import { createRepository } from '../../database/createRepository.js';
+
+export const interactionRepository = createRepository({
+    resource: interactionResource,
+    tableName: 'interactions',
+    buildColumns: () => sql`
+        customer_id, type, at, summary, user_id,
+        (SELECT name FROM users WHERE id = interactions.user_id) AS user_name`,
+});
