@@ -36,11 +36,18 @@ const createRecordStore = () => {
             }
             return findRecord(name, id);
         },
-        saveRecord: (name, values, membership) => {
-            const today = getLocalDate(new Date(), membership.organization.timeZone);
+        saveRecord: (name, values, membership, changes = values) => {
+            const now = new Date().toISOString();
+            const today = getLocalDate(now, membership.organization.timeZone);
             const record = {
                 ...values,
-                ...getResource(name).deriveFields(values, { findRecord, membership, today }),
+                ...getResource(name).deriveFields(values, {
+                    findRecord,
+                    membership,
+                    changes,
+                    now,
+                    today,
+                }),
             };
             collections.get(name).set(record.id, record);
             return record;
@@ -84,7 +91,7 @@ const addResourceRoutes = (
             throw new EditConflictError(conflictingFields, record);
         }
         response.json(
-            store.saveRecord(name, { ...record, ...changes }, response.locals.membership),
+            store.saveRecord(name, { ...record, ...changes }, response.locals.membership, changes),
         );
     });
     router.delete(`/${name}/:id`, requirePermission(`${name}.delete`), (request, response) => {

@@ -55,7 +55,7 @@ const buildQuerySchema = ({ filters, sortFields }) =>
  * @param definition.prefetchCount How many records the app loads in the background for offline use.
  * @param definition.getTitle Names one record for the user.
  * @param definition.deriveFields Computes server-owned fields for a record with a pending write,
- *     from `(record, { findRecord, membership, today })`.
+ *     from `(record, { findRecord, membership, changes, now, today })`. `changes` is the write's body.
  */
 export const defineResource = (definition) => {
     const resource = {

@@ -3,7 +3,12 @@ import { omitUndefined } from '@firmstead/domain/objects';
 
 const buildPendingRecord = (resource, baseRecord, write, context) => {
     const record = { ...baseRecord, ...write.body, syncStatus: 'pending' };
-    const derivedFields = resource.deriveFields(record, { ...context, today: write.localDate });
+    const derivedFields = resource.deriveFields(record, {
+        ...context,
+        changes: write.body,
+        now: write.createdAt,
+        today: write.localDate,
+    });
     return { ...record, ...omitUndefined(derivedFields) };
 };
 
