@@ -40,6 +40,16 @@ test('a list that was never opened is loaded in the background', async () => {
     expect(selectRecordsById(tablet.getState(), 'invoices')).toHaveProperty(invoice.id);
 });
 
+test('a slower read restores a record that only left a filtered list', async () => {
+    const customer = await createCustomer(admin, { name: 'A' });
+    const tablet = await createStoreFixture(admin);
+    receiveCustomers(tablet, { sequence: 1002, removedIds: [customer.id], isFiltered: true });
+
+    receiveCustomers(tablet, { sequence: 1001, records: [customer] });
+
+    expect(getStoredNames(tablet)).toEqual(['A']);
+});
+
 test('a 404 evicts the record', async () => {
     const customer = await createCustomer(admin);
     const tablet = await createStoreFixture(admin);

@@ -23,6 +23,7 @@ const findOverflowIds = (resourceName, storedRecords, newRecords) => {
 /**
  * `scope` is the cache scope for which the request was sent; another scope's data is not stored.
  * `sequence` is a read's number from responseOrder; a write takes a new one.
+ * With `isFiltered`, a removed record may only have left the filter, so a slower read can restore it.
  */
 export const receiveRecords =
     (result) =>
@@ -38,6 +39,10 @@ export const receiveRecords =
 
         const sequence = result.sequence ?? responseOrder.takeSequence();
         const claimRecord = (id) => responseOrder.claimKey(`${resourceName}/${id}`, sequence);
+        const isRemovable = (id) =>
+            result.isFiltered
+                ? !responseOrder.hasLaterData(`${resourceName}/${id}`, sequence)
+                : claimRecord(id);
         const storedRecords = selectStoredRecords(getState(), resourceName);
         dispatch(
             updateRecords({
@@ -49,7 +54,7 @@ export const receiveRecords =
                         claimRecord(record.id) && !isEqual(record, storedRecords[record.id]),
                 ),
                 removedIds: [
-                    ...removedIds.filter(claimRecord),
+                    ...removedIds.filter(isRemovable),
                     ...findOverflowIds(resourceName, storedRecords, records),
                 ],
             }),

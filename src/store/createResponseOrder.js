@@ -11,14 +11,16 @@ export const createResponseOrder = () => {
         return lastSequence;
     };
 
+    const hasLaterData = (key, sequence) => sequenceByKey.get(key) > sequence;
+
     /** Returns false when `key` already has data from a later sequence number. */
     const claimKey = (key, sequence) => {
-        if (sequenceByKey.get(key) > sequence) {
+        if (hasLaterData(key, sequence)) {
             return false;
         }
         sequenceByKey.set(key, sequence);
         return true;
     };
 
-    return { takeSequence, claimKey };
+    return { takeSequence, hasLaterData, claimKey };
 };

@@ -2,7 +2,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { MAX_PAGE_SIZE } from '@firmstead/domain/limits';
-import { filterRecords, sortRecords } from '@firmstead/domain/listQuery';
+import { filterRecords, getActiveFilters, sortRecords } from '@firmstead/domain/listQuery';
 import { omitFields } from '@firmstead/domain/objects';
 import { hasPermission } from '@firmstead/domain/permissions';
 import { getResource, RESOURCES } from '@firmstead/domain/resources';
@@ -62,7 +62,10 @@ export const loadListPage = (resourceName, query, previousPage) => async (dispat
     const resource = getResource(resourceName);
     const storedRecords = Object.values(selectStoredRecords(getState(), resourceName));
     const removedIds = findMissingIds({ resource, query, storedRecords, page, previousPage });
-    dispatch(receiveRecords({ ...read, resourceName, records: page.items, removedIds }));
+    const isFiltered = getActiveFilters(resource, query).length > 0;
+    dispatch(
+        receiveRecords({ ...read, resourceName, records: page.items, removedIds, isFiltered }),
+    );
     if (!query.search) {
         dispatch(
             storeListLoad({
