@@ -31,16 +31,17 @@ export const useStoredRecords = (resourceName, { search, ...filters } = {}) => {
     );
 };
 
-const useList = (resourceName, query, loadList) => {
+const useList = (resourceName, query, loadList, { isEnabled = true } = {}) => {
     const records = useStoredRecords(resourceName, query);
-    const read = useRead(buildUrl(resourceName, query), () => loadList(resourceName, query), {
+    const key = isEnabled ? buildUrl(resourceName, query) : null;
+    const read = useRead(key, () => loadList(resourceName, query), {
         delayMs: query.search ? SEARCH_DELAY_MS : 0,
     });
     const listLoad = useSelector((state) => selectListLoad(state, getListUrl(resourceName, query)));
     const prefetch = useSelector((state) => selectListLoad(state, getPrefetchKey(resourceName)));
 
     // An empty result is shown only when a load has established that nothing matches.
-    const isLoaded = Boolean(read.result || listLoad || prefetch?.isComplete);
+    const isLoaded = !isEnabled || Boolean(read.result || listLoad || prefetch?.isComplete);
     const loadedAt = [listLoad?.loadedAt, prefetch?.loadedAt].filter(Boolean).sort().at(-1);
     const loadState = useLoadState(read, { hasData: isLoaded || records.length > 0, loadedAt });
     return { list: { ...loadState, records, isLoaded }, firstPage: read.result };
@@ -50,10 +51,11 @@ const useList = (resourceName, query, loadList) => {
  * Returns the stored matches of `query` at once, and loads the server's first page.
  * The result is { records, loadNextPage, isLoading, error, isRefreshing, refreshData }, and
  * `isLoaded`, which is false while `records` holds only matches that other reads have stored.
+ * While `options.isEnabled` is false, it loads nothing.
  */
-export const useRecordList = (resourceName, query = {}) => {
+export const useRecordList = (resourceName, query = {}, options) => {
     const dispatch = useDispatch();
-    const { list, firstPage } = useList(resourceName, query, loadListPage);
+    const { list, firstPage } = useList(resourceName, query, loadListPage, options);
     const pagingRef = useRef({});
 
     /** Loads pages until the server has sent more than `visibleCount` records, or the list ends. */
@@ -88,6 +90,6 @@ export const useRecordList = (resourceName, query = {}) => {
     return { ...list, loadNextPage };
 };
 
-/** Like useRecordList, but loads every page. For trees, boards and other bounded lists. */
-export const useCompleteRecordList = (resourceName, query = {}) =>
-    useList(resourceName, query, loadAllPages).list;
+/** Like useRecordList, but loads every page. For trees and other bounded lists. */
+export const useCompleteRecordList = (resourceName, query = {}, options) =>
+    useList(resourceName, query, loadAllPages, options).list;

@@ -2,7 +2,7 @@
 //
 //   label, icon, isInFooter?
 //   isListed?      (membership) => whether the sidebar lists it. Its routes stay reachable by link.
-//   sections       The screens that it lists: { name, label, icon?, component, permission? }.
+//   sections       The screens that it lists: { name, label, icon?, component, permission?, isListed? }.
 //   screens?       Its other routes. A route exists only for a role that holds its `permission`.
 //   recordRoutes?  For each resource, the route that shows a record given as `selectedId`.
 //   recordForms?   For each resource, { dialog: Component } or { routeName }.
@@ -33,9 +33,13 @@ export const NO_MODULES = { modules: [], routes: [], recordRoutes: {}, recordFor
 /** Returns the value of ModulesContext for `membership`. */
 export const getAllowedModules = (membership) => {
     const isAllowed = ({ permission }) => !permission || hasRolePermission(membership, permission);
+    const isListed = (moduleOrSection) => moduleOrSection.isListed?.(membership) ?? true;
     return {
-        modules: MODULES.filter((module) => module.isListed?.(membership) ?? true)
-            .map((module) => ({ ...module, sections: module.sections.filter(isAllowed) }))
+        modules: MODULES.filter(isListed)
+            .map((module) => ({
+                ...module,
+                sections: module.sections.filter(isAllowed).filter(isListed),
+            }))
             .filter((module) => module.sections.length > 0),
         routes: MODULES.flatMap(({ sections, screens = [] }) => [...sections, ...screens]).filter(
             isAllowed,
