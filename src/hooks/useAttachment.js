@@ -36,10 +36,12 @@ const findPickerError = ({ status, file }) => {
 };
 
 /**
- * Returns { attachment, uploadStatus, progress }. `uploadStatus` is 'pending' or 'failed' while the
- * upload is in the write queue, and `progress` is 0 to 1 while it is being sent.
+ * Returns { attachment, localUri, uploadStatus, progress }. While the upload is in the write queue,
+ * it has a `localUri` and `uploadStatus` is 'pending' or 'failed'.
+ * `progress` is 0 to 1 while it is being sent.
  */
 export const useAttachment = (attachmentId) => {
+    const { files } = useDevice();
     const write = useSelector((state) =>
         selectUserWrites(state).find(({ recordId }) => recordId === attachmentId),
     );
@@ -50,7 +52,12 @@ export const useAttachment = (attachmentId) => {
     if (!write) {
         return { attachment: storedAttachment };
     }
-    return { attachment: write.body, uploadStatus: write.error ? 'failed' : 'pending', progress };
+    return {
+        attachment: { ...write.body, contentType: write.file.type },
+        localUri: files.getFileUri(write.file),
+        uploadStatus: write.error ? 'failed' : 'pending',
+        progress,
+    };
 };
 
 /**

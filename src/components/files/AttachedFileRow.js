@@ -1,7 +1,8 @@
-// An attachment's name and upload state. Pressing an uploaded one opens it in the share sheet.
+// An attachment's name and upload state. An image opens in the viewer, and a PDF in the share sheet.
 import { StyleSheet, View } from 'react-native';
 
 import { getAttachmentUrl } from '@firmstead/domain/attachments/attachments';
+import { useOpenDialog } from '../../context/DialogContext';
 import { useAttachment } from '../../hooks/useAttachment';
 import { useFileExport } from '../../hooks/useFileExport';
 import { panelStyle, spacing } from '../../theme/tokens';
@@ -9,6 +10,7 @@ import { formatNumber } from '../../utils/numberFormat';
 import ListRow from '../ui/ListRow';
 import ProgressIndicator from '../ui/ProgressIndicator';
 import ToolbarButton from '../ui/ToolbarButton';
+import ImageViewerDialog from './ImageViewerDialog';
 
 const BYTES_PER_KILOBYTE = 1024;
 
@@ -29,16 +31,17 @@ const describeAttachment = ({ attachment, uploadStatus, progress }) => {
 const AttachedFileRow = ({ attachmentId, onRemove }) => {
     const attachmentState = useAttachment(attachmentId);
     const { shareDownload, isExporting } = useFileExport();
-    const { attachment, uploadStatus, progress } = attachmentState;
-
-    const openFile = () =>
-        shareDownload({
-            url: getAttachmentUrl(attachmentId),
-            name: attachment.name,
-            type: attachment.contentType,
-        });
-
+    const openDialog = useOpenDialog();
+    const { attachment, localUri, progress } = attachmentState;
+    const url = getAttachmentUrl(attachmentId);
     const isImage = attachment?.contentType?.startsWith('image/');
+    const canOpen = isImage || (attachment && !localUri);
+
+    const shareFile = () =>
+        shareDownload({ url, name: attachment.name, type: attachment.contentType });
+    const openViewer = () =>
+        openDialog(ImageViewerDialog, { name: attachment.name, url, localUri, onShare: shareFile });
+
     return (
         <View style={styles.tile}>
             <ListRow
@@ -47,7 +50,7 @@ const AttachedFileRow = ({ attachmentId, onRemove }) => {
                 subtitle={isExporting ? 'Downloading' : describeAttachment(attachmentState)}
                 hasChevron={!onRemove}
                 style={styles.row}
-                onPress={attachment && !uploadStatus && openFile}
+                onPress={canOpen && (isImage ? openViewer : shareFile)}
             />
             {onRemove && <ToolbarButton icon="close" label="Remove file" onPress={onRemove} />}
             {progress !== undefined && (
