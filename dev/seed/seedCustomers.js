@@ -1,4 +1,6 @@
+import { createContact } from '../../server/src/modules/crm/contacts.service.js';
 import { customerRepository } from '../../server/src/modules/crm/customers.repository.js';
+import { buildContactDetails } from './buildContactDetails.js';
 
 const DEMO_CUSTOMERS = [
     { name: 'Delta Cold Storage', industry: 'Logistics', address: 'Plot 9, Tejgaon\nDhaka 1208' },
@@ -24,8 +26,25 @@ const DEMO_CUSTOMERS = [
     { name: 'Summit Motors', industry: 'Automotive', address: '140 Airport Road\nDhaka 1229' },
 ];
 
-export const seedCustomers = async ({ runAsRole, startDate }) => ({
-    customers: await runAsRole('sales', startDate, (context) =>
-        customerRepository.insertRecords(context, DEMO_CUSTOMERS),
-    ),
-});
+const CONTACT_NAMES_BY_CUSTOMER = {
+    'Delta Cold Storage': ['Mizanur Rahman'],
+    'Harbour Foods': ['Ayesha Siddiqua', 'Pranab Dey'],
+    'Lakeview Clinic': ['Salma Khatun', 'Iqbal Bahar'],
+    'Northgate School': ['Rokeya Sultana'],
+    'Padma Textiles': ['Kabir Bhuiyan', 'Nasrin Akhter', 'Ratan Paul'],
+    'Riverside Homes': ['Shahed Latif', 'Moushumi Roy'],
+    'Summit Motors': ['Asif Mahmood'],
+};
+
+export const seedCustomers = ({ random, runAsRole, startDate }) =>
+    runAsRole('sales', startDate, async (context) => {
+        const customers = await customerRepository.insertRecords(context, DEMO_CUSTOMERS);
+        for (const customer of customers) {
+            const [domainLabel] = customer.name.split(' ');
+            for (const name of CONTACT_NAMES_BY_CUSTOMER[customer.name]) {
+                const details = buildContactDetails(name, domainLabel, random);
+                await createContact(context, { ...details, customerId: customer.id });
+            }
+        }
+        return { customers };
+    });

@@ -19,7 +19,10 @@ import { seedAttendance } from './seedAttendance.js';
 import { seedCustomers } from './seedCustomers.js';
 import { seedEmployees } from './seedEmployees.js';
 import { seedLeave } from './seedLeave.js';
+import { seedRecruiting } from './seedRecruiting.js';
 import { seedReviews } from './seedReviews.js';
+import { seedSales } from './seedSales.js';
+import { seedTraining } from './seedTraining.js';
 
 const HISTORY_MONTH_COUNT = 18;
 const { timeZone } = DEMO_ORGANIZATION;
@@ -32,6 +35,9 @@ const MODULE_SEEDERS = [
     seedReviews,
     seedCustomers,
     seedAccounting,
+    seedSales,
+    seedRecruiting,
+    seedTraining,
 ];
 
 const createUsersByRole = async (context) => {
