@@ -46,7 +46,16 @@
                 display: flex !important;
                 visibility: hidden;
             }
+            /* As on a device, a swipe that starts on a board's card scrolls. */
+            [data-testid='board-card'] { touch-action: auto !important; }
         </style>
+        <script>
+            // Once a card is lifted, the touch drags it instead.
+            const preventScrollDuringDrag = (event) => {
+                if (document.querySelector('[data-testid="dragged-card"]')) { event.preventDefault(); }
+            };
+            document.addEventListener('touchmove', preventScrollDuringDrag, { passive: false });
+        </script>
     </head>
     <body>
         <div id="root" data-api-url="API_URL"></div>

@@ -1,6 +1,14 @@
 import { hasRolePermission } from '@firmstead/domain/permissions';
+import ContactFormDialog from '../../components/crm/ContactFormDialog';
 import CustomerFormDialog from '../../components/crm/CustomerFormDialog';
+import DealFormDialog from '../../components/crm/DealFormDialog';
+import InteractionFormDialog from '../../components/crm/InteractionFormDialog';
+import InvoiceListScreen from '../../screens/accounting/InvoiceListScreen';
+import ContactListScreen from '../../screens/crm/ContactListScreen';
 import CustomerListScreen from '../../screens/crm/CustomerListScreen';
+import DealBoardScreen from '../../screens/crm/DealBoardScreen';
+import DealListScreen from '../../screens/crm/DealListScreen';
+import { accountingModule } from './accounting';
 
 export const crmModule = {
     label: 'CRM',
@@ -14,7 +22,35 @@ export const crmModule = {
             component: CustomerListScreen,
             permission: 'customers.read',
         },
+        {
+            name: 'Contacts',
+            label: 'Contacts',
+            icon: 'card-account-phone-outline',
+            component: ContactListScreen,
+            permission: 'contacts.read',
+        },
+        {
+            name: 'Deals',
+            label: 'Deals',
+            icon: 'view-column-outline',
+            component: DealBoardScreen,
+            permission: 'deals.read',
+        },
+        {
+            name: 'SalesInvoices',
+            label: 'Invoices',
+            icon: 'file-document-outline',
+            component: InvoiceListScreen,
+            permission: 'invoices.read',
+            isListed: (membership) => !accountingModule.isListed(membership),
+        },
     ],
-    recordRoutes: { customers: 'Customers' },
-    recordForms: { customers: { dialog: CustomerFormDialog } },
+    screens: [{ name: 'DealList', component: DealListScreen, permission: 'deals.read' }],
+    recordRoutes: { customers: 'Customers', contacts: 'Contacts', deals: 'DealList' },
+    recordForms: {
+        customers: { dialog: CustomerFormDialog },
+        contacts: { dialog: ContactFormDialog },
+        interactions: { dialog: InteractionFormDialog },
+        deals: { dialog: DealFormDialog },
+    },
 };

@@ -2,6 +2,7 @@
 import MyLeaveScreen from '../../screens/my-work/MyLeaveScreen';
 import MyProfileScreen from '../../screens/my-work/MyProfileScreen';
 import MyReviewsScreen from '../../screens/my-work/MyReviewsScreen';
+import MyTrainingScreen from '../../screens/my-work/MyTrainingScreen';
 import TimeClockScreen from '../../screens/my-work/TimeClockScreen';
 
 export const myWorkModule = {
@@ -25,6 +26,12 @@ export const myWorkModule = {
             label: 'Reviews',
             icon: 'star-outline',
             component: MyReviewsScreen,
+        },
+        {
+            name: 'MyTraining',
+            label: 'Training',
+            icon: 'school-outline',
+            component: MyTrainingScreen,
         },
         {
             name: 'MyProfile',

@@ -1,0 +1,64 @@
+// A card that opens on a press and lifts on a long press. Without `onChooseStage` it cannot move.
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import { colors, spacing } from '../../theme/tokens';
+import ToolbarButton from '../ui/ToolbarButton';
+import { CARD_INSET } from './boardGeometry';
+import { cardStyle } from './cardStyles';
+import { useCardGesture } from './useCardGesture';
+
+const MOVE_ACTION = { name: 'move', label: 'Move to' };
+
+const BoardCard = ({ drag, record, columnIndex, onOpen, onChooseStage, children }) => {
+    const { isCompact } = useWindowSizeClass();
+    const isMovable = Boolean(onChooseStage);
+    const isDragged = drag.draggedRecord?.id === record.id;
+    const gesture = useCardGesture({ drag, record, columnIndex, isEnabled: isMovable });
+
+    return (
+        <View style={styles.container}>
+            <GestureDetector gesture={gesture}>
+                <Pressable
+                    testID="board-card"
+                    role="button"
+                    accessibilityActions={isMovable ? [MOVE_ACTION] : []}
+                    disabled={isDragged}
+                    style={({ pressed }) => [
+                        cardStyle,
+                        pressed && styles.pressed,
+                        isDragged && styles.placeholder,
+                    ]}
+                    onAccessibilityAction={() => onChooseStage(record)}
+                    onPress={() => onOpen()}
+                >
+                    <View style={isDragged && styles.hidden}>{children}</View>
+                </Pressable>
+            </GestureDetector>
+            {isCompact && isMovable && !isDragged && (
+                <View style={styles.moveButton}>
+                    <ToolbarButton
+                        icon="swap-horizontal"
+                        label={MOVE_ACTION.label}
+                        onPress={() => onChooseStage(record)}
+                    />
+                </View>
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    container: { marginBottom: spacing.sm, marginHorizontal: CARD_INSET },
+    pressed: { backgroundColor: colors.pressedSurface },
+    placeholder: {
+        backgroundColor: 'transparent',
+        borderColor: colors.faintIcon,
+        borderStyle: 'dashed',
+    },
+    hidden: { opacity: 0 },
+    moveButton: { bottom: 0, position: 'absolute', right: 0 },
+});
+
+export default BoardCard;

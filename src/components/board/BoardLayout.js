@@ -1,0 +1,93 @@
+// A whole board screen: toolbar, search and a StageBoard, which receives the other props.
+// `listRouteName` shows the same records as a table.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { omitUndefined } from '@firmstead/domain/objects';
+import { usePermission } from '../../hooks/usePermission';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useStageTotals } from '../../hooks/useStageTotals';
+import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import { spacing } from '../../theme/tokens';
+import Banner from '../ui/Banner';
+import EmptyListMessage from '../ui/EmptyListMessage';
+import ScreenLayout from '../ui/ScreenLayout';
+import SearchInput from '../ui/SearchInput';
+import ToolbarAction from '../ui/ToolbarAction';
+import ToolbarButton from '../ui/ToolbarButton';
+import StageBoard from './StageBoard';
+
+const BoardLayout = ({
+    title,
+    addLabel,
+    emptyHint,
+    listRouteName,
+    filters = {},
+    filterControls,
+    ...boardProps
+}) => {
+    const { resourceName, stages, moves } = boardProps;
+    const { isExpanded } = useWindowSizeClass();
+    const { openRecordForm, openRoute } = useRecordNavigation();
+    const canCreate = usePermission(`${resourceName}.create`);
+    const [search, setSearch] = useState('');
+    const query = { ...filters, search };
+    const { getTotal, isLoaded } = useStageTotals(resourceName, query);
+
+    const isEmpty = isLoaded && stages.every(({ value }) => getTotal(value).count === 0);
+    const addRecord =
+        canCreate &&
+        (() => openRecordForm(resourceName, { initialValues: omitUndefined(filters) }));
+    const emptyMessage = search ? (
+        <EmptyListMessage icon="magnify" message="Nothing matches that search." />
+    ) : (
+        <EmptyListMessage message={emptyHint} actionLabel={addLabel} onAction={addRecord} />
+    );
+    const controlStyle = isExpanded ? styles.toolbarControl : styles.rowControl;
+    const controls = (
+        <>
+            {filterControls && <View style={controlStyle}>{filterControls}</View>}
+            <SearchInput
+                placeholder={`Search ${title.toLowerCase()}`}
+                value={search}
+                onChangeText={setSearch}
+                style={controlStyle}
+            />
+        </>
+    );
+    const actions = (
+        <>
+            {isExpanded && controls}
+            <ToolbarButton
+                icon="format-list-bulleted"
+                label="Show as a list"
+                onPress={() => openRoute(listRouteName, filters)}
+            />
+            {addRecord && (
+                <ToolbarAction icon="plus" label={addLabel} variant="primary" onPress={addRecord} />
+            )}
+        </>
+    );
+
+    return (
+        <ScreenLayout title={title} actions={actions}>
+            <Banner message={moves.errorMessage} isFullWidth />
+            {!isExpanded && <View style={styles.controlRow}>{controls}</View>}
+            {isEmpty && emptyMessage}
+            <StageBoard query={query} getTotal={getTotal} {...boardProps} />
+        </ScreenLayout>
+    );
+};
+
+const styles = StyleSheet.create({
+    toolbarControl: { width: 210 },
+    controlRow: {
+        flexDirection: 'row',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.md,
+    },
+    rowControl: { flex: 1 },
+});
+
+export default BoardLayout;

@@ -1,0 +1,75 @@
+// The records of `resourceName` that match `query`, in a column for each of `stages`.
+//
+//   stages       [{ value, label }]
+//   getTotal     From useStageTotals. `formatTotal(total)` gives a column's caption.
+//   moves        The result of useStageMoves.
+//   CardContent  Receives { record }.
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import BoardCard from './BoardCard';
+import BoardColumn from './BoardColumn';
+import { BOARD_PADDING, COLUMN_GAP } from './boardGeometry';
+import DraggedCard from './DraggedCard';
+import { useBoardDrag } from './useBoardDrag';
+
+const StageBoard = ({ resourceName, query, stages, getTotal, formatTotal, moves, CardContent }) => {
+    const { getRecordLink } = useRecordNavigation();
+    const drag = useBoardDrag(stages, moves.moveRecord);
+
+    const renderColumn = (stage, columnIndex) => {
+        const total = getTotal(stage.value);
+        const renderCard = (record) => (
+            <BoardCard
+                drag={drag}
+                record={record}
+                columnIndex={columnIndex}
+                onOpen={getRecordLink(resourceName, record.id)}
+                onChooseStage={moves.canMove(record) ? moves.chooseStage : undefined}
+            >
+                <CardContent record={record} />
+            </BoardCard>
+        );
+        return (
+            <BoardColumn
+                key={stage.value}
+                resourceName={resourceName}
+                query={query}
+                stage={stage}
+                columnIndex={columnIndex}
+                count={total.count}
+                caption={formatTotal?.(total)}
+                drag={drag}
+                renderCard={renderCard}
+            />
+        );
+    };
+
+    return (
+        <View ref={drag.boardRef} style={styles.board} onLayout={drag.handleLayout}>
+            <Animated.ScrollView
+                ref={drag.scrollViewRef}
+                horizontal
+                alwaysBounceHorizontal={false}
+                contentContainerStyle={styles.columns}
+                keyboardShouldPersistTaps="handled"
+                onScroll={drag.handleScroll}
+            >
+                {stages.map(renderColumn)}
+            </Animated.ScrollView>
+            {drag.draggedRecord && (
+                <DraggedCard drag={drag}>
+                    <CardContent record={drag.draggedRecord} />
+                </DraggedCard>
+            )}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    board: { flex: 1 },
+    columns: { gap: COLUMN_GAP, padding: BOARD_PADDING },
+});
+
+export default StageBoard;

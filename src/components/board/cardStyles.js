@@ -1,0 +1,3 @@
+import { panelStyle, radii, spacing } from '../../theme/tokens';
+
+export const cardStyle = { ...panelStyle, borderRadius: radii.md, padding: spacing.md };

@@ -1,0 +1,76 @@
+import { isDealOverdue } from '@firmstead/domain/crm/deals';
+import { formatAmount } from '@firmstead/domain/money';
+import { useOpenDialog } from '../../context/DialogContext';
+import { useDeleteMenuItem } from '../../hooks/useDeleteMenuItem';
+import { usePermission } from '../../hooks/usePermission';
+import { useCompleteRecordList } from '../../hooks/useRecordList';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useSession } from '../../hooks/useSession';
+import { formatDate } from '../../utils/dateFormat';
+import RecordDetailLayout from '../records/RecordDetailLayout';
+import RecordLinkRow from '../records/RecordLinkRow';
+import FooterBar from '../ui/FooterBar';
+import ListSection from '../ui/ListSection';
+import MetricPanel from '../ui/MetricPanel';
+import { describeDealDate, getDealStatus } from './dealDisplay';
+import DealInvoiceDialog from './DealInvoiceDialog';
+import InvoiceRow from './InvoiceRow';
+import { useDealMoves } from './useDealMoves';
+
+const DealDetailPane = ({ record: deal, loadState, onClose }) => {
+    const session = useSession();
+    const openDialog = useOpenDialog();
+    const { openRecordForm } = useRecordNavigation();
+    const canEdit = usePermission('deals.update');
+    const canInvoice = usePermission('invoices.create') && deal.stage === 'won';
+    const deleteItem = useDeleteMenuItem('deals', deal, onClose);
+    const moves = useDealMoves();
+    const { records: invoices } = useCompleteRecordList('invoices', { dealId: deal.id });
+
+    const metrics = [
+        { label: `Value, ${session.organization.currency}`, value: formatAmount(deal.value) },
+        {
+            label: 'Expected close',
+            value: deal.expectedClose ? formatDate(deal.expectedClose) : 'Not set',
+            tone: isDealOverdue(deal, session.today) && 'danger',
+        },
+    ];
+    const actions = [
+        canEdit && {
+            label: 'Move to',
+            variant: canInvoice ? 'secondary' : 'primary',
+            onPress: () => moves.chooseStage(deal),
+        },
+        canInvoice && {
+            label: 'Create invoice',
+            onPress: () => openDialog(DealInvoiceDialog, { deal }),
+        },
+    ];
+
+    return (
+        <RecordDetailLayout
+            resourceName="deals"
+            record={deal}
+            loadState={loadState}
+            subtitle={describeDealDate(deal, session)}
+            status={getDealStatus(deal)}
+            onEdit={canEdit && (() => openRecordForm('deals', { record: deal }))}
+            menuItems={[invoices.length === 0 && deleteItem]}
+            footer={<FooterBar errorMessage={moves.errorMessage} actions={actions} />}
+        >
+            <MetricPanel metrics={metrics} />
+            <ListSection title="Customer">
+                <RecordLinkRow resourceName="customers" id={deal.customerId} icon="domain" />
+            </ListSection>
+            {invoices.length > 0 && (
+                <ListSection title="Invoices">
+                    {invoices.map((invoice) => (
+                        <InvoiceRow key={invoice.id} record={invoice} />
+                    ))}
+                </ListSection>
+            )}
+        </RecordDetailLayout>
+    );
+};
+
+export default DealDetailPane;

@@ -1,0 +1,30 @@
+import { formatAmount } from '@firmstead/domain/money';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useSession } from '../../hooks/useSession';
+import { formatShortDate } from '../../utils/dateFormat';
+import { getInvoiceStatus } from '../accounting/statuses';
+import SyncBadge from '../sync/SyncBadge';
+import ListRow from '../ui/ListRow';
+
+const InvoiceRow = ({ record: invoice, onPress }) => {
+    const { today } = useSession();
+    const { getRecordLink } = useRecordNavigation();
+    const dueText = formatShortDate(invoice.dueDate, today);
+    return (
+        <ListRow
+            icon="file-document-outline"
+            title={invoice.number ?? 'Draft invoice'}
+            subtitle={
+                invoice.number
+                    ? `Issued ${formatShortDate(invoice.issueDate, today)}, due ${dueText}`
+                    : `Due ${dueText}`
+            }
+            value={formatAmount(invoice.total)}
+            status={getInvoiceStatus(invoice, today)}
+            trailing={<SyncBadge record={invoice} />}
+            onPress={onPress ?? getRecordLink('invoices', invoice.id)}
+        />
+    );
+};
+
+export default InvoiceRow;

@@ -1,0 +1,26 @@
+// A deal's stage and dates in the user's words.
+import { isDealOpen, isDealOverdue } from '@firmstead/domain/crm/deals';
+import { getLocalDate } from '@firmstead/domain/timeZones';
+import { formatShortDate } from '../../utils/dateFormat';
+
+export const DEAL_STAGE_OPTIONS = [
+    { value: 'lead', label: 'Lead', tone: 'neutral' },
+    { value: 'qualified', label: 'Qualified', tone: 'info' },
+    { value: 'proposal', label: 'Proposal', tone: 'violet' },
+    { value: 'won', label: 'Won', tone: 'success' },
+    { value: 'lost', label: 'Lost', tone: 'neutral' },
+];
+
+export const getDealStatus = (deal) => DEAL_STAGE_OPTIONS.find(({ value }) => value === deal.stage);
+
+export const describeDealDate = (deal, { today, timeZone }) => {
+    if (!isDealOpen(deal)) {
+        const closedDate = getLocalDate(deal.stageChangedAt, timeZone);
+        return `${getDealStatus(deal).label} ${formatShortDate(closedDate, today)}`;
+    }
+    if (!deal.expectedClose) {
+        return 'No close date';
+    }
+    const dateText = formatShortDate(deal.expectedClose, today);
+    return isDealOverdue(deal, today) ? `Overdue, ${dateText}` : `Closes ${dateText}`;
+};

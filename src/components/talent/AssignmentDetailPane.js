@@ -1,0 +1,53 @@
+import { useDeleteMenuItem } from '../../hooks/useDeleteMenuItem';
+import { usePermission } from '../../hooks/usePermission';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useSession } from '../../hooks/useSession';
+import RecordDetailLayout from '../records/RecordDetailLayout';
+import RecordLinkRow from '../records/RecordLinkRow';
+import FooterBar from '../ui/FooterBar';
+import ListSection from '../ui/ListSection';
+import { describeAssignmentDate, formatCourseHours, getAssignmentStatus } from './trainingDisplay';
+import { useAssignmentCompletion } from './useAssignmentCompletion';
+
+const AssignmentDetailPane = ({ record: assignment, loadState, onClose }) => {
+    const session = useSession();
+    const { openRecordForm } = useRecordNavigation();
+    const canEdit = usePermission('assignments.update');
+    const deleteItem = useDeleteMenuItem('assignments', assignment, onClose);
+    const { toggleCompletion, isRunning, errorMessage } = useAssignmentCompletion();
+    const completionAction = canEdit && {
+        label: assignment.completedAt ? 'Mark as to do' : 'Mark complete',
+        variant: assignment.completedAt ? 'secondary' : 'primary',
+        isBusy: isRunning,
+        onPress: () => toggleCompletion(assignment),
+    };
+
+    return (
+        <RecordDetailLayout
+            resourceName="assignments"
+            record={assignment}
+            loadState={loadState}
+            subtitle={describeAssignmentDate(assignment, session)}
+            status={getAssignmentStatus(assignment, session.today)}
+            onEdit={canEdit && (() => openRecordForm('assignments', { record: assignment }))}
+            menuItems={[deleteItem]}
+            footer={<FooterBar errorMessage={errorMessage} actions={[completionAction]} />}
+        >
+            <ListSection>
+                <RecordLinkRow
+                    resourceName="courses"
+                    id={assignment.courseId}
+                    icon="school-outline"
+                    subtitle={formatCourseHours(assignment.courseHours)}
+                />
+                <RecordLinkRow
+                    resourceName="employees"
+                    id={assignment.employeeId}
+                    icon="account-outline"
+                />
+            </ListSection>
+        </RecordDetailLayout>
+    );
+};
+
+export default AssignmentDetailPane;

@@ -1,0 +1,33 @@
+// An employee's assignment within a course. With `onComplete`, an incomplete one has a button.
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useSession } from '../../hooks/useSession';
+import { colors } from '../../theme/tokens';
+import SyncBadge from '../sync/SyncBadge';
+import ActionRow from '../ui/ActionRow';
+import ToolbarButton from '../ui/ToolbarButton';
+import { describeAssignmentDate, getAssignmentStatus } from './trainingDisplay';
+
+const AssignmentRow = ({ assignment, onComplete }) => {
+    const session = useSession();
+    const { getRecordLink } = useRecordNavigation();
+    return (
+        <ActionRow
+            title={assignment.employeeName}
+            subtitle={describeAssignmentDate(assignment, session)}
+            status={getAssignmentStatus(assignment, session.today)}
+            trailing={<SyncBadge record={assignment} />}
+            onPress={getRecordLink('assignments', assignment.id)}
+        >
+            {onComplete && !assignment.completedAt && (
+                <ToolbarButton
+                    icon="check-circle-outline"
+                    label={`Mark ${assignment.employeeName} complete`}
+                    color={colors.accent}
+                    onPress={() => onComplete(assignment)}
+                />
+            )}
+        </ActionRow>
+    );
+};
+
+export default AssignmentRow;

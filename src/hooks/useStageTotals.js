@@ -1,0 +1,27 @@
+import { useSelector } from 'react-redux';
+
+import { filterRecords } from '@firmstead/domain/listQuery';
+import { getResource } from '@firmstead/domain/resources';
+import { calculateStageTotal } from '@firmstead/domain/stages';
+import { selectStoredRecords } from '../store/cache.slice';
+import { useComputedResponse } from './useComputedResponse';
+import { useStoredRecords } from './useRecordList';
+
+/**
+ * `getTotal(stage)` returns the { count, value } of all records that match `query`, stored or not,
+ * with pending writes applied. Until `isLoaded`, it covers only the stored records.
+ */
+export const useStageTotals = (resourceName, query) => {
+    const { data } = useComputedResponse(`/${resourceName}/stage-totals`, query);
+    const records = useStoredRecords(resourceName, query);
+    const confirmedRecordsById = useSelector((state) => selectStoredRecords(state, resourceName));
+    const confirmedRecords = filterRecords(
+        getResource(resourceName),
+        Object.values(confirmedRecordsById),
+        query,
+    );
+
+    const getTotal = (stage) =>
+        calculateStageTotal(stage, { serverTotals: data?.items, confirmedRecords, records });
+    return { getTotal, isLoaded: Boolean(data) };
+};

@@ -1,0 +1,68 @@
+import {
+    isDealOverdue,
+    OPEN_DEAL_STAGES,
+    UNINVOICED_DEALS_QUERY,
+} from '@firmstead/domain/crm/deals';
+import { formatAmount } from '@firmstead/domain/money';
+import DealDetailPane from '../../components/crm/DealDetailPane';
+import { describeDealDate, getDealStatus } from '../../components/crm/dealDisplay';
+import RecordBrowser from '../../components/records/RecordBrowser';
+import AppText from '../../components/ui/AppText';
+import StatusIndicator from '../../components/ui/StatusIndicator';
+import { useSession } from '../../hooks/useSession';
+
+const VIEWS = [
+    { value: 'all', label: 'All' },
+    { value: 'open', label: 'Open', query: { stage: OPEN_DEAL_STAGES } },
+    { value: 'uninvoiced', label: 'To invoice', query: UNINVOICED_DEALS_QUERY },
+];
+
+const buildColumns = (session) => [
+    { title: 'Deal', sortField: 'title', renderCell: ({ title }) => title },
+    { title: 'Customer', renderCell: ({ customerName }) => customerName },
+    {
+        title: 'Stage',
+        width: 90,
+        renderCell: (deal) => <StatusIndicator {...getDealStatus(deal)} />,
+    },
+    {
+        title: 'Close',
+        renderCell: (deal) => (
+            <AppText tone={isDealOverdue(deal, session.today) && 'danger'}>
+                {describeDealDate(deal, session)}
+            </AppText>
+        ),
+    },
+    {
+        title: 'Value',
+        width: 120,
+        isNumeric: true,
+        sortField: 'value',
+        renderCell: ({ value }) => formatAmount(value),
+    },
+];
+
+const getRowProps = (deal) => ({
+    title: deal.title,
+    subtitle: deal.customerName,
+    value: formatAmount(deal.value),
+    status: getDealStatus(deal),
+});
+
+const DealListScreen = () => {
+    const session = useSession();
+    return (
+        <RecordBrowser
+            resourceName="deals"
+            title="Deals"
+            addLabel="Add deal"
+            emptyHint="Track the work you hope to win."
+            views={VIEWS}
+            columns={buildColumns(session)}
+            getRowProps={getRowProps}
+            DetailPane={DealDetailPane}
+        />
+    );
+};
+
+export default DealListScreen;
