@@ -15,6 +15,7 @@ CREATE TABLE goals (
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, parent_id) REFERENCES goals,
     FOREIGN KEY (org_id, owner_id) REFERENCES employees,
+    CHECK (due >= start_date),
     -- Progress divides by target, or by baseline - target.
     CHECK (
         target IS NULL
@@ -22,6 +23,9 @@ CREATE TABLE goals (
         OR (direction = 'decrease' AND baseline IS NOT NULL AND baseline > target)
     )
 );
+CREATE INDEX ON goals (org_id, due, id);
+CREATE INDEX ON goals (parent_id);
+CREATE INDEX ON goals (owner_id);
 
 CREATE TABLE strategies (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -33,3 +37,4 @@ CREATE TABLE strategies (
     FOREIGN KEY (org_id, goal_id) REFERENCES goals ON DELETE CASCADE
 );
 CREATE INDEX ON strategies (goal_id);
+CREATE INDEX ON strategies (org_id, created_at, id);
