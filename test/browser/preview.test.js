@@ -1,6 +1,7 @@
 // What only real layout can show. The flows share one file, because starting the preview is slow.
-import { getButton, VIEWPORTS } from '../../dev/preview/browser.js';
+import { getButton, getInput, VIEWPORTS } from '../../dev/preview/browser.js';
 import { setUpTestPreview } from '../support/testPreview.js';
+import { getCenter, startTouch, swipeBetween } from '../support/touchInput.js';
 
 const openPage = setUpTestPreview();
 
@@ -41,5 +42,59 @@ describe('layout', () => {
 
         const { y, width, height } = await page.getByRole('dialog').boundingBox();
         expect({ width, height: y + height }).toEqual(VIEWPORTS.phone);
+    });
+});
+
+describe('the deals board under touch', () => {
+    const getCard = (page, title) => page.getByTestId('board-card').filter({ hasText: title });
+
+    const getColumnHeading = (page, label) =>
+        page.getByRole('heading', { name: new RegExp(`^${label},`) });
+
+    const openBoard = async (viewport) => {
+        const page = await openPage('sales', viewport);
+        await page.getByRole('button', { name: /^Open deals/ }).click();
+        return page;
+    };
+
+    const liftCard = async (page, title) => {
+        const touch = await startTouch(page, await getCenter(getCard(page, title)));
+        await page.getByTestId('dragged-card').waitFor();
+        return touch;
+    };
+
+    test('dragging a card to Won opens the invoice prompt with its value', async () => {
+        const page = await openBoard(VIEWPORTS.landscape);
+        const wonColumnPoint = await getCenter(getColumnHeading(page, 'Won'));
+        const touch = await liftCard(page, 'Science block');
+
+        await touch.moveTo(wonColumnPoint);
+        await touch.endTouch();
+
+        expect(await getInput(page, 'Amount, BDT').inputValue()).toBe('3,750,000.00');
+    });
+
+    test('holding a card at the edge scrolls to the last column', async () => {
+        const page = await openBoard(VIEWPORTS.phone);
+        const touch = await liftCard(page, 'Showroom refit');
+
+        await touch.moveTo({ x: VIEWPORTS.phone.width - 2, y: 400 });
+        await page.waitForFunction(
+            (heading) => heading.getBoundingClientRect().right < window.innerWidth,
+            await getColumnHeading(page, 'Lost').elementHandle(),
+        );
+        await touch.endTouch();
+
+        expect(await page.getByText(/^Moved to/).textContent()).toBe('Moved to Lost');
+    });
+
+    test('a swipe that starts on a card scrolls the board', async () => {
+        const page = await openBoard(VIEWPORTS.phone);
+        const card = getCard(page, 'Loading dock');
+        const startPoint = await getCenter(card);
+
+        await swipeBetween(page, startPoint, { ...startPoint, x: 10 });
+
+        expect((await card.boundingBox()).x).toBeLessThan(0);
     });
 });

@@ -80,6 +80,8 @@ export const assignmentResource = defineResource({
         dueTo: filterByMaximum('due'),
     },
     searchFields: ['courseTitle', 'employeeName'],
+    // Only a text sort field may be null.
+    sortFields: { due: 'text' },
     prefetchCount: 2000,
     getTitle: (assignment) =>
         buildEmployeeRecordTitle(assignment.courseTitle ?? 'Training', assignment),

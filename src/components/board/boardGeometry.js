@@ -4,7 +4,7 @@ export const BOARD_PADDING = 16;
 export const COLUMN_GAP = 10;
 export const CARD_INSET = 8;
 
-const MIN_FITTED_COLUMN_WIDTH = 140;
+const MIN_FITTED_COLUMN_WIDTH = 130;
 const SCROLLING_COLUMN_WIDTH = 240;
 const EDGE_WIDTH = 56;
 const MAX_SCROLL_POINTS_PER_MS = 0.8;

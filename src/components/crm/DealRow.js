@@ -1,6 +1,9 @@
+import { isDealOpen } from '@firmstead/domain/crm/deals';
 import { formatAmount } from '@firmstead/domain/money';
+import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
+import { formatShortDate } from '../../utils/dateFormat';
 import SyncBadge from '../sync/SyncBadge';
 import ListRow from '../ui/ListRow';
 import { describeDealDate, getDealStatus } from './dealDisplay';
@@ -8,11 +11,16 @@ import { describeDealDate, getDealStatus } from './dealDisplay';
 const DealRow = ({ record: deal }) => {
     const session = useSession();
     const { getRecordLink } = useRecordNavigation();
+    const stageDate = getLocalDate(deal.stageChangedAt, session.timeZone);
+    const dateTexts = [
+        isDealOpen(deal) && formatShortDate(stageDate, session.today),
+        describeDealDate(deal, session),
+    ];
     return (
         <ListRow
             icon={deal.stage === 'won' ? 'trophy-outline' : 'handshake-outline'}
             title={deal.title}
-            subtitle={describeDealDate(deal, session)}
+            subtitle={dateTexts.filter(Boolean).join(' · ')}
             value={formatAmount(deal.value)}
             status={getDealStatus(deal)}
             trailing={<SyncBadge record={deal} />}

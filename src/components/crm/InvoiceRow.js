@@ -9,16 +9,16 @@ import ListRow from '../ui/ListRow';
 const InvoiceRow = ({ record: invoice, onPress }) => {
     const { today } = useSession();
     const { getRecordLink } = useRecordNavigation();
-    const dueText = formatShortDate(invoice.dueDate, today);
+    const dateTexts = [
+        invoice.number && `Issued ${formatShortDate(invoice.issueDate, today)}`,
+        (!invoice.number || invoice.balance > 0) &&
+            `Due ${formatShortDate(invoice.dueDate, today)}`,
+    ];
     return (
         <ListRow
             icon="file-document-outline"
             title={invoice.number ?? 'Draft invoice'}
-            subtitle={
-                invoice.number
-                    ? `Issued ${formatShortDate(invoice.issueDate, today)}, due ${dueText}`
-                    : `Due ${dueText}`
-            }
+            subtitle={dateTexts.filter(Boolean).join(' · ')}
             value={formatAmount(invoice.total)}
             status={getInvoiceStatus(invoice, today)}
             trailing={<SyncBadge record={invoice} />}

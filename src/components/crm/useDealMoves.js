@@ -10,17 +10,15 @@ export const useDealMoves = () => {
     const openDialog = useOpenDialog();
     const { updateRecord } = useRecordWrites('deals');
 
-    const promptIfWon = ({ record: deal }) => {
-        if (deal?.stage === 'won') {
-            openDialog(DealInvoiceDialog, { deal });
-        }
-    };
+    const showOutcome = (result) =>
+        result.record.stage === 'won'
+            ? openDialog(DealInvoiceDialog, { deal: result.record })
+            : showWriteConfirmation(`Moved to ${getDealStatus(result.record).label}`, result);
 
     const saveStage = async (deal, stage) => {
-        const result = await updateRecord(deal, { stage }, { onConflictResolved: promptIfWon });
-        showWriteConfirmation(`Moved to ${getDealStatus({ stage }).label}`, result);
+        const result = await updateRecord(deal, { stage }, { onConflictResolved: showOutcome });
         if (!result.failedWrite) {
-            promptIfWon(result);
+            showOutcome(result);
         }
     };
 

@@ -24,7 +24,7 @@ const RatingField = () => {
 
 const CandidateFormDialog = (props) => (
     <RecordFormDialog resourceName="candidates" emptyValues={EMPTY_VALUES} {...props}>
-        <FieldRow>
+        <FieldRow minFieldWidth={180}>
             <TextInputField name="name" label="Name" autoCapitalize="words" />
             <RecordSelectField
                 name="openingId"

@@ -18,6 +18,7 @@ import {
     pressButtons,
     pressLink,
     pressMenuItem,
+    pressRadio,
     pressTab,
 } from '../../../test/support/testApp';
 
@@ -150,6 +151,18 @@ describe('deals', () => {
         await pressButtons('Cancel');
 
         expect(await getDeal(deal)).toMatchObject({ stage: 'won', hasInvoice: false });
+    });
+
+    test('keeping Won in an edit conflict opens the prompt', async () => {
+        const deal = await createDeal(sales, { customerId });
+        await launchCrm('Deals', /Science block/, 'Move to');
+        await readBody(admin.patch(`/deals/${deal.id}`, { stage: 'lost' }));
+
+        await pressButtons('Won');
+        await pressRadio(/Won/);
+        await pressButtons(/^(Save|Keep|Apply)/);
+
+        expect(await findHeading('Create an invoice?')).toBeOnTheScreen();
     });
 
     test('winning a deal in its form opens the prompt, with its invoices first', async () => {

@@ -27,7 +27,7 @@ const OwnAssignmentList = ({ employeeId }) => {
     const { isCompact } = useWindowSizeClass();
     const views = buildAssignmentViews(session.today);
     const view = views.find(({ value }) => value === params?.view) ?? views[0];
-    const list = useRecordList('assignments', { ...view.query, employeeId });
+    const list = useRecordList('assignments', { ...view.query, employeeId, sort: 'due' });
 
     const getRowProps = (assignment) => ({
         icon: 'school-outline',

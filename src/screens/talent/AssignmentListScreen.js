@@ -14,6 +14,7 @@ const buildColumns = (session) => [
     {
         title: 'Date',
         width: 150,
+        sortField: 'due',
         renderCell: (assignment) => describeAssignmentDate(assignment, session),
     },
     {
@@ -38,6 +39,7 @@ const AssignmentListScreen = () => {
             title="Assignments"
             addLabel="Assign course"
             emptyHint="Nobody has training to do."
+            initialSort="due"
             views={buildAssignmentViews(session.today)}
             columns={buildColumns(session)}
             getRowProps={getRowProps}

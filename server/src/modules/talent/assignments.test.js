@@ -55,6 +55,16 @@ test('returns 422 for a terminated employee', async () => {
     expect(response.body.error.code).toBe('employee_not_active');
 });
 
+test('sorting by due pages past an assignment without a due date', async () => {
+    await createAssignment(admin);
+    const datedAssignment = await createAssignment(admin, { due: TODAY });
+    const { nextCursor } = await readBody(admin.get('/assignments', { sort: 'due', limit: 1 }));
+
+    const response = await admin.get('/assignments', { sort: 'due', cursor: nextCursor });
+
+    expect(response.body.items).toEqual([datedAssignment]);
+});
+
 test('an employee lists only their own assignments', async () => {
     const { id, employeeId } = await createAssignment(admin);
     await createAssignment(admin);
@@ -86,8 +96,10 @@ describe('a course with completed, overdue and upcoming assignments', () => {
         ['due', buildDueAssignmentsQuery, ['2027-01-07', TODAY]],
         ['overdue', buildOverdueAssignmentsQuery, ['2027-01-07']],
     ])('lists the %s ones', async (_description, buildQuery, expectedDates) => {
-        const { items } = await readBody(admin.get('/assignments', buildQuery(TODAY)));
+        const { items } = await readBody(
+            admin.get('/assignments', { ...buildQuery(TODAY), sort: 'due' }),
+        );
 
-        expect(items.map(({ due }) => due).sort()).toEqual(expectedDates);
+        expect(items.map(({ due }) => due)).toEqual(expectedDates);
     });
 });
