@@ -6,7 +6,7 @@ import { getChangedFields } from '@firmstead/domain/changes';
 import { ForbiddenError, NotFoundError } from '../errors.js';
 import { addCreateEvent, addDeleteEvent, addUpdateEvent } from '../modules/audit/auditEvents.js';
 import { throwDeleteError, throwSaveError } from './constraintErrors.js';
-import { buildSearchPattern, queryPage } from './listQuery.js';
+import { buildSearchPattern, queryPage, queryTotals } from './listQuery.js';
 import { buildAssignments, buildInsertValues } from './sqlFragments.js';
 
 /**
@@ -27,16 +27,27 @@ export const createRepository = ({
     const table = raw(tableName);
     const buildSelectList = (context) => sql`id, org_id, created_at, ${buildColumns(context)}`;
 
-    const listRecords = (context, query) => {
+    const buildListSource = (context, query) => {
         const searchCondition = query.search
             ? buildSearchCondition(buildSearchPattern(query.search), context)
             : sql`TRUE`;
-        const source = sql`
+        return sql`
             SELECT ${buildSelectList(context)} FROM ${table}
             WHERE org_id = ${context.organization.id}
                 AND (${buildVisibilityCondition(context)}) AND (${searchCondition})`;
-        return queryPage(context, { resource, source, query });
     };
+
+    const listRecords = (context, query) =>
+        queryPage(context, { resource, source: buildListSource(context, query), query });
+
+    /** Returns the { count, amount } of every page of listRecords. `amount` sums `amountField`. */
+    const getListTotals = (context, query, amountField) =>
+        queryTotals(context, {
+            resource,
+            source: buildListSource(context, query),
+            query,
+            amountField,
+        });
 
     /** Returns every row that meets `condition`, visible to the member or not. For rules only. */
     const findRecords = (context, condition = sql`TRUE`) =>
@@ -105,6 +116,7 @@ export const createRepository = ({
 
     return {
         listRecords,
+        getListTotals,
         findRecords,
         getRecord,
         insertRecord,

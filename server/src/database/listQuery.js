@@ -42,15 +42,26 @@ export const buildSearchPattern = (search) => `%${foldText(search).replace(/[\\%
 const buildSortKey = (expression, type) =>
     type === 'text' ? sql`fold_text(${expression}) COLLATE "C"` : expression;
 
+const buildFilterConditions = (resource, query) =>
+    getActiveFilters(resource, query).map((filter) =>
+        OPERATOR_BUILDERS[filter.operator](buildColumn(filter.field), filter.operand),
+    );
+
+/** Returns the `count` of the `source` rows that match `query`, and the `amount` of their `amountField`. */
+export const queryTotals = (context, { resource, source, query, amountField }) =>
+    context.database.queryRow(sql`
+        SELECT count(*) AS count,
+            ${amountField ? sql`coalesce(sum(${buildColumn(amountField)}), 0)` : sql`0`} AS amount
+        FROM (${source}) AS record
+        WHERE ${join([sql`TRUE`, ...buildFilterConditions(resource, query)], ' AND ')}`);
+
 /** Returns the `{ items, nextCursor }` page of `query` from the rows of the `source` SELECT. */
 export const queryPage = async (context, { resource, source, query }) => {
     const { field, type, isDescending } = getSortOrder(resource, query);
     const sortKey = buildSortKey(buildColumn(field), type);
     const direction = raw(isDescending ? 'DESC' : 'ASC');
 
-    const conditions = getActiveFilters(resource, query).map((filter) =>
-        OPERATOR_BUILDERS[filter.operator](buildColumn(filter.field), filter.operand),
-    );
+    const conditions = buildFilterConditions(resource, query);
     if (query.cursor) {
         const [value, id] = decodeCursor(query.cursor, CURSOR_SCHEMAS[type]);
         const comparison = raw(isDescending ? '<' : '>');
