@@ -10,12 +10,24 @@ import { RequestError } from '../services/RequestError';
 import { createRecord, discardWrite, updateRecord } from '../store/writes.thunks';
 import { useValidatedForm } from './useValidatedForm';
 
-const buildFormDefinition = ({ resourceName, emptyValues, record, initialValues, failedWrite }) => {
+const buildFormSchema = (shape, findViolation) =>
+    z.object(shape).superRefine((values, context) => {
+        const fieldErrors = findViolation?.(values)?.fieldErrors ?? {};
+        for (const [name, message] of Object.entries(fieldErrors)) {
+            context.addIssue({ code: 'custom', path: [name], message });
+        }
+    });
+
+const buildFormDefinition = (options) => {
+    const { resourceName, emptyValues, record, initialValues, failedWrite } = options;
     const { fields, updateOnlyFields } = getResource(resourceName);
     const fieldNames = Object.keys({ ...emptyValues, ...initialValues, ...failedWrite?.body });
     const shape = pickFields({ ...fields, ...updateOnlyFields }, fieldNames);
     const values = { ...emptyValues, ...record, ...initialValues, ...failedWrite?.body };
-    return { schema: z.object(shape), defaultValues: pickFields(values, Object.keys(shape)) };
+    return {
+        schema: buildFormSchema(shape, options.findViolation),
+        defaultValues: pickFields(values, Object.keys(shape)),
+    };
 };
 
 /**
@@ -25,6 +37,7 @@ const buildFormDefinition = ({ resourceName, emptyValues, record, initialValues,
  * @param options.record The record to edit.
  * @param options.initialValues Values to prefill, which need no visible field.
  * @param options.failedWrite A failed write to correct.
+ * @param options.findViolation Returns the RuleViolationError of a rule across fields, or null.
  * @param options.onSaved Called with ({ record, isPending }, intent). It may throw a RequestError.
  */
 export const useRecordForm = (options) => {
