@@ -4,9 +4,11 @@
 //   query          Further list parameters, and `filterControls` the controls that set them.
 //   columns        For the full-width table; `getRowProps(record)` for the narrow list.
 //   DetailPane     Receives { record, loadState, onClose }.
+//
+// The route's `subset` param, { query, excludedIds?, label? }, replaces the view's query until the
+// user leaves it, so that a link with a count opens exactly the records that it counted.
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getResource } from '@firmstead/domain/resources';
 import { usePermission } from '../../hooks/usePermission';
@@ -14,13 +16,13 @@ import { useRecordList } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useRecordSelection } from '../../hooks/useRecordSelection';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
-import { colors, sizes } from '../../theme/tokens';
+import Banner from '../ui/Banner';
 import EmptyListMessage from '../ui/EmptyListMessage';
 import ListPane from '../ui/ListPane';
 import ScreenLayout from '../ui/ScreenLayout';
 import ToolbarAction from '../ui/ToolbarAction';
 import ListControls from './ListControls';
-import RecordLoader from './RecordLoader';
+import RecordPanes from './RecordPanes';
 import RecordTable from './RecordTable';
 
 const SINGLE_VIEW = [{ value: 'all', label: 'All' }];
@@ -43,17 +45,23 @@ const RecordBrowser = ({
     const navigation = useNavigation();
     const { params } = useRoute();
     const { isCompact } = useWindowSizeClass();
-    const { selectedId, isDetailOnly, canCloseDetail, selectRecord, closeDetail } =
-        useRecordSelection();
+    const selection = useRecordSelection();
+    const { selectedId, isDetailOnly, canCloseDetail, selectRecord, closeDetail } = selection;
     const { openRecordForm } = useRecordNavigation();
     const canCreate = usePermission(`${resourceName}.create`);
     const [search, setSearch] = useState('');
     const [sort, setSort] = useState(initialSort ?? resource.defaultSort);
 
     const view = views.find(({ value }) => value === params?.view) ?? views[0];
-    const list = useRecordList(resourceName, { ...view.query, ...query, search, sort });
+    const subset = params?.subset;
+    const list = useRecordList(resourceName, { ...(subset ?? view).query, ...query, search, sort });
+    const records = list.records.filter(({ id }) => !subset?.excludedIds?.includes(id));
     const isNarrow = isCompact || Boolean(selectedId);
-    const isFiltered = search !== '' || view !== views[0] || Object.values(query).some(Boolean);
+    const isFiltered =
+        search !== '' ||
+        Boolean(subset?.label) ||
+        view !== views[0] ||
+        Object.values(query).some(Boolean);
     const addRecord =
         canCreate && addLabel && (() => openRecordForm(resourceName, { onSaved: selectRecord }));
 
@@ -69,7 +77,7 @@ const RecordBrowser = ({
             onSearchChange={setSearch}
             views={views}
             view={view.value}
-            onViewChange={(value) => navigation.setParams({ view: value })}
+            onViewChange={(value) => navigation.setParams({ view: value, subset: undefined })}
             isNarrow={isNarrow}
         >
             {filterControls}
@@ -95,44 +103,31 @@ const RecordBrowser = ({
             actions={actions}
             onBack={canCloseDetail ? closeDetail : undefined}
         >
-            <View style={styles.panes}>
-                {!isDetailOnly && (
-                    <View style={selectedId ? styles.sideList : styles.pane}>
-                        <ListPane controls={controls} isNarrow={isNarrow}>
-                            <RecordTable
-                                list={list}
-                                columns={columns}
-                                getRowProps={getRowProps}
-                                isNarrow={isNarrow}
-                                selectedId={selectedId}
-                                onSelect={selectRecord}
-                                sort={sort}
-                                onSortChange={setSort}
-                                emptyMessage={emptyMessage}
-                            />
-                        </ListPane>
-                    </View>
-                )}
-                {selectedId && (
-                    <View style={styles.pane}>
-                        <RecordLoader
-                            key={selectedId}
-                            resourceName={resourceName}
-                            id={selectedId}
-                            DetailPane={DetailPane}
-                            onClose={closeDetail}
-                        />
-                    </View>
-                )}
-            </View>
+            <RecordPanes resourceName={resourceName} selection={selection} DetailPane={DetailPane}>
+                <ListPane controls={controls} isNarrow={isNarrow}>
+                    <Banner
+                        tone="info"
+                        icon="filter-outline"
+                        message={subset?.label}
+                        actionLabel="Show all"
+                        isFullWidth
+                        onAction={() => navigation.setParams({ subset: undefined })}
+                    />
+                    <RecordTable
+                        list={{ ...list, records }}
+                        columns={columns}
+                        getRowProps={getRowProps}
+                        isNarrow={isNarrow}
+                        selectedId={selectedId}
+                        onSelect={selectRecord}
+                        sort={sort}
+                        onSortChange={setSort}
+                        emptyMessage={emptyMessage}
+                    />
+                </ListPane>
+            </RecordPanes>
         </ScreenLayout>
     );
 };
-
-const styles = StyleSheet.create({
-    panes: { flex: 1, flexDirection: 'row' },
-    pane: { flex: 1 },
-    sideList: { borderRightColor: colors.border, borderRightWidth: 1, width: sizes.listPane },
-});
 
 export default RecordBrowser;
