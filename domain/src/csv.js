@@ -7,7 +7,9 @@ import { formatPlainAmount } from './money.js';
 const BYTE_ORDER_MARK = '\ufeff';
 
 // Papa's default pattern matches a negative amount, and misses text that contains a line break.
-const FORMULA_PATTERN = /^(?!-\d+\.\d{2}$)[=+\-@\t\r]/;
+// Text that already looks escaped is escaped again, so that unescapeFormula restores it.
+const FORMULA_PATTERN = /^(?!-\d+\.\d{2}$)'*[=+\-@\t\r]/;
+const ESCAPE_PATTERN = /^'(?='*[=+\-@\t\r])/;
 
 /** Minor units in a table, which a CSV holds as a plain number with 2 decimals. */
 export class AmountCell {
@@ -24,6 +26,11 @@ export class AmountCell {
 export const createAmountCell = (amount) =>
     amount === null || amount === undefined ? null : new AmountCell(amount);
 
-/** `rows` are arrays of cells, header first. Text that would run as a formula gets a leading '. */
-export const buildCsv = (rows) =>
-    `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+/** `rows` are one or more arrays of cells. Text that would run as a formula gets a leading '. */
+export const buildCsvLines = (rows) =>
+    `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+
+/** A whole file, or the start of one. `rows` has the header first. */
+export const buildCsv = (rows) => BYTE_ORDER_MARK + buildCsvLines(rows);
+
+export const unescapeFormula = (text) => text.replace(ESCAPE_PATTERN, '');

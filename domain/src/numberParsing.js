@@ -23,9 +23,11 @@ const convertToLatinDigit = (digit) => {
     return String(codePoint - ZERO_CODE_POINTS.find((zero) => zero <= codePoint));
 };
 
+export const convertToLatinDigits = (text) =>
+    text.replace(NON_LATIN_DIGIT_PATTERN, convertToLatinDigit);
+
 const normalizeNumberText = (text, decimalSeparator) =>
-    text
-        .replace(NON_LATIN_DIGIT_PATTERN, convertToLatinDigit)
+    convertToLatinDigits(text)
         .replace(/[\u061c\u200e\u200f]/g, '')
         .replace(/\u066b/g, decimalSeparator)
         .replace(/[’\u066c]/g, "'")
@@ -55,6 +57,10 @@ const parseBig = (text, decimalSeparator) => {
     const magnitude = new Big(`0${integerText.replace(/\D/g, '')}.${fractionText}0`);
     return isNegative ? magnitude.neg() : magnitude;
 };
+
+/** Returns each decimal separator with which `text` is a number: both for "1.234", one for "1.5". */
+export const listDecimalSeparators = (text) =>
+    ['.', ','].filter((decimalSeparator) => parseBig(text, decimalSeparator) !== null);
 
 /** `decimalSeparator` is '.' or ','. */
 export const parseDecimal = (text, decimalSeparator) => {

@@ -26,3 +26,8 @@ export const groupByField = (items, fieldName) => {
     }
     return groups;
 };
+
+export const splitIntoChunks = (items, chunkSize) =>
+    Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+        items.slice(index * chunkSize, (index + 1) * chunkSize),
+    );

@@ -1,5 +1,6 @@
 // Errors that map to an HTTP status other than 422, which is the domain's RuleViolationError.
 
+/** A subclass can set `responseFields`, which the response has beside `error`. */
 export class HttpError extends Error {
     /** `message` is technical. `fieldErrors` maps a field to text for the user. */
     constructor(status, code, message, fieldErrors = {}) {
@@ -31,7 +32,7 @@ export class EditConflictError extends HttpError {
             `stored values of ${fieldNames.join(', ')} differ from previousValues`,
             Object.fromEntries(fieldNames.map((name) => [name, 'Someone else changed this.'])),
         );
-        this.currentRecord = currentRecord;
+        this.responseFields = { current: currentRecord };
     }
 }
 

@@ -30,7 +30,7 @@ export const rejectUnknownRoute = (request) => {
 
 // Express recognizes an error handler by its four parameters.
 export const createErrorHandler = (logger) => (error, request, response, _next) => {
-    const { status, code, message, fieldErrors, currentRecord, retryAfterSeconds } =
+    const { status, code, message, fieldErrors, responseFields, retryAfterSeconds } =
         convertToHttpError(error);
     if (status === 500) {
         logger.error(describeError(error), 'request failed');
@@ -42,5 +42,5 @@ export const createErrorHandler = (logger) => (error, request, response, _next) 
     if (retryAfterSeconds) {
         response.set('Retry-After', String(retryAfterSeconds));
     }
-    response.status(status).json({ error: { code, message, fieldErrors }, current: currentRecord });
+    response.status(status).json({ error: { code, message, fieldErrors }, ...responseFields });
 };

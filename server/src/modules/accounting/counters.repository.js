@@ -16,3 +16,10 @@ export const allocateDocumentNumber = async (context, { counterName, prefix }) =
     const counters = await incrementCounters(context, { [counterName]: 1 });
     return `${prefix}-${String(counters[counterName]).padStart(5, '0')}`;
 };
+
+/** Sets a counter to `minimumValue`, unless it is already higher. */
+export const raiseCounter = (context, counterName, minimumValue) =>
+    context.database.queryRows(sql`
+        INSERT INTO counters (org_id, name, value)
+        VALUES (${context.organization.id}, ${counterName}, ${minimumValue})
+        ON CONFLICT (org_id, name) DO UPDATE SET value = greatest(counters.value, excluded.value)`);

@@ -41,15 +41,17 @@ export const invoiceRepository = createRepository({
         sql`search_text LIKE ${pattern} OR ${buildCustomerSearchCondition(pattern, context)}`,
 });
 
-export const insertInvoiceLines = (context, invoice, lines) => {
-    const rows = lines.map(({ desc, qty, unitPrice }, lineIndex) => ({
-        orgId: invoice.orgId,
-        invoiceId: invoice.id,
-        lineIndex,
-        description: desc,
-        qty,
-        unitPrice,
-    }));
+export const insertInvoiceLines = (context, invoices) => {
+    const rows = invoices.flatMap(({ id, lines }) =>
+        lines.map(({ desc, qty, unitPrice }, lineIndex) => ({
+            orgId: context.organization.id,
+            invoiceId: id,
+            lineIndex,
+            description: desc,
+            qty,
+            unitPrice,
+        })),
+    );
     return context.database.queryRows(sql`INSERT INTO invoice_lines ${buildInsertValues(rows)}`);
 };
 

@@ -15,7 +15,7 @@ import { addUpdateEvent } from '../audit/auditEvents.js';
 import { customerRepository } from '../crm/customers.repository.js';
 import { getSystemAccountIds } from './accounts.repository.js';
 import { getPostableAccount } from './accounts.service.js';
-import { allocateDocumentNumber } from './counters.repository.js';
+import { allocateDocumentNumber, raiseCounter } from './counters.repository.js';
 import {
     deleteInvoiceLines,
     insertInvoiceLines,
@@ -50,13 +50,13 @@ export const createDraftInvoice = async (context, input) => {
     await assertValidIncomeAccount(context, draft);
 
     const invoice = await invoiceRepository.insertRecord(context, draft);
-    await insertInvoiceLines(context, invoice, lines);
+    await insertInvoiceLines(context, [{ id: invoice.id, lines }]);
     return { ...invoice, lines };
 };
 
 const replaceInvoiceLines = async (context, invoice, lines) => {
     await deleteInvoiceLines(context, invoice);
-    await insertInvoiceLines(context, invoice, lines);
+    await insertInvoiceLines(context, [{ id: invoice.id, lines }]);
     addUpdateEvent(context, invoiceResource, invoice, { lines });
     return { ...invoice, lines };
 };
@@ -92,6 +92,10 @@ export const issueInvoice = async (context, draft) => {
     await postJournalEntries(context, [buildInvoiceEntry(invoice, systemAccountIds)]);
     return invoice;
 };
+
+/** Makes issuing continue after `sequenceNumber`, which an imported invoice has. */
+export const reserveInvoiceNumbers = (context, sequenceNumber) =>
+    raiseCounter(context, NUMBER_SERIES.counterName, sequenceNumber);
 
 export const voidInvoice = async (context, invoice, { date }) => {
     assertInvoiceVoidable(invoice);
