@@ -7,9 +7,13 @@ import { colors, spacing } from '../../theme/tokens';
 import ToolbarButton from '../ui/ToolbarButton';
 import { CARD_INSET } from './boardGeometry';
 import { cardStyle } from './cardStyles';
-import { useCardGesture } from './useCardGesture';
+import { LONG_PRESS_MS, useCardGesture } from './useCardGesture';
 
 const MOVE_ACTION = { name: 'move', label: 'Move to' };
+const MAX_PRESS_MS = LONG_PRESS_MS - 50;
+
+// Pressable skips onPress once it has called onLongPress, so a drop does not open the card.
+const suppressPress = () => {};
 
 const BoardCard = ({ drag, record, columnIndex, onOpen, onChooseStage, children }) => {
     const { isCompact } = useWindowSizeClass();
@@ -24,13 +28,14 @@ const BoardCard = ({ drag, record, columnIndex, onOpen, onChooseStage, children 
                     testID="board-card"
                     role="button"
                     accessibilityActions={isMovable ? [MOVE_ACTION] : []}
-                    disabled={isDragged}
+                    delayLongPress={MAX_PRESS_MS}
                     style={({ pressed }) => [
                         cardStyle,
                         pressed && styles.pressed,
                         isDragged && styles.placeholder,
                     ]}
                     onAccessibilityAction={() => onChooseStage(record)}
+                    onLongPress={suppressPress}
                     onPress={() => onOpen()}
                 >
                     <View style={isDragged && styles.hidden}>{children}</View>

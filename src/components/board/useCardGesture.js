@@ -5,7 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { findColumnIndex, getCardContentX } from './boardGeometry';
 
-const LONG_PRESS_MS = 300;
+export const LONG_PRESS_MS = 300;
 
 /** `drag` is the result of useBoardDrag. */
 export const useCardGesture = ({ drag, record, columnIndex, isEnabled }) => {
