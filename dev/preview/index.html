@@ -47,12 +47,16 @@
                 visibility: hidden;
             }
             /* As on a device, a swipe that starts on a board's card scrolls. */
-            [data-testid='board-card'] { touch-action: auto !important; }
+            [data-testid='board-card'] {
+                touch-action: auto !important;
+            }
         </style>
         <script>
             // Once a card is lifted, the touch drags it instead.
             const preventScrollDuringDrag = (event) => {
-                if (document.querySelector('[data-testid="dragged-card"]')) { event.preventDefault(); }
+                if (document.querySelector('[data-testid="dragged-card"]')) {
+                    event.preventDefault();
+                }
             };
             document.addEventListener('touchmove', preventScrollDuringDrag, { passive: false });
         </script>
