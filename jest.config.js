@@ -10,6 +10,7 @@ const ES_MODULE_PACKAGES = [
     'token-types',
     'uint8array-extras',
     'change-case',
+    'iconv-lite',
     'postgrator',
     'sql-template-tag',
     'uuid',

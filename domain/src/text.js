@@ -8,3 +8,12 @@ export const foldText = (text) =>
 /** formatCount(1, 'day') is "1 day"; formatCount(2, 'entry', 'entries') is "2 entries". */
 export const formatCount = (count, singular, plural = `${singular}s`) =>
     `${count} ${count === 1 ? singular : plural}`;
+
+/** Turns 'taxNumber' or 'on_track' into 'Tax number' or 'On track'. */
+export const convertToSentenceCase = (identifier) => {
+    const words = identifier
+        .replace(/([a-z])([A-Z])/g, '$1 $2')
+        .replace(/_/g, ' ')
+        .toLowerCase();
+    return words.charAt(0).toUpperCase() + words.slice(1);
+};

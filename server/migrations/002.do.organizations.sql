@@ -37,14 +37,16 @@ CREATE TABLE audit_events (
     resource text NOT NULL,
     record_id uuid NOT NULL,
     record_title text,
-    action text NOT NULL CHECK (action IN ('create', 'update', 'delete', 'post')),
+    action text NOT NULL CHECK (action IN ('create', 'update', 'delete', 'post', 'import')),
     old_values jsonb NOT NULL,
     new_values jsonb NOT NULL,
+    search_text text GENERATED ALWAYS AS (fold_text(record_title)) STORED,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (org_id, id)
 );
 CREATE INDEX ON audit_events (record_id);
 CREATE INDEX ON audit_events (org_id, created_at, id);
+CREATE INDEX ON audit_events (org_id, resource, created_at, id);
 CREATE TRIGGER reject_change BEFORE UPDATE OR DELETE ON audit_events
     FOR EACH ROW EXECUTE FUNCTION reject_change();
 

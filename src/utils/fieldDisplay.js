@@ -1,14 +1,18 @@
 // Any field's name and value in the user's words, for views that span resources.
 import { formatAmount } from '@firmstead/domain/money';
 import { convertToPlainText } from '@firmstead/domain/rich-text/parseRichText';
+import { convertToSentenceCase } from '@firmstead/domain/text';
 import { getLocalDate } from '@firmstead/domain/timeZones';
+import { ROLE_LABELS } from '../config/roles';
 import { formatDate, formatTime } from './dateFormat';
 import { formatNumber } from './numberFormat';
 
 const FIELD_LABELS = {
     at: 'When',
+    attachmentId: 'File',
     desc: 'Description',
     email: 'E-mail',
+    importedCount: 'Records',
     isCash: 'Cash or bank account',
     qty: 'Quantity',
     siteLat: 'Site latitude',
@@ -37,22 +41,23 @@ const ENUM_FIELDS = [
     'kind',
     'onSite',
     'recurrence',
-    'role',
+    'sourceType',
     'stage',
     'status',
+    'systemRole',
     'type',
 ];
 const RICH_TEXT_FIELDS = ['summary', 'text'];
 const DATE_FIELD_PATTERN = /^(date|start|end|due|expectedClose)$|Date$/;
 const TIMESTAMP_FIELD_PATTERN = /^(at|clockIn|clockOut)$|At$/;
 
-/** Turns 'taxNumber' or 'on_track' into 'Tax number' or 'On track'. */
-const convertToSentenceCase = (identifier) => {
-    const words = identifier
-        .replace(/([a-z])([A-Z])/g, '$1 $2')
-        .replace(/_/g, ' ')
-        .toLowerCase();
-    return words.charAt(0).toUpperCase() + words.slice(1);
+// 1 January 2024 is a Monday, which is ISO weekday 1.
+const FIELD_FORMATTERS = {
+    fiscalStartMonth: (month) => formatDate(`2024-${String(month).padStart(2, '0')}-01`, 'MMMM'),
+    fiscalYear: String,
+    role: (role) => ROLE_LABELS[role],
+    workWeek: (weekday) => formatDate(`2024-01-0${weekday}`, 'EEE'),
+    year: String,
 };
 
 export const getFieldLabel = (fieldName) =>
@@ -71,7 +76,9 @@ const formatText = (fieldName, text, { timeZone, findRecordTitle }) => {
     if (TIMESTAMP_FIELD_PATTERN.test(fieldName)) {
         return `${formatDate(getLocalDate(text, timeZone))}, ${formatTime(text, timeZone)}`;
     }
-    return ENUM_FIELDS.includes(fieldName) ? convertToSentenceCase(text) : text;
+    // A customer's `industry` is free text, whereas an organization's is an enum.
+    const isEnumValue = ENUM_FIELDS.includes(fieldName) && /^[a-z_]+$/.test(text);
+    return isEnumValue ? convertToSentenceCase(text) : text;
 };
 
 /** `context` is { timeZone, findRecordTitle }. */
@@ -82,6 +89,9 @@ export const formatFieldValue = (fieldName, value, context) => {
     if (Array.isArray(value)) {
         const separator = typeof value[0] === 'object' ? '\n' : '; ';
         return value.map((item) => formatFieldValue(fieldName, item, context)).join(separator);
+    }
+    if (Object.hasOwn(FIELD_FORMATTERS, fieldName)) {
+        return FIELD_FORMATTERS[fieldName](value);
     }
     switch (typeof value) {
         case 'boolean':

@@ -7,6 +7,13 @@ export const buildDebitLine = (accountId, amount) => ({ accountId, debit: amount
 
 export const buildCreditLine = (accountId, amount) => ({ accountId, debit: 0, credit: amount });
 
+/** A debit line, or a credit line when `netDebit` is negative. */
+export const buildNetDebitLine = (accountId, netDebit) => ({
+    accountId,
+    debit: Math.max(netDebit, 0),
+    credit: Math.max(-netDebit, 0),
+});
+
 const getIncomeAccountId = (invoice, systemAccountIds) =>
     invoice.incomeAccountId ?? systemAccountIds.income;
 

@@ -11,4 +11,7 @@ export const organizationPermissions = {
     'organizations.updateProfile': ADMIN_ONLY,
     'organizations.updateLockDate': ['accountant'],
     'organizations.updateWorkWeek': ['hr'],
+
+    'organizations.export': ADMIN_ONLY,
+    'audit-events.read': ADMIN_ONLY,
 };

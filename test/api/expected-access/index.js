@@ -2,13 +2,14 @@
 import { accountingAccess } from './accounting.js';
 import { attachmentAccess } from './attachments.js';
 import { crmAccess } from './crm.js';
+import { buildDataTransferAccess } from './dataTransfer.js';
 import { epmAccess } from './epm.js';
 import { homeAccess } from './home.js';
 import { hrAccess } from './hr.js';
 import { organizationAccess } from './organization.js';
 import { talentAccess } from './talent.js';
 
-export const EXPECTED_ACCESS = {
+const MODULE_ACCESS = {
     ...organizationAccess,
     ...homeAccess,
     ...accountingAccess,
@@ -18,3 +19,5 @@ export const EXPECTED_ACCESS = {
     ...talentAccess,
     ...epmAccess,
 };
+
+export const EXPECTED_ACCESS = { ...MODULE_ACCESS, ...buildDataTransferAccess(MODULE_ACCESS) };

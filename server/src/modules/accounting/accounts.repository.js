@@ -42,12 +42,15 @@ export const getSystemAccountIds = async (context) => {
     return Object.fromEntries(rows.map((row) => [row.systemRole, row.id]));
 };
 
-/** Whether a journal line, an invoice or a budget refers to the account. */
+/** Whether a journal line, an invoice or a budget refers to `id`, which is a value or a column. */
+export const buildAccountUsageCondition = (orgId, id) => sql`(
+    EXISTS (SELECT FROM journal_lines WHERE org_id = ${orgId} AND account_id = ${id})
+    OR EXISTS (SELECT FROM budgets WHERE org_id = ${orgId} AND account_id = ${id})
+    OR EXISTS (SELECT FROM invoices WHERE org_id = ${orgId} AND income_account_id = ${id}))`;
+
 export const isAccountUsed = async (context, { orgId, id }) => {
-    const row = await context.database.queryRow(sql`
-        SELECT EXISTS (SELECT FROM journal_lines WHERE org_id = ${orgId} AND account_id = ${id})
-            OR EXISTS (SELECT FROM budgets WHERE org_id = ${orgId} AND account_id = ${id})
-            OR EXISTS (SELECT FROM invoices WHERE org_id = ${orgId} AND income_account_id = ${id})
-            AS is_used`);
+    const row = await context.database.queryRow(
+        sql`SELECT ${buildAccountUsageCondition(orgId, id)} AS is_used`,
+    );
     return row.isUsed;
 };

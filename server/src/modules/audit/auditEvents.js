@@ -38,3 +38,12 @@ export const addDeleteEvent = (context, resource, record) =>
         action: 'delete',
         oldValues: pickFields(record, Object.keys(resource.fields)),
     });
+
+/** One event for the file. Each imported record also has its own. */
+export const addImportEvent = (context, { id, resource, fileName, importedCount }) =>
+    addAuditEvent(
+        context,
+        { name: resource, getTitle: () => fileName },
+        { id },
+        { action: 'import', newValues: { importedCount } },
+    );

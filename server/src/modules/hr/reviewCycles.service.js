@@ -1,6 +1,7 @@
 import { getChangedFields } from '@firmstead/domain/changes';
 import { RuleViolationError } from '@firmstead/domain/errors';
 import { getCycleProgress } from '@firmstead/domain/hr/reviews';
+import { splitIntoChunks } from '@firmstead/domain/objects';
 import { findActiveEmployees } from './employees.repository.js';
 import { findScoredCriteria, reviewCycleRepository } from './reviewCycles.repository.js';
 import { reviewRepository } from './reviews.repository.js';
@@ -40,11 +41,8 @@ const insertDraftsForActiveEmployees = async (context, cycle) => {
         employeeId: id,
         status: 'draft',
     }));
-    for (let index = 0; index < drafts.length; index += INSERT_BATCH_SIZE) {
-        await reviewRepository.insertRecords(
-            context,
-            drafts.slice(index, index + INSERT_BATCH_SIZE),
-        );
+    for (const batch of splitIntoChunks(drafts, INSERT_BATCH_SIZE)) {
+        await reviewRepository.insertRecords(context, batch);
     }
 };
 

@@ -1,0 +1,69 @@
+// Completed imports, and the stored data that a file is checked against.
+import sql, { raw } from 'sql-template-tag';
+
+import { buildInsertValues } from '../../database/sqlFragments.js';
+import { buildAccountUsageCondition } from '../accounting/accounts.repository.js';
+
+export const insertImport = (context, fields) => {
+    const row = { ...fields, orgId: context.organization.id, createdAt: context.now };
+    return context.database.queryRow(
+        sql`INSERT INTO imports ${buildInsertValues([row])} RETURNING *`,
+    );
+};
+
+export const findPreviousImport = ({ database, organization }, { resourceName, fileHash }) =>
+    database.queryRow(sql`
+        SELECT file_name, imported_count, created_at FROM imports
+        WHERE org_id = ${organization.id} AND resource = ${resourceName} AND file_hash = ${fileHash}
+        ORDER BY created_at DESC LIMIT 1`);
+
+export const findCustomerParties = ({ database, organization }) =>
+    database.queryRows(sql`
+        SELECT id, name, address, tax_number FROM customers
+        WHERE org_id = ${organization.id} ORDER BY id`);
+
+export const findEmployeeNames = ({ database, organization }) =>
+    database.queryRows(sql`
+        SELECT id, name, hire_date FROM employees WHERE org_id = ${organization.id} ORDER BY id`);
+
+/** One JSON array, which parses far faster than a row per invoice. */
+export const findInvoiceNumbers = async ({ database, organization }) => {
+    const row = await database.queryRow(sql`
+        SELECT coalesce(json_agg(number ORDER BY id), '[]') AS numbers FROM invoices
+        WHERE org_id = ${organization.id} AND number IS NOT NULL`);
+    return row.numbers;
+};
+
+export const findAccountsWithUsage = ({ database, organization }) =>
+    database.queryRows(sql`
+        SELECT id, code, name, type, parent_id, archived, system_role, is_cash, cash_flow_category,
+            ${buildAccountUsageCondition(organization.id, sql`accounts.id`)} AS is_used,
+            id IN (
+                SELECT account_id FROM journal_entries AS entry
+                JOIN journal_lines AS line ON line.org_id = entry.org_id AND entry_id = entry.id
+                WHERE entry.org_id = ${organization.id} AND source_type = 'opening'
+                    AND source_id IS NULL AND status = 'posted' AND reversal_of IS NULL
+            ) AS has_opening_balance
+        FROM accounts WHERE org_id = ${organization.id} ORDER BY id`);
+
+/** The input of buildReceivablesOverlapEntries. Locked days count as the first open day. */
+export const sumOpeningReceivables = ({ database, organization }, receivablesId) =>
+    database.queryRows(sql`
+        SELECT greatest(entry.date, ${organization.lockDate}::date + 1) AS date,
+            coalesce(sum(debit - credit) FILTER (WHERE source_id IS NULL), 0) AS stated_amount,
+            coalesce(sum(debit) FILTER (WHERE invoice_id IS NOT NULL), 0) AS invoiced_amount,
+            coalesce(sum(credit - debit) FILTER (WHERE source_id = account_id), 0) AS cancelled_amount
+        FROM journal_entries AS entry
+        JOIN journal_lines AS line ON line.org_id = entry.org_id AND entry_id = entry.id
+        WHERE entry.org_id = ${organization.id} AND source_type = 'opening'
+            AND account_id = ${receivablesId}
+        GROUP BY 1 ORDER BY 1`);
+
+/** Gives accounts a temporary code, because the unique constraint would reject an exchange of codes. */
+export const releaseAccountCodes = ({ database, organization }, accountIds) =>
+    database.queryRows(sql`
+        UPDATE accounts SET code = id::text
+        WHERE org_id = ${organization.id} AND id = ANY(${accountIds})`);
+
+export const analyzeTables = ({ database }, tableNames) =>
+    database.queryRows(sql`ANALYZE (SKIP_LOCKED) ${raw(tableNames.join(', '))}`);
