@@ -9,10 +9,10 @@ import { useComputedResponse } from './useComputedResponse';
 import { useSingleFlight } from './useSingleFlight';
 
 /**
- * useComputedResponse for a response that pages with `rows` and `nextCursor`. It adds the `rows` of
+ * useComputedResponse for a response that pages with `rowsField` and `nextCursor`. It adds the `rows` of
  * every loaded page, `isComplete` and `loadNextPage`. Only the first page is stored for offline use.
  */
-export const useComputedPages = (path, query) => {
+export const useComputedPages = (path, query, rowsField = 'rows') => {
     const dispatch = useDispatch();
     const response = useComputedResponse(path, query);
     const [runTask] = useSingleFlight();
@@ -22,7 +22,7 @@ export const useComputedPages = (path, query) => {
     const pages = isEqual(loadedPages[0], response.data)
         ? loadedPages
         : [response.data].filter(Boolean);
-    const rows = pages.flatMap((page) => page.rows);
+    const rows = pages.flatMap((page) => page[rowsField]);
     const cursor = pages.at(-1)?.nextCursor;
 
     const appendPage = async () => {

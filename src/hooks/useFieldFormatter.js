@@ -4,10 +4,16 @@ import { selectRecordTitle } from '../store/records.selectors';
 import { formatFieldValue } from '../utils/fieldDisplay';
 import { useSession } from './useSession';
 
-/** Returns `(fieldName, value) => text`, which names a referenced record instead of its id. */
+/**
+ * Returns `(fieldName, value, knownTitles?) => text`, which names a referenced record instead of its
+ * id. `knownTitles` names, by id, records that this device may not have stored.
+ */
 export const useFieldFormatter = () => {
     const store = useStore();
     const { timeZone } = useSession();
-    const findRecordTitle = (id) => selectRecordTitle(store.getState(), id);
-    return (fieldName, value) => formatFieldValue(fieldName, value, { timeZone, findRecordTitle });
+    return (fieldName, value, knownTitles = {}) =>
+        formatFieldValue(fieldName, value, {
+            timeZone,
+            findRecordTitle: (id) => selectRecordTitle(store.getState(), id) ?? knownTitles[id],
+        });
 };

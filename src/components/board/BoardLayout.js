@@ -9,6 +9,7 @@ import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useStageTotals } from '../../hooks/useStageTotals';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { spacing } from '../../theme/tokens';
+import TransferMenu from '../records/TransferMenu';
 import Banner from '../ui/Banner';
 import EmptyListMessage from '../ui/EmptyListMessage';
 import ScreenLayout from '../ui/ScreenLayout';
@@ -58,6 +59,7 @@ const BoardLayout = ({
     const actions = (
         <>
             {isExpanded && controls}
+            <TransferMenu resourceName={resourceName} query={query} />
             <ToolbarButton
                 icon="format-list-bulleted"
                 label="Show as a list"

@@ -80,6 +80,7 @@ const CustomerDetailPane = ({ record: customer, onClose }) => {
 
     return (
         <RecordListDetailLayout
+            resourceName="customers"
             record={customer}
             title={customer.name}
             subtitle={describeCustomer(customer, timeZone)}

@@ -9,21 +9,25 @@
 // user leaves it, so that a link with a count opens exactly the records that it counted.
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { getResource } from '@firmstead/domain/resources';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecordList } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useRecordSelection } from '../../hooks/useRecordSelection';
+import { useImportMenuItem } from '../../hooks/useTransferMenuItems';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import Banner from '../ui/Banner';
 import EmptyListMessage from '../ui/EmptyListMessage';
 import ListPane from '../ui/ListPane';
 import ScreenLayout from '../ui/ScreenLayout';
+import TextLink from '../ui/TextLink';
 import ToolbarAction from '../ui/ToolbarAction';
 import ListControls from './ListControls';
 import RecordPanes from './RecordPanes';
 import RecordTable from './RecordTable';
+import TransferMenu from './TransferMenu';
 
 const SINGLE_VIEW = [{ value: 'all', label: 'All' }];
 
@@ -49,12 +53,14 @@ const RecordBrowser = ({
     const { selectedId, isDetailOnly, canCloseDetail, selectRecord, closeDetail } = selection;
     const { openRecordForm } = useRecordNavigation();
     const canCreate = usePermission(`${resourceName}.create`);
+    const importItem = useImportMenuItem(resourceName);
     const [search, setSearch] = useState('');
     const [sort, setSort] = useState(initialSort ?? resource.defaultSort);
 
     const view = views.find(({ value }) => value === params?.view) ?? views[0];
     const subset = params?.subset;
-    const list = useRecordList(resourceName, { ...(subset ?? view).query, ...query, search, sort });
+    const listQuery = { ...(subset ?? view).query, ...query, search, sort };
+    const list = useRecordList(resourceName, listQuery);
     const records = list.records.filter(({ id }) => !subset?.excludedIds?.includes(id));
     const isNarrow = isCompact || Boolean(selectedId);
     const isFiltered =
@@ -68,7 +74,13 @@ const RecordBrowser = ({
     const emptyMessage = isFiltered ? (
         <EmptyListMessage icon="magnify" message="Nothing matches. Try another search or filter." />
     ) : (
-        <EmptyListMessage message={emptyHint} actionLabel={addLabel} onAction={addRecord} />
+        <EmptyListMessage message={emptyHint} actionLabel={addLabel} onAction={addRecord}>
+            {importItem && (
+                <View>
+                    <TextLink label="Import from a spreadsheet" onPress={importItem.onPress} />
+                </View>
+            )}
+        </EmptyListMessage>
     );
     const controls = (
         <ListControls
@@ -85,6 +97,7 @@ const RecordBrowser = ({
     );
     const actions = !isDetailOnly && (
         <>
+            <TransferMenu resourceName={resourceName} query={listQuery} />
             {toolbarActions}
             {addRecord && (
                 <ToolbarAction

@@ -2,9 +2,8 @@
 // `subtitle` is text or elements; `menuItems` go to OverflowMenu; `onEdit` adds the Edit button.
 import { getResource } from '@firmstead/domain/resources';
 import AppText from '../ui/AppText';
-import OverflowMenu from '../ui/OverflowMenu';
 import ScrollContent from '../ui/ScrollContent';
-import ToolbarButton from '../ui/ToolbarButton';
+import RecordActions from './RecordActions';
 import RecordHeader from './RecordHeader';
 
 const RecordDetailLayout = ({
@@ -15,7 +14,7 @@ const RecordDetailLayout = ({
     subtitle,
     status,
     onEdit,
-    menuItems = [],
+    menuItems,
     footer,
     children,
 }) => (
@@ -26,12 +25,12 @@ const RecordDetailLayout = ({
                 title={title ?? getResource(resourceName).getTitle(record)}
                 status={status}
                 actions={
-                    <>
-                        {onEdit && (
-                            <ToolbarButton icon="pencil-outline" label="Edit" onPress={onEdit} />
-                        )}
-                        <OverflowMenu items={menuItems} />
-                    </>
+                    <RecordActions
+                        resourceName={resourceName}
+                        record={record}
+                        onEdit={onEdit}
+                        menuItems={menuItems}
+                    />
                 }
             >
                 {typeof subtitle === 'string' ? (

@@ -6,13 +6,13 @@ import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { colors, radii, spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
 import LoadBoundary from '../ui/LoadBoundary';
-import OverflowMenu from '../ui/OverflowMenu';
 import RowSeparator from '../ui/RowSeparator';
-import ToolbarButton from '../ui/ToolbarButton';
 import VirtualList from '../ui/VirtualList';
+import RecordActions from './RecordActions';
 import RecordHeader from './RecordHeader';
 
 const RecordListDetailLayout = ({
+    resourceName,
     record,
     title,
     subtitle,
@@ -50,10 +50,12 @@ const RecordListDetailLayout = ({
     };
 
     const actions = (
-        <>
-            {onEdit && <ToolbarButton icon="pencil-outline" label="Edit" onPress={onEdit} />}
-            <OverflowMenu items={menuItems} />
-        </>
+        <RecordActions
+            resourceName={resourceName}
+            record={record}
+            onEdit={onEdit}
+            menuItems={menuItems}
+        />
     );
     const header = (
         <View style={styles.header}>

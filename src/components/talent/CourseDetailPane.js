@@ -34,6 +34,7 @@ const CourseDetailPane = ({ record: course, onClose }) => {
 
     return (
         <RecordListDetailLayout
+            resourceName="courses"
             record={course}
             title={course.title}
             subtitle={formatCourseHours(course.hours)}

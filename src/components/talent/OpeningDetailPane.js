@@ -68,6 +68,7 @@ const OpeningDetailPane = ({ record: opening, onClose }) => {
 
     return (
         <RecordListDetailLayout
+            resourceName="openings"
             record={opening}
             title={opening.title}
             subtitle={opening.department}

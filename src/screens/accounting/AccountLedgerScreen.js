@@ -6,6 +6,7 @@ import { usePeriod } from '../../components/accounting/reports/usePeriod';
 import ExportMenu from '../../components/files/ExportMenu';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ToolbarAction from '../../components/ui/ToolbarAction';
+import ToolbarButton from '../../components/ui/ToolbarButton';
 import { formatReportSubtitle } from '../../documents/accounting/periodFormat';
 import {
     buildRunningBalanceTable,
@@ -17,6 +18,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useReferencedRecord } from '../../hooks/useRecord';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
+import { useHistoryMenuItem } from '../../hooks/useTransferMenuItems';
 
 const AccountLedgerScreen = ({ route }) => {
     const { selectedId: accountId, includeSubaccounts = false } = route.params;
@@ -24,6 +26,7 @@ const AccountLedgerScreen = ({ route }) => {
     const { openRecordForm } = useRecordNavigation();
     const canEdit = usePermission('accounts.update');
     const account = useReferencedRecord('accounts', accountId);
+    const historyItem = useHistoryMenuItem('accounts', { id: accountId });
     const [period, setPeriod] = usePeriod();
     const ledger = useComputedPages('/reports/account-ledger', {
         accountId,
@@ -47,6 +50,7 @@ const AccountLedgerScreen = ({ route }) => {
         : 'Nothing to share yet';
     const actions = (
         <>
+            <ToolbarButton {...historyItem} />
             <ExportMenu
                 buildTable={buildTable}
                 disabledReason={!ledger.isComplete && incompleteReason}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import AccountTreeRow from '../../components/accounting/accounts/AccountTreeRow';
 import { buildAccountTreeRows } from '../../components/accounting/accounts/accountTreeRows';
 import ListControls from '../../components/records/ListControls';
+import TransferMenu from '../../components/records/TransferMenu';
 import EmptyListMessage from '../../components/ui/EmptyListMessage';
 import ListPane from '../../components/ui/ListPane';
 import LoadBoundary from '../../components/ui/LoadBoundary';
@@ -52,14 +53,17 @@ const AccountTreeScreen = ({ navigation, route }) => {
         <ScreenLayout
             title="Accounts"
             actions={
-                canCreate && (
-                    <ToolbarAction
-                        icon="plus"
-                        label="Add account"
-                        variant="primary"
-                        onPress={() => openRecordForm('accounts')}
-                    />
-                )
+                <>
+                    <TransferMenu resourceName="accounts" />
+                    {canCreate && (
+                        <ToolbarAction
+                            icon="plus"
+                            label="Add account"
+                            variant="primary"
+                            onPress={() => openRecordForm('accounts')}
+                        />
+                    )}
+                </>
             }
         >
             <ListPane controls={controls} isNarrow={isCompact}>

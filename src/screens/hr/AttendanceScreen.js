@@ -9,6 +9,7 @@ import AttendanceMetrics from '../../components/hr/AttendanceMetrics';
 import { formatDateRange } from '../../components/hr/hrFormat';
 import MissedClockOutList from '../../components/hr/MissedClockOutList';
 import ListControls from '../../components/records/ListControls';
+import TransferMenu from '../../components/records/TransferMenu';
 import DateStepper from '../../components/ui/DateStepper';
 import EmptyListMessage from '../../components/ui/EmptyListMessage';
 import ListPane from '../../components/ui/ListPane';
@@ -74,6 +75,10 @@ const AttendanceScreen = ({ navigation, route }) => {
 
     const actions = (
         <>
+            <TransferMenu
+                resourceName="attendance"
+                query={{ ...(hasGrid ? range : { isClockOutMissed: true }), search }}
+            />
             <ToolbarAction
                 icon="table-clock"
                 label="Timesheet"

@@ -5,6 +5,7 @@ import { getCalendarYear, ISO_WEEKDAYS } from '@firmstead/domain/hr/workCalendar
 import DeletableRow from '../../components/hr/DeletableRow';
 import { formatDays, formatWeekday } from '../../components/hr/hrFormat';
 import WorkWeekDialog from '../../components/hr/WorkWeekDialog';
+import TransferMenu from '../../components/records/TransferMenu';
 import SyncBadge from '../../components/sync/SyncBadge';
 import DateStepper from '../../components/ui/DateStepper';
 import ListRow from '../../components/ui/ListRow';
@@ -71,7 +72,7 @@ const LeavePolicyScreen = () => {
     const [year, setYear] = useState(getCalendarYear(today));
 
     return (
-        <ScreenLayout title="Leave policy">
+        <ScreenLayout title="Leave policy" actions={<TransferMenu resourceName="leave-types" />}>
             <ScrollContent loadState={loadState} isNarrow>
                 <WorkWeekSection />
                 <LoadBoundary loadState={loadState}>

@@ -1,5 +1,6 @@
 import AccountDeletionDialog from '../../components/settings/AccountDeletionDialog';
 import BiometricLockRow from '../../components/settings/BiometricLockRow';
+import OrganizationDataSection from '../../components/settings/OrganizationDataSection';
 import OrganizationSettingsSection from '../../components/settings/OrganizationSettingsSection';
 import PasswordChangeDialog from '../../components/settings/PasswordChangeDialog';
 import ProfileFormDialog from '../../components/settings/ProfileFormDialog';
@@ -49,6 +50,7 @@ const SettingsScreen = ({ navigation }) => {
                     />
                 </ListSection>
                 <OrganizationSettingsSection />
+                <OrganizationDataSection />
                 <ListSection footnote={`Firmstead ${config.appVersion}`}>
                     <ListRow
                         icon="logout"

@@ -1,0 +1,66 @@
+// One audit event: what happened, who did it and when, and the values. `title` names the event.
+import { StyleSheet, View } from 'react-native';
+
+import { useFieldFormatter } from '../../hooks/useFieldFormatter';
+import { colors, spacing } from '../../theme/tokens';
+import { getFieldLabel } from '../../utils/fieldDisplay';
+import AppText from '../ui/AppText';
+import InitialsAvatar from '../ui/InitialsAvatar';
+import RowContainer from '../ui/RowContainer';
+import VectorIcon from '../ui/VectorIcon';
+
+// Fields that the server maintains for itself, and that mean nothing to the user.
+const INTERNAL_FIELD_PATTERN =
+    /^(contentType|dueDay|hasNextOccurrence|ownerResource|size|stageChangedAt|userId|workingDates)$|^(buyer|seller)/;
+
+const listFieldNames = (values) =>
+    Object.keys(values).filter((name) => !INTERNAL_FIELD_PATTERN.test(name));
+
+const describeChanges = ({ oldValues, newValues, titles }, formatField) =>
+    listFieldNames(newValues)
+        .map((name) => {
+            const [oldText, newText] = [oldValues, newValues].map((values) =>
+                formatField(name, values[name], titles),
+            );
+            return `${getFieldLabel(name)}: ${oldText} → ${newText}`;
+        })
+        .join('\n');
+
+const describeValues = ({ oldValues, newValues, titles }, formatField) => {
+    const values = { ...oldValues, ...newValues };
+    return listFieldNames(values)
+        .filter((name) => values[name] !== null && values[name] !== false)
+        .map((name) => `${getFieldLabel(name)}: ${formatField(name, values[name], titles)}`)
+        .join(' · ');
+};
+
+const AuditEventRow = ({ event, title, onPress }) => {
+    const formatField = useFieldFormatter();
+    const userName = event.userName ?? 'Former member';
+    const description = (event.action === 'update' ? describeChanges : describeValues)(
+        event,
+        formatField,
+    );
+    return (
+        <RowContainer onPress={onPress}>
+            <View style={styles.avatar}>
+                <InitialsAvatar name={userName} />
+            </View>
+            <View style={styles.body}>
+                <AppText variant="emphasis">{title}</AppText>
+                {description ? <AppText variant="secondary">{description}</AppText> : null}
+                <AppText variant="caption">
+                    {userName} · {formatField('createdAt', event.createdAt)}
+                </AppText>
+            </View>
+            {onPress && <VectorIcon name="chevron-right" color={colors.faintIcon} />}
+        </RowContainer>
+    );
+};
+
+const styles = StyleSheet.create({
+    avatar: { alignSelf: 'flex-start', paddingTop: spacing.xs },
+    body: { flex: 1, gap: 2 },
+});
+
+export default AuditEventRow;
