@@ -39,20 +39,23 @@ const buildRowXml = (cells, rowIndex) => {
     return `<row r="${rowIndex + 1}">${cells.map((cell, index) => buildCellXml(cell, getAddress(index))).join('')}</row>`;
 };
 
-/** Returns the smallest xlsx file that has `rows` in one sheet. */
+/** Returns a minimal, uncompressed xlsx file that has `rows` in one sheet. */
 export const buildWorkbook = (rows) => {
     const relationships = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
     return Buffer.from(
-        zipSync({
-            'xl/workbook.xml': strToU8(
-                `<workbook xmlns:r="${relationships}"><sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets></workbook>`,
-            ),
-            'xl/_rels/workbook.xml.rels': strToU8(
-                `<Relationships><Relationship Id="rId1" Type="${relationships}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
-            ),
-            'xl/worksheets/sheet1.xml': strToU8(
-                `<worksheet><sheetData>${rows.map(buildRowXml).join('')}</sheetData></worksheet>`,
-            ),
-        }),
+        zipSync(
+            {
+                'xl/workbook.xml': strToU8(
+                    `<workbook xmlns:r="${relationships}"><sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets></workbook>`,
+                ),
+                'xl/_rels/workbook.xml.rels': strToU8(
+                    `<Relationships><Relationship Id="rId1" Type="${relationships}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
+                ),
+                'xl/worksheets/sheet1.xml': strToU8(
+                    `<worksheet><sheetData>${rows.map(buildRowXml).join('')}</sheetData></worksheet>`,
+                ),
+            },
+            { level: 0 },
+        ),
     );
 };

@@ -7,6 +7,7 @@ import { useDeleteMenuItem } from '../../hooks/useDeleteMenuItem';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
+import { useHistoryMenuItem } from '../../hooks/useTransferMenuItems';
 import { formatDate } from '../../utils/dateFormat';
 import DialogLayout from '../ui/DialogLayout';
 import ListRow from '../ui/ListRow';
@@ -16,10 +17,15 @@ import { formatDateRange, formatDuration, formatShiftTimes } from './hrFormat';
 import { DEFAULT_SHIFT_TIMES } from './ShiftFormDialog';
 import { getShiftsStatus } from './statuses';
 
-const ShiftRow = ({ shift, onCorrect, onDeleted }) => {
+const ShiftRow = ({ shift, onCorrect, onClose }) => {
     const { clock } = useDevice();
     const { timeZone } = useSession();
-    const deleteItem = useDeleteMenuItem('attendance', shift, onDeleted);
+    const deleteItem = useDeleteMenuItem('attendance', shift, onClose);
+    const historyItem = useHistoryMenuItem('attendance', shift);
+    const openHistory = () => {
+        onClose();
+        historyItem.onPress();
+    };
     const details = [
         shift.clockOut && formatDuration(sumWorkedMinutes([shift])),
         shift.correctionReason && `Corrected: ${shift.correctionReason}`,
@@ -30,20 +36,23 @@ const ShiftRow = ({ shift, onCorrect, onDeleted }) => {
             subtitle={details.filter(Boolean).join('\n')}
             status={getShiftsStatus([shift], clock.getNow())}
             trailing={
-                deleteItem && (
-                    <View style={styles.buttons}>
-                        <ToolbarButton
-                            icon="pencil-outline"
-                            label="Correct shift"
-                            onPress={onCorrect}
-                        />
-                        <ToolbarButton
-                            icon={deleteItem.icon}
-                            label="Delete shift"
-                            onPress={deleteItem.onPress}
-                        />
-                    </View>
-                )
+                <View style={styles.buttons}>
+                    <ToolbarButton {...historyItem} onPress={openHistory} />
+                    {deleteItem && (
+                        <>
+                            <ToolbarButton
+                                icon="pencil-outline"
+                                label="Correct shift"
+                                onPress={onCorrect}
+                            />
+                            <ToolbarButton
+                                icon={deleteItem.icon}
+                                label="Delete shift"
+                                onPress={deleteItem.onPress}
+                            />
+                        </>
+                    )}
+                </View>
             }
         />
     );
@@ -101,7 +110,7 @@ const AttendanceDayDialog = ({ employee, day, onClose }) => {
                             onCorrect={buildClosingHandler(() =>
                                 openRecordForm('attendance', { record: shift }),
                             )}
-                            onDeleted={onClose}
+                            onClose={onClose}
                         />
                     ))}
                     {shifts.length === 0 && (

@@ -46,17 +46,22 @@ export const findAccountsWithUsage = ({ database, organization }) =>
             ) AS has_opening_balance
         FROM accounts WHERE org_id = ${organization.id} ORDER BY id`);
 
-/** The input of buildReceivablesOverlapEntries. Locked days count as the first open day. */
+/**
+ * The input of buildReceivablesOverlapEntries. Locked days count as the first open day.
+ * The lateral subquery fixes the plan: statistics do not yet cover the entries of this import.
+ */
 export const sumOpeningReceivables = ({ database, organization }, receivablesId) =>
     database.queryRows(sql`
-        SELECT greatest(entry.date, ${organization.lockDate}::date + 1) AS date,
-            coalesce(sum(debit - credit) FILTER (WHERE source_id IS NULL), 0) AS stated_amount,
-            coalesce(sum(debit) FILTER (WHERE invoice_id IS NOT NULL), 0) AS invoiced_amount,
-            coalesce(sum(credit - debit) FILTER (WHERE source_id = account_id), 0) AS cancelled_amount
-        FROM journal_entries AS entry
-        JOIN journal_lines AS line ON line.org_id = entry.org_id AND entry_id = entry.id
-        WHERE entry.org_id = ${organization.id} AND source_type = 'opening'
-            AND account_id = ${receivablesId}
+        SELECT greatest(date, ${organization.lockDate}::date + 1) AS date,
+            coalesce(sum(amount) FILTER (WHERE source_id IS NULL), 0) AS stated_amount,
+            coalesce(sum(amount) FILTER (WHERE source_id = invoice_id AND reversal_of IS NULL), 0)
+                AS invoiced_amount,
+            coalesce(sum(-amount) FILTER (WHERE source_id = ${receivablesId}), 0) AS cancelled_amount
+        FROM journal_entries AS entry, LATERAL (
+            SELECT sum(debit - credit) FILTER (WHERE account_id = ${receivablesId}) AS amount
+            FROM journal_lines WHERE entry_id = entry.id
+        ) AS line
+        WHERE org_id = ${organization.id} AND source_type = 'opening'
         GROUP BY 1 ORDER BY 1`);
 
 /** Gives accounts a temporary code, because the unique constraint would reject an exchange of codes. */
