@@ -6,11 +6,11 @@ import { convertThousands } from './seedLedger.js';
 
 // Thousands of taka, for the last and the current fiscal year.
 const YEARLY_BUDGETS = {
-    Income: [30_000, 39_000],
+    Income: [42_000, 48_000],
     'Building materials': [9_900, 10_500],
     'Fuel and site power': [720, 720],
     Subcontractors: [3_600, 3_300],
-    'Salaries and wages': [11_400, 11_700],
+    'Salaries and wages': [20_400, 20_400],
     Rent: [1_440, 1_440],
     Utilities: [300, 300],
     Marketing: [120, 180],

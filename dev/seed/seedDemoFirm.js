@@ -18,6 +18,7 @@ import { seedAccounting } from './seedAccounting.js';
 import { seedAttendance } from './seedAttendance.js';
 import { seedCustomers } from './seedCustomers.js';
 import { seedEmployees } from './seedEmployees.js';
+import { seedGoals } from './seedGoals.js';
 import { seedLeave } from './seedLeave.js';
 import { seedRecruiting } from './seedRecruiting.js';
 import { seedReviews } from './seedReviews.js';
@@ -38,6 +39,7 @@ const MODULE_SEEDERS = [
     seedSales,
     seedRecruiting,
     seedTraining,
+    seedGoals,
 ];
 
 const createUsersByRole = async (context) => {

@@ -1,6 +1,8 @@
 // The demo firm's books, posted day by day so that numbers follow dates.
 import { buildCreditLine, buildDebitLine } from '@firmstead/domain/accounting/postings';
 import { addCalendarDays, countDaysBetween } from '@firmstead/domain/dates';
+import { isEmployedDuring } from '@firmstead/domain/hr/employees';
+import { sumField } from '@firmstead/domain/objects';
 import { createCreditNote } from '../../server/src/modules/accounting/creditNotes.service.js';
 import {
     createDraftInvoice,
@@ -37,7 +39,7 @@ const EXCEPTIONAL_OUTCOMES = [
 
 // Amounts are in thousands of taka.
 const FOUNDING_ENTRIES = [
-    { memo: 'Owner’s investment', debit: BANK, credit: 'Owner’s capital', thousands: 15_000 },
+    { memo: 'Owner’s investment', debit: BANK, credit: 'Owner’s capital', thousands: 16_000 },
     { memo: 'Equipment loan', debit: BANK, credit: 'Loans', thousands: 5_000 },
     {
         memo: 'Tower crane and mixers',
@@ -66,7 +68,7 @@ const MONTHLY_ENTRIES = [
         credit: 'Cash',
         range: [48, 76],
     },
-    { day: 14, memo: 'VAT paid', debit: 'Tax payable', credit: BANK, range: [360, 400] },
+    { day: 14, memo: 'VAT paid', debit: 'Tax payable', credit: BANK, range: [490, 530] },
     {
         day: 17,
         memo: 'Piling subcontractor',
@@ -77,8 +79,9 @@ const MONTHLY_ENTRIES = [
     { day: 20, memo: 'Electricity and water', debit: 'Utilities', credit: BANK, range: [18, 29] },
     { day: 22, memo: 'Suppliers paid', debit: 'Payables', credit: BANK, range: [750, 800] },
     { day: 24, memo: 'Loan instalment', debit: 'Loans', credit: BANK, range: [100, 100] },
-    { day: 28, memo: 'Payroll', debit: 'Salaries and wages', credit: BANK, range: [940, 990] },
 ];
+
+const PAYROLL_ENTRY = { day: 28, memo: 'Payroll', debit: 'Salaries and wages', credit: BANK };
 
 export const convertThousands = (thousands) => thousands * 1000 * 100;
 
@@ -92,8 +95,13 @@ const buildEntry = ({ memo, debit, credit, thousands }, date, accountIds) => ({
     ],
 });
 
+const buildPayroll = ({ employees }, date) => {
+    const staff = employees.filter((employee) => isEmployedDuring(employee, date, date));
+    return { ...PAYROLL_ENTRY, thousands: sumField(staff, 'salary') / convertThousands(1) };
+};
+
 const buildInvoice = ({ customers, random, startDate }, date) => {
-    const growth = Math.round(countDaysBetween(startDate, date) / 2);
+    const growth = Math.round(countDaysBetween(startDate, date) / 3);
     return {
         customerId: random.pickItem(customers).id,
         taxRate: 15,
@@ -101,7 +109,7 @@ const buildInvoice = ({ customers, random, startDate }, date) => {
             {
                 desc: random.pickItem(WORK_DESCRIPTIONS),
                 qty: 1,
-                unitPrice: convertThousands(random.getInteger(250, 410) + growth),
+                unitPrice: convertThousands(random.getInteger(450, 610) + growth),
             },
             {
                 desc: 'Site engineer, days',
@@ -172,7 +180,12 @@ export const seedLedger = async (demo) => {
         const monthlyEntries = MONTHLY_ENTRIES.filter((entry) => entry.day === day).map(
             (entry) => ({ ...entry, thousands: random.getInteger(...entry.range) }),
         );
-        for (const entry of [...(date === startDate ? FOUNDING_ENTRIES : []), ...monthlyEntries]) {
+        const entries = [
+            ...(date === startDate ? FOUNDING_ENTRIES : []),
+            ...monthlyEntries,
+            ...(day === PAYROLL_ENTRY.day ? [buildPayroll(demo, date)] : []),
+        ];
+        for (const entry of entries) {
             await postJournalEntries(context, [buildEntry(entry, date, accountIds)]);
         }
         if (INVOICE_DAYS.includes(day)) {
