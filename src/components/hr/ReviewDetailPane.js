@@ -10,6 +10,7 @@ import { useRecordWrites } from '../../hooks/useRecordWrites';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
 import { showWriteConfirmation } from '../../utils/confirmations';
+import EmployeeGoalsSection from '../epm/EmployeeGoalsSection';
 import RecordDetailLayout from '../records/RecordDetailLayout';
 import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
@@ -86,6 +87,7 @@ const ReviewDetailPane = ({ record: review, loadState, onClose }) => {
                     <AppText style={styles.comment}>{review.comment}</AppText>
                 </ListSection>
             )}
+            <EmployeeGoalsSection employeeId={review.employeeId} />
         </RecordDetailLayout>
     );
 };

@@ -1,4 +1,5 @@
 // Every member has these sections. Each screen wraps itself in LinkedEmployeeBoundary.
+import MyGoalsScreen from '../../screens/my-work/MyGoalsScreen';
 import MyLeaveScreen from '../../screens/my-work/MyLeaveScreen';
 import MyProfileScreen from '../../screens/my-work/MyProfileScreen';
 import MyReviewsScreen from '../../screens/my-work/MyReviewsScreen';
@@ -20,6 +21,12 @@ export const myWorkModule = {
             label: 'Leave',
             icon: 'calendar-blank-outline',
             component: MyLeaveScreen,
+        },
+        {
+            name: 'MyGoals',
+            label: 'Goals',
+            icon: 'target',
+            component: MyGoalsScreen,
         },
         {
             name: 'MyReviews',

@@ -3,9 +3,11 @@ import { useWatch } from 'react-hook-form';
 
 import { listUnscoredCriteria } from '@firmstead/domain/hr/reviews';
 import { formatCount } from '@firmstead/domain/text';
+import EmployeeGoalsSection from '../../components/epm/EmployeeGoalsSection';
 import EmployeeSelectField from '../../components/hr/EmployeeSelectField';
 import ReviewScoresField from '../../components/hr/ReviewScoresField';
 import AppText from '../../components/ui/AppText';
+import ColumnPair from '../../components/ui/ColumnPair';
 import FooterBar from '../../components/ui/FooterBar';
 import Form from '../../components/ui/Form';
 import LoadBoundary from '../../components/ui/LoadBoundary';
@@ -36,17 +38,23 @@ const ReviewFormScreen = ({ route }) => {
         return form.submitForm(status);
     };
 
+    const goalsSection = review.employeeId && (
+        <EmployeeGoalsSection employeeId={review.employeeId} />
+    );
+
     return (
         <ScreenLayout title={record ? `Review of ${record.employeeName}` : 'New review'}>
             <LoadBoundary loadState={loadState}>
                 <Form form={form}>
-                    <ScrollContent isNarrow>
+                    <ScrollContent>
                         <AppText variant="title" role="heading">
                             {cycle?.name}
                         </AppText>
-                        {!record && <EmployeeSelectField />}
-                        <ReviewScoresField criteria={criteria} />
-                        <TextInputField name="comment" label="Comments" multiline />
+                        <ColumnPair secondColumn={goalsSection}>
+                            {!record && <EmployeeSelectField />}
+                            <ReviewScoresField criteria={criteria} />
+                            <TextInputField name="comment" label="Comments" multiline />
+                        </ColumnPair>
                     </ScrollContent>
                 </Form>
                 <FooterBar

@@ -1,0 +1,27 @@
+// Evaluated goals in the user's words.
+import { hasTarget } from '@firmstead/domain/epm/goals';
+import { formatNumber } from '../../utils/numberFormat';
+
+export const GOAL_STATUSES = {
+    on_track: { label: 'On track', tone: 'success' },
+    at_risk: { label: 'At risk', tone: 'warning' },
+    off_track: { label: 'Off track', tone: 'danger' },
+    done: { label: 'Done', tone: 'info' },
+};
+
+export const formatGoalValue = (value, unit) =>
+    [formatNumber(value), unit].filter(Boolean).join(' ');
+
+/** Only a complete `share` shows as 100%. */
+export const formatShare = (share) =>
+    `${share < 1 ? Math.min(Math.max(Math.round(share * 100), 0), 99) : 100}%`;
+
+export const describeGoalProgress = (goal) => {
+    const { direction, baseline, current, target, unit } = goal;
+    if (!hasTarget(goal)) {
+        return `${formatShare(goal.progress)} across its key results`;
+    }
+    return direction === 'decrease'
+        ? `${formatGoalValue(current, unit)}, from ${formatNumber(baseline)} down to ${formatNumber(target)}`
+        : `${formatNumber(current)} of ${formatGoalValue(target, unit)}`;
+};
