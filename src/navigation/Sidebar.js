@@ -2,6 +2,7 @@
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useWaitingItems } from '../components/home/useWaitingItems';
 import AppText from '../components/ui/AppText';
 import BrandMark from '../components/ui/BrandMark';
 import { ROLE_LABELS } from '../config/roles';
@@ -13,13 +14,11 @@ import { findActiveSection, openSection } from './sections';
 import SidebarItem from './SidebarItem';
 import SidebarSyncStatus from './SidebarSyncStatus';
 
-const Sidebar = ({ state, navigation }) => {
+const ModuleList = ({ state, navigation }) => {
     const { organization, membership } = useSession();
     const { modules } = useModules();
-    const { isCompact, isMedium: isRail } = useWindowSizeClass();
-    if (isCompact) {
-        return null;
-    }
+    const { isMedium: isRail } = useWindowSizeClass();
+    const { countForSections } = useWaitingItems();
     const active = findActiveSection(modules, state);
 
     const renderModule = (module) => {
@@ -30,6 +29,7 @@ const Sidebar = ({ state, navigation }) => {
                 <SidebarItem
                     label={label}
                     icon={icon}
+                    count={isExpanded ? 0 : countForSections(sections)}
                     isRail={isRail}
                     isSelected={module === active.module && !isExpanded}
                     onPress={() => openSection(navigation, sections[0].name)}
@@ -39,6 +39,7 @@ const Sidebar = ({ state, navigation }) => {
                         <SidebarItem
                             key={section.name}
                             label={section.label}
+                            count={countForSections([section])}
                             isSelected={section === active.section}
                             onPress={() => openSection(navigation, section.name)}
                         />
@@ -73,6 +74,8 @@ const Sidebar = ({ state, navigation }) => {
         </View>
     );
 };
+
+const Sidebar = (props) => (useWindowSizeClass().isCompact ? null : <ModuleList {...props} />);
 
 const styles = StyleSheet.create({
     sidebar: {

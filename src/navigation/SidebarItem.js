@@ -10,6 +10,7 @@ const SidebarItem = ({ label, icon, iconColor, count, isRail, isSelected, onPres
     <Pressable
         role="button"
         aria-label={label}
+        aria-valuetext={count > 0 ? `${count} waiting` : undefined}
         aria-selected={isSelected}
         onPress={onPress}
         style={({ pressed }) => [

@@ -1,4 +1,4 @@
-// Home's excerpt of the chart: the accounts with the largest balances, in code order.
+// Home's excerpt of the chart: cash accounts and those with the largest balances, in code order.
 import { useNavigation } from '@react-navigation/native';
 
 import { formatAmount } from '@firmstead/domain/money';
@@ -17,8 +17,12 @@ const ChartOfAccountsSection = () => {
     const { records: accounts, ...loadState } = useCompleteRecordList('accounts', {
         archived: false,
     });
-    const largestAccounts = [...accounts]
-        .sort((first, second) => Math.abs(second.balance) - Math.abs(first.balance))
+    const mainAccounts = [...accounts]
+        .sort(
+            (first, second) =>
+                Number(second.isCash) - Number(first.isCash) ||
+                Math.abs(second.balance) - Math.abs(first.balance),
+        )
         .slice(0, ACCOUNT_COUNT);
 
     return (
@@ -29,7 +33,7 @@ const ChartOfAccountsSection = () => {
                 onAction={() => navigation.navigate('Accounts')}
             >
                 {accounts
-                    .filter((account) => largestAccounts.includes(account))
+                    .filter((account) => mainAccounts.includes(account))
                     .map(({ id, code, name, balance }) => (
                         <ListRow
                             key={id}

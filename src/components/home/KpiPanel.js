@@ -1,6 +1,4 @@
-// The KPI tiles. The server sends only the figures that the member's role may see.
-import { useNavigation } from '@react-navigation/native';
-
+// A tile for each of `figures` that the member's role may see. It opens the list that it totals.
 import { formatCount } from '@firmstead/domain/text';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
@@ -14,43 +12,46 @@ const TILES = [
         label: 'Cash balance',
         isAmount: true,
         routeName: 'Accounts',
+        view: 'cash',
         getCaption: ({ cashAccountCount }) => `Across ${formatCount(cashAccountCount, 'account')}`,
     },
     {
         field: 'openDealsValue',
         label: 'Open deals',
         isAmount: true,
-        routeName: 'Deals',
+        routeName: 'DealList',
+        view: 'open',
         getCaption: ({ openDealCount }) => formatCount(openDealCount, 'deal'),
     },
     {
         field: 'headcount',
         label: 'Headcount',
         routeName: 'Employees',
+        view: 'active',
         getCaption: ({ clockedInCount }) => `${clockedInCount} clocked in today`,
     },
     {
         field: 'goalsOnTrack',
         label: 'Goals on track',
         routeName: 'Goals',
+        view: 'on_track',
         getCaption: ({ goalCount }) => `of ${formatCount(goalCount, 'goal')}`,
     },
 ];
 
-const KpiPanel = ({ dashboard }) => {
-    const navigation = useNavigation();
+const KpiPanel = ({ figures }) => {
     const { currency } = useSession().organization;
     const { isMedium } = useWindowSizeClass();
-    const { canOpenRoute } = useRecordNavigation();
+    const { openRoute } = useRecordNavigation();
 
-    const metrics = TILES.filter(({ field }) => field in dashboard).map(
-        ({ field, label, isAmount, routeName, getCaption }) => ({
+    const metrics = TILES.filter(({ field }) => field in figures).map(
+        ({ field, label, isAmount, routeName, view, getCaption }) => ({
             label,
             value: isAmount
-                ? `${currency} ${formatShortAmount(dashboard[field])}`
-                : formatNumber(dashboard[field]),
-            caption: getCaption(dashboard),
-            onPress: canOpenRoute(routeName) ? () => navigation.navigate(routeName) : undefined,
+                ? `${currency} ${formatShortAmount(figures[field])}`
+                : formatNumber(figures[field]),
+            caption: getCaption(figures),
+            onPress: () => openRoute(routeName, { view }),
         }),
     );
     return (

@@ -1,83 +1,72 @@
-// The greeting, the KPI tiles and the chart of accounts. On a compact window it also lists the modules.
-import { StyleSheet, View } from 'react-native';
+// The member's overview, which search results replace while the search box has text.
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { getLocalTime } from '@firmstead/domain/timeZones';
-import ChartOfAccountsSection from '../../components/home/ChartOfAccountsSection';
-import KpiPanel from '../../components/home/KpiPanel';
-import ModuleSections from '../../components/home/ModuleSections';
-import TimeClockFooter from '../../components/my-work/TimeClockFooter';
-import TodaySection from '../../components/my-work/TodaySection';
-import UnlinkedMemberMessage from '../../components/my-work/UnlinkedMemberMessage';
-import AppText from '../../components/ui/AppText';
+import HomeOverview from '../../components/home/HomeOverview';
+import SearchResults from '../../components/home/SearchResults';
+import { getSearchPlaceholder } from '../../components/home/searchSources';
 import BrandMark from '../../components/ui/BrandMark';
-import LoadBoundary from '../../components/ui/LoadBoundary';
 import ScreenLayout from '../../components/ui/ScreenLayout';
-import ScrollContent from '../../components/ui/ScrollContent';
+import SearchInput from '../../components/ui/SearchInput';
 import ToolbarButton from '../../components/ui/ToolbarButton';
-import { useDevice } from '../../context/DeviceContext';
-import { useComputedResponse } from '../../hooks/useComputedResponse';
-import { usePermission } from '../../hooks/usePermission';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
-import { formatDate } from '../../utils/dateFormat';
-
-const getSalutation = (localTime) => {
-    if (localTime < '12:00') {
-        return 'Good morning';
-    }
-    return localTime < '18:00' ? 'Good afternoon' : 'Good evening';
-};
+import { spacing } from '../../theme/tokens';
 
 const HomeScreen = ({ navigation }) => {
-    const { clock } = useDevice();
-    const { user, membership, organization, timeZone, today } = useSession();
+    const { membership, organization } = useSession();
     const { isCompact } = useWindowSizeClass();
-    const dashboard = useComputedResponse('/dashboard');
-    const canReadAccounts = usePermission('accounts.read');
+    // null while the search is closed, which hides its box on a compact window.
+    const [search, setSearch] = useState(null);
+    const isSearchOpen = search !== null;
+    useHardwareBack(() => setSearch(null), useIsFocused() && isSearchOpen);
 
-    const { employeeId, role } = membership;
-    const salutation = getSalutation(getLocalTime(clock.getNow(), timeZone));
+    const placeholder = getSearchPlaceholder(membership);
+    const searchProps = { placeholder, value: search ?? '', onChangeText: setSearch };
+    const searchText = search?.trim();
+
+    const compactActions = (
+        <>
+            {placeholder && (
+                <ToolbarButton
+                    icon="magnify"
+                    label="Search everything"
+                    isSelected={isSearchOpen}
+                    onPress={() => setSearch(isSearchOpen ? null : '')}
+                />
+            )}
+            <ToolbarButton
+                icon="cog-outline"
+                label="Settings"
+                onPress={() => navigation.navigate('Settings')}
+            />
+        </>
+    );
+    const wideActions = placeholder && <SearchInput {...searchProps} style={styles.wideSearch} />;
+
     return (
         <ScreenLayout
             title={isCompact ? organization.name : 'Home'}
             leading={isCompact && <BrandMark size={32} />}
-            actions={
-                isCompact && (
-                    <ToolbarButton
-                        icon="cog-outline"
-                        label="Settings"
-                        onPress={() => navigation.navigate('Settings')}
-                    />
-                )
-            }
+            actions={isCompact ? compactActions : wideActions}
         >
-            <ScrollContent loadState={dashboard}>
-                <View style={styles.greeting}>
-                    <AppText variant="display">
-                        {user.name ? `${salutation}, ${user.name.split(' ')[0]}` : salutation}
-                    </AppText>
-                    <AppText variant="secondary">{formatDate(today, 'EEEE, d MMMM')}</AppText>
-                </View>
-                <LoadBoundary loadState={dashboard}>
-                    <KpiPanel dashboard={dashboard.data} />
-                </LoadBoundary>
-                {employeeId && (
-                    <TodaySection
-                        employeeId={employeeId}
-                        onOpenHistory={() => navigation.navigate('TimeClock')}
-                    />
-                )}
-                {!employeeId && role === 'employee' && <UnlinkedMemberMessage />}
-                {isCompact && <ModuleSections />}
-                {canReadAccounts && <ChartOfAccountsSection />}
-            </ScrollContent>
-            {employeeId && <TimeClockFooter employeeId={employeeId} />}
+            {isCompact && isSearchOpen && (
+                <SearchInput {...searchProps} autoFocus style={styles.compactSearch} />
+            )}
+            {searchText ? <SearchResults search={searchText} /> : <HomeOverview />}
         </ScreenLayout>
     );
 };
 
 const styles = StyleSheet.create({
-    greeting: { gap: 2 },
+    wideSearch: { width: 340 },
+    compactSearch: {
+        marginBottom: spacing.xs,
+        marginHorizontal: spacing.lg,
+        marginTop: spacing.md,
+    },
 });
 
 export default HomeScreen;

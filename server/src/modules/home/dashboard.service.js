@@ -1,26 +1,40 @@
 // Home's KPI tiles. A member gets only the tiles whose records their role may read.
-import { evaluateGoals } from '@firmstead/domain/epm/goalProgress';
-import { sumField } from '@firmstead/domain/objects';
+import { countGoalsOnTrack, evaluateGoals } from '@firmstead/domain/epm/goalProgress';
+import {
+    ACTIVE_EMPLOYEES_QUERY,
+    CASH_ACCOUNTS_QUERY,
+    OPEN_DEALS_QUERY,
+} from '@firmstead/domain/home/tileQueries';
 import { hasRolePermission } from '@firmstead/domain/permissions';
-import { findCashAccounts } from '../accounting/accounts.repository.js';
-import { countActiveEmployees, findGoalMeasures, sumOpenDeals } from './dashboard.repository.js';
+import { accountRepository } from '../accounting/accounts.repository.js';
+import { dealRepository } from '../crm/deals.repository.js';
+import { findGoalMeasures } from '../epm/goals.repository.js';
+import { employeeRepository } from '../hr/employees.repository.js';
+import { countClockedInEmployees } from './dashboard.repository.js';
 
-const sumCashAccounts = async (context) => {
-    const accounts = await findCashAccounts(context);
-    return { cashBalance: sumField(accounts, 'balance'), cashAccountCount: accounts.length };
+const loadCashFigures = async (context) => {
+    const totals = await accountRepository.getListTotals(context, CASH_ACCOUNTS_QUERY, 'balance');
+    return { cashBalance: totals.amount, cashAccountCount: totals.count };
 };
 
-const countGoalsOnTrack = async (context) => {
-    const goals = evaluateGoals(await findGoalMeasures(context), context.today);
-    const goalsOnTrack = goals.filter((goal) => goal.status === 'on_track').length;
-    return { goalsOnTrack, goalCount: goals.length };
+const loadDealFigures = async (context) => {
+    const totals = await dealRepository.getListTotals(context, OPEN_DEALS_QUERY, 'value');
+    return { openDealsValue: totals.amount, openDealCount: totals.count };
 };
+
+const loadEmployeeFigures = async (context) => {
+    const totals = await employeeRepository.getListTotals(context, ACTIVE_EMPLOYEES_QUERY);
+    return { headcount: totals.count, clockedInCount: await countClockedInEmployees(context) };
+};
+
+const loadGoalFigures = async (context) =>
+    countGoalsOnTrack(evaluateGoals(await findGoalMeasures(context), context.today));
 
 const TILES = [
-    { permission: 'accounts.read', loadFigures: sumCashAccounts },
-    { permission: 'deals.read', loadFigures: sumOpenDeals },
-    { permission: 'attendance.read', loadFigures: countActiveEmployees },
-    { permission: 'goals.read', loadFigures: countGoalsOnTrack },
+    { permission: 'accounts.read', loadFigures: loadCashFigures },
+    { permission: 'deals.read', loadFigures: loadDealFigures },
+    { permission: 'attendance.read', loadFigures: loadEmployeeFigures },
+    { permission: 'goals.read', loadFigures: loadGoalFigures },
 ];
 
 export const getDashboard = async (context) => {

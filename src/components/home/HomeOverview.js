@@ -1,0 +1,112 @@
+// The greeting, the KPI tiles and the member's sections. A compact window also lists the modules.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { getLocalTime } from '@firmstead/domain/timeZones';
+import { useDevice } from '../../context/DeviceContext';
+import { useModules } from '../../context/ModulesContext';
+import { usePermission } from '../../hooks/usePermission';
+import { useSession } from '../../hooks/useSession';
+import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import { formatDate } from '../../utils/dateFormat';
+import { useGoals } from '../epm/useGoals';
+import TimeClockFooter from '../my-work/TimeClockFooter';
+import TodaySection from '../my-work/TodaySection';
+import UnlinkedMemberMessage from '../my-work/UnlinkedMemberMessage';
+import AppText from '../ui/AppText';
+import ColumnPair from '../ui/ColumnPair';
+import LoadBoundary from '../ui/LoadBoundary';
+import ScrollContent from '../ui/ScrollContent';
+import ChartOfAccountsSection from './ChartOfAccountsSection';
+import KpiPanel from './KpiPanel';
+import ModuleSection from './ModuleSection';
+import TopGoalsSection from './TopGoalsSection';
+import { useDashboard } from './useDashboard';
+import { useWaitingItems } from './useWaitingItems';
+import WaitingSection from './WaitingSection';
+
+// Home is this screen, and Settings is in the toolbar or the sidebar.
+const UNLISTED_ROUTE_NAMES = ['Home', 'Settings'];
+
+const getSalutation = (localTime) => {
+    if (localTime < '12:00') {
+        return 'Good morning';
+    }
+    return localTime < '18:00' ? 'Good afternoon' : 'Good evening';
+};
+
+const Greeting = () => {
+    const { clock } = useDevice();
+    const { user, timeZone, today } = useSession();
+    const salutation = getSalutation(getLocalTime(clock.getNow(), timeZone));
+    return (
+        <View style={styles.greeting}>
+            <AppText variant="display">
+                {user.name ? `${salutation}, ${user.name.split(' ')[0]}` : salutation}
+            </AppText>
+            <AppText variant="secondary">{formatDate(today, 'EEEE, d MMMM')}</AppText>
+        </View>
+    );
+};
+
+const HomeOverview = () => {
+    const navigation = useNavigation();
+    const { employeeId, role } = useSession().membership;
+    const { modules } = useModules();
+    const { isCompact } = useWindowSizeClass();
+    const canReadAccounts = usePermission('accounts.read');
+    const goalList = useGoals();
+    const dashboard = useDashboard(goalList);
+    const waitingItems = useWaitingItems();
+
+    // Beside a sidebar, the chart of accounts replaces the time clock and the module rows.
+    const hasShortcuts = isCompact || !canReadAccounts;
+    const hasTimeClock = hasShortcuts && Boolean(employeeId);
+    const secondColumn = (
+        <>
+            {hasShortcuts &&
+                modules
+                    .filter(({ sections }) => !UNLISTED_ROUTE_NAMES.includes(sections[0].name))
+                    .map((module) => (
+                        <ModuleSection
+                            key={module.label}
+                            module={module}
+                            waitingItems={waitingItems}
+                        />
+                    ))}
+            {canReadAccounts && <ChartOfAccountsSection />}
+        </>
+    );
+
+    return (
+        <>
+            <ScrollContent loadState={dashboard}>
+                <Greeting />
+                <LoadBoundary loadState={dashboard}>
+                    <KpiPanel figures={dashboard.figures} />
+                </LoadBoundary>
+                <ColumnPair secondColumn={secondColumn}>
+                    {hasTimeClock && (
+                        <TodaySection
+                            employeeId={employeeId}
+                            onOpenHistory={() => navigation.navigate('TimeClock')}
+                        />
+                    )}
+                    {!employeeId && role === 'employee' ? (
+                        <UnlinkedMemberMessage />
+                    ) : (
+                        <WaitingSection waitingItems={waitingItems} />
+                    )}
+                    {!isCompact && <TopGoalsSection goals={goalList.goals} loadState={goalList} />}
+                </ColumnPair>
+            </ScrollContent>
+            {hasTimeClock && <TimeClockFooter employeeId={employeeId} />}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    greeting: { gap: 2 },
+});
+
+export default HomeOverview;

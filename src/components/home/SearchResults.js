@@ -1,0 +1,63 @@
+// The records that match `search`, grouped by resource.
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useSession } from '../../hooks/useSession';
+import { useIsOffline } from '../../hooks/useSyncStatus';
+import { combineLoadStates } from '../../utils/loadStates';
+import SyncBadge from '../sync/SyncBadge';
+import EmptyListMessage from '../ui/EmptyListMessage';
+import ListRow from '../ui/ListRow';
+import ListSection from '../ui/ListSection';
+import LoadBoundary from '../ui/LoadBoundary';
+import ScrollContent from '../ui/ScrollContent';
+import { useSearchResults } from './useSearchResults';
+
+const MatchesSection = ({ list }) => {
+    const { today } = useSession();
+    const { getRecordLink } = useRecordNavigation();
+    const { resourceName, title, records, getRowProps, hasMore, isExpanded, showMore } = list;
+    return (
+        <ListSection
+            title={title}
+            actionLabel={`More ${title.toLowerCase()}`}
+            onAction={hasMore && !isExpanded && showMore}
+            footnote={
+                hasMore && isExpanded && 'There are more matches. Keep typing to narrow them.'
+            }
+        >
+            {records.map((record) => (
+                <ListRow
+                    key={record.id}
+                    {...getRowProps(record, today)}
+                    trailing={<SyncBadge record={record} />}
+                    onPress={getRecordLink(resourceName, record.id)}
+                />
+            ))}
+        </ListSection>
+    );
+};
+
+const NoMatchMessage = ({ search, loadState }) =>
+    useIsOffline() ? (
+        <EmptyListMessage icon="magnify" message={`Nothing on this device matches “${search}”.`} />
+    ) : (
+        <LoadBoundary loadState={loadState}>
+            <EmptyListMessage icon="magnify" message={`Nothing matches “${search}”.`} />
+        </LoadBoundary>
+    );
+
+const SearchResults = ({ search }) => {
+    const lists = useSearchResults(search);
+    const loadState = combineLoadStates(...lists);
+    const matchedLists = lists.filter(({ records }) => records.length > 0);
+
+    return (
+        <ScrollContent loadState={loadState}>
+            {matchedLists.map((list) => (
+                <MatchesSection key={list.resourceName} list={list} />
+            ))}
+            {matchedLists.length === 0 && <NoMatchMessage search={search} loadState={loadState} />}
+        </ScrollContent>
+    );
+};
+
+export default SearchResults;

@@ -1,0 +1,73 @@
+// What waits for the member, each row opening its list, and then a new organization's first steps.
+import { useComputedResponse } from '../../hooks/useComputedResponse';
+import { useStoredRecord } from '../../hooks/useRecord';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useSession } from '../../hooks/useSession';
+import { combineLoadStates } from '../../utils/loadStates';
+import CountBadge from '../ui/CountBadge';
+import HintRow from '../ui/HintRow';
+import ListRow from '../ui/ListRow';
+import ListSection from '../ui/ListSection';
+import LoadBoundary from '../ui/LoadBoundary';
+import { WAITING_ITEM_DISPLAYS } from './waitingItemDisplay';
+
+const FIRST_STEP_DISPLAYS = {
+    employees: { icon: 'account-plus-outline', title: 'Add your first employee' },
+    memberships: { icon: 'email-outline', title: 'Invite a colleague' },
+    journal: { icon: 'book-open-outline', title: 'Record the cash you start with' },
+    customers: { icon: 'domain', title: 'Add your first customer' },
+    invoices: { icon: 'file-plus-outline', title: 'Write your first invoice' },
+    openings: { icon: 'briefcase-outline', title: 'Add a job you’re hiring for' },
+    goals: { icon: 'target', title: 'Set a goal' },
+};
+
+const WaitingRow = ({ item }) => {
+    const session = useSession();
+    const { openRoute } = useRecordNavigation();
+    const { title, icon, getSubtitle } = WAITING_ITEM_DISPLAYS[item.name];
+    const { resourceName, routeName, view, query, excludedIds, firstRecord } = item;
+
+    // A pending write may have taken the server's first record out of the list.
+    const isFirstRecordChanged = useStoredRecord(resourceName, firstRecord?.id)?.syncStatus;
+    const hasSubtitle = item.amountField || (firstRecord && !isFirstRecordChanged);
+    const label = excludedIds.length > 0 ? 'Your own wait for another manager' : item.subsetLabel;
+
+    return (
+        <ListRow
+            icon={icon}
+            title={title}
+            subtitle={hasSubtitle && getSubtitle(item, session)}
+            trailing={<CountBadge count={item.count} />}
+            onPress={() => openRoute(routeName, { view, subset: { query, excludedIds, label } })}
+        />
+    );
+};
+
+const WaitingSection = ({ waitingItems }) => {
+    const { openRecordForm } = useRecordNavigation();
+    const firstSteps = useComputedResponse('/first-steps');
+    const steps = firstSteps.data?.items ?? [];
+    const { items } = waitingItems;
+
+    return (
+        <LoadBoundary loadState={combineLoadStates(waitingItems, firstSteps)}>
+            <ListSection title="Waiting for you">
+                {items.map((item) => (
+                    <WaitingRow key={item.name} item={item} />
+                ))}
+                {steps.map(({ resourceName }) => (
+                    <ListRow
+                        key={resourceName}
+                        {...FIRST_STEP_DISPLAYS[resourceName]}
+                        onPress={() => openRecordForm(resourceName)}
+                    />
+                ))}
+                {items.length + steps.length === 0 && (
+                    <HintRow text="Nothing needs you right now." />
+                )}
+            </ListSection>
+        </LoadBoundary>
+    );
+};
+
+export default WaitingSection;
