@@ -29,7 +29,9 @@ CREATE TABLE sessions (
     last_refreshed_pair_id uuid,
     -- Set when the session began with a sign-in code.
     email_verified_at timestamptz,
-    expires_at timestamptz NOT NULL
+    -- Each refresh extends expires_at, up to max_expires_at.
+    expires_at timestamptz NOT NULL,
+    max_expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON sessions (user_id);
 
@@ -56,6 +58,8 @@ CREATE TABLE idempotency_keys (
     org_id uuid,
     key text NOT NULL,
     request_hash bytea NOT NULL,
+    -- The role and linked employee for which response_body was built.
+    access_scope text,
     response_body json,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, key)

@@ -18,6 +18,7 @@ const environmentSchema = z.object({
         .default(3000),
     HOST: z.string().min(1, 'must be a host name or an IP address').default('127.0.0.1'),
     TRUSTED_PROXY_COUNT: z.coerce.number('must be an integer from 0').int().min(0).default(0),
+    REQUESTS_PER_MINUTE: z.coerce.number('must be an integer from 100').int().min(100).optional(),
 });
 
 /** Throws an Error whose one-line message names the first missing or invalid variable. */
@@ -35,5 +36,6 @@ export const readConfig = (environment) => {
         port: data.PORT,
         host: data.HOST,
         trustedProxyCount: data.TRUSTED_PROXY_COUNT,
+        requestsPerMinute: data.REQUESTS_PER_MINUTE,
     };
 };

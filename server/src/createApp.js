@@ -29,8 +29,9 @@ const disableCaching = (request, response, next) => {
 };
 
 export const createApp = ({ config, database, mailer, logger, getNow }) => {
-    const rateLimits = createRateLimits(database);
-    const createContext = (ipAddress) => ({
+    const rateLimits = createRateLimits(database, config.requestsPerMinute);
+    // A socket that has already closed has no address.
+    const createContext = (ipAddress = 'unknown') => ({
         config,
         database,
         mailer,

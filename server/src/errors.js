@@ -42,3 +42,11 @@ export class RateLimitError extends HttpError {
         this.retryAfterSeconds = retryAfterSeconds;
     }
 }
+
+export class DatabaseUnavailableError extends HttpError {
+    constructor(cause) {
+        super(503, 'database_unavailable', 'the database connection failed');
+        this.cause = cause;
+        this.retryAfterSeconds = 1;
+    }
+}

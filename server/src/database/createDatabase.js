@@ -4,9 +4,13 @@ import pg from 'pg';
 
 import { RuleViolationError } from '@firmstead/domain/errors';
 import { describeError } from '../logging.js';
+import { throwDatabaseError } from './connectionErrors.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const BIGINT_ARRAY_TYPE_ID = 1016;
+
+// The timeout releases the row locks of a process that hangs, or whose host is lost, mid-write.
+const BEGIN_WRITE = "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '60s'";
 
 const parseSafeNumber = (text) => {
     const value = Number(text);
@@ -37,7 +41,9 @@ types.setTypeParser(BIGINT_ARRAY_TYPE_ID, (text) => parseTextArray(text).map(par
 const createQueryRunner = (connection) => {
     const queryRows = async (statement) => {
         const { text, values } = statement;
-        const result = await connection.query({ text, values, rowMode: 'array' });
+        const result = await connection
+            .query({ text, values, rowMode: 'array' })
+            .catch(throwDatabaseError);
         const keys = result.fields.map((field) => camelCase(field.name));
         return result.rows.map((row) =>
             Object.fromEntries(keys.map((key, index) => [key, row[index]])),
@@ -51,6 +57,8 @@ export const createDatabase = (databaseUrl, logger) => {
     const pool = new pg.Pool({
         connectionString: databaseUrl,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
         types,
     });
 
@@ -60,11 +68,11 @@ export const createDatabase = (databaseUrl, logger) => {
     pool.on('connect', (client) => client.on('error', logConnectionError));
 
     const runWithinTransaction = async (beginStatement, runQueries) => {
-        const client = await pool.connect();
+        const client = await pool.connect().catch(throwDatabaseError);
         try {
-            await client.query(beginStatement);
+            await client.query(beginStatement).catch(throwDatabaseError);
             const result = await runQueries(createQueryRunner(client));
-            await client.query('COMMIT');
+            await client.query('COMMIT').catch(throwDatabaseError);
             return result;
         } catch (error) {
             await client.query('ROLLBACK').catch(logConnectionError);
@@ -77,7 +85,7 @@ export const createDatabase = (databaseUrl, logger) => {
     return {
         ...createQueryRunner(pool),
         pool,
-        runTransaction: (runQueries) => runWithinTransaction('BEGIN', runQueries),
+        runTransaction: (runQueries) => runWithinTransaction(BEGIN_WRITE, runQueries),
         /** For a read of several statements that must agree with each other. */
         readSnapshot: (runQueries) =>
             runWithinTransaction('BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY', runQueries),

@@ -9,6 +9,7 @@
 //   maxFileBytes   Makes the body multipart, with `input.file` as { name, content }.
 //   prepare        (context, input) => input. Slow work that runs before a write takes its lock.
 //   afterCommit    (context, response) => response. Runs after COMMIT, and again on a replay.
+//   allowsExpiredToken  Accepts a session token past its expiry, while its session exists.
 import { Router } from 'express';
 
 import {
@@ -16,7 +17,8 @@ import {
     MEMBERSHIP_VERSION_HEADER,
 } from '@firmstead/domain/organization/memberships';
 import { isKnownPermission } from '@firmstead/domain/permissions';
-import { authenticateRequest } from '../modules/auth/sessions.service.js';
+import { HttpError } from '../errors.js';
+import { findUserContext } from '../modules/auth/sessions.service.js';
 import { assertPermission, enterOrganization } from '../modules/organization/access.service.js';
 import { runOrganizationWrite, runUserWrite } from '../modules/organization/writeTransactions.js';
 import { PUBLIC, SIGNED_IN } from './access.js';
@@ -72,13 +74,27 @@ const runOrganizationWriteRoute = async (context, exchange) => {
     return route.afterCommit ? route.afterCommit(memberContext, result) : result;
 };
 
-const runRoute = async (baseContext, exchange) => {
-    const { route, request, response } = exchange;
-    if (route.permission === PUBLIC) {
-        return runWithoutTransaction(baseContext, exchange);
+/** Returns the caller's context. The request counts against its user, or else its IP address. */
+const identifyCaller = async (baseContext, { route, request, response }) => {
+    const { consumeRequest } = baseContext.rateLimits.requestsByCaller;
+    const isPublic = route.permission === PUBLIC;
+    const userContext = isPublic
+        ? null
+        : await findUserContext(baseContext, request.get('Authorization'), route);
+    response.locals.userId = userContext?.user.id;
+    await consumeRequest(userContext?.user.id ?? baseContext.ipAddress);
+    if (!isPublic && !userContext) {
+        throw new HttpError(401, 'invalid_session', 'session token is missing, unknown or expired');
     }
-    const context = await authenticateRequest(baseContext, request.get('Authorization'));
-    response.locals.userId = context.user.id;
+    return userContext ?? baseContext;
+};
+
+const runRoute = async (baseContext, exchange) => {
+    const { route } = exchange;
+    const context = await identifyCaller(baseContext, exchange);
+    if (route.permission === PUBLIC) {
+        return runWithoutTransaction(context, exchange);
+    }
 
     const isRead = route.method === 'GET';
     if (route.permission === SIGNED_IN) {
@@ -97,12 +113,20 @@ const assertRouteHasPermission = ({ method, path, permission }) => {
     }
 };
 
+/** Returns the route that reads one record of the resource that `route` belongs to. */
+const findRecordRoute = (routes, route) => {
+    const recordPath = `/${route.path.split('/')[1]}/:id`;
+    return routes.find(({ method, path }) => method === 'GET' && path === recordPath);
+};
+
 export const createRouter = (routes, createContext) => {
     const router = Router();
     for (const route of routes) {
         assertRouteHasPermission(route);
+        const recordRoute = findRecordRoute(routes, route);
         router[route.method.toLowerCase()](route.path, async (request, response) => {
-            const result = await runRoute(createContext(request.ip), { route, request, response });
+            const exchange = { route, recordRoute, request, response };
+            const result = await runRoute(createContext(request.ip), exchange);
             await sendResult(response, result, route.status);
         });
     }

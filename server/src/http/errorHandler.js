@@ -1,6 +1,6 @@
 // Sends every error as { error: { code, message, fieldErrors } }.
 import { RuleViolationError } from '@firmstead/domain/errors';
-import { HttpError } from '../errors.js';
+import { DatabaseUnavailableError, HttpError } from '../errors.js';
 import { describeError } from '../logging.js';
 
 const convertToHttpError = (error) => {
@@ -34,6 +34,9 @@ export const createErrorHandler = (logger) => (error, request, response, _next) 
         convertToHttpError(error);
     if (status === 500) {
         logger.error(describeError(error), 'request failed');
+    }
+    if (error instanceof DatabaseUnavailableError) {
+        logger.warn(describeError(error.cause), 'database unavailable');
     }
     if (response.headersSent) {
         response.destroy();

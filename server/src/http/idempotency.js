@@ -1,8 +1,11 @@
 // A repeated Idempotency-Key returns the first successful response, however much later.
 import { createHash } from 'node:crypto';
+import { configure } from 'safe-stable-stringify';
 
 import { RuleViolationError } from '@firmstead/domain/errors';
 import { omitFields } from '@firmstead/domain/objects';
+import { ForbiddenError } from '../errors.js';
+import { assertPermission } from '../modules/organization/access.service.js';
 import { findStoredResponse, insertStoredResponse } from './idempotency.repository.js';
 
 const MAX_KEY_LENGTH = 200;
@@ -10,11 +13,19 @@ const MAX_KEY_LENGTH = 200;
 // A SHA-256 hash of a password could be brute-forced, so passwords stay out of the request hash.
 const SECRET_FIELDS = ['password', 'currentPassword'];
 
+// Sorts object keys. No valid body reaches `maximumDepth`, which prevents a stack overflow.
+const stringifyCanonically = configure({ maximumDepth: 20 });
+
 const hashRequest = (request) => {
     const body = omitFields(request.body ?? {}, SECRET_FIELDS);
     return createHash('sha256')
         .update(
-            JSON.stringify([request.method, request.originalUrl, request.get('X-Org-Id'), body]),
+            stringifyCanonically([
+                request.method,
+                request.originalUrl,
+                request.get('X-Org-Id'),
+                body,
+            ]),
         )
         .update(request.file?.buffer ?? '')
         .digest();
@@ -27,8 +38,26 @@ const createKeyReuseError = (key) =>
         {},
     );
 
+const getAccessScope = ({ membership }) =>
+    membership ? [membership.role, membership.employeeId].join(':') : null;
+
+/** The stored body was built for the member's earlier access, so its record is read again. */
+const reloadResponseBody = (context, { recordRoute }, storedBody) => {
+    if (!recordRoute || !storedBody.id) {
+        throw new ForbiddenError('the request was applied, but under another role or employeeId');
+    }
+    assertPermission(context, recordRoute.permission);
+    return recordRoute.load(context, storedBody.id);
+};
+
+const getReplayBody = (context, exchange, { accessScope, responseBody }) =>
+    responseBody && accessScope !== getAccessScope(context)
+        ? reloadResponseBody(context, exchange, responseBody)
+        : responseBody;
+
 /** Must run inside the write transaction, after its lock. */
-export const runIdempotently = async (context, { request, response }, runHandler) => {
+export const runIdempotently = async (context, exchange, runHandler) => {
+    const { request, response } = exchange;
     const key = request.get('Idempotency-Key');
     if (!key) {
         return runHandler();
@@ -48,12 +77,17 @@ export const runIdempotently = async (context, { request, response }, runHandler
             throw createKeyReuseError(key);
         }
         response.set('Idempotent-Replayed', 'true');
-        return storedResponse.responseBody;
+        return getReplayBody(context, exchange, storedResponse);
     }
 
     const responseBody = await runHandler();
     // The same key can arrive at the same time under another organization's lock.
-    const isStored = await insertStoredResponse(context, { key, requestHash, responseBody });
+    const isStored = await insertStoredResponse(context, {
+        key,
+        requestHash,
+        accessScope: getAccessScope(context),
+        responseBody,
+    });
     if (!isStored) {
         throw createKeyReuseError(key);
     }

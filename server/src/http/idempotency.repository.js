@@ -2,15 +2,19 @@ import sql from 'sql-template-tag';
 
 export const findStoredResponse = (context, key) =>
     context.database.queryRow(sql`
-        SELECT request_hash, response_body FROM idempotency_keys
+        SELECT request_hash, access_scope, response_body FROM idempotency_keys
         WHERE user_id = ${context.user.id} AND key = ${key}`);
 
 /** Returns false when the key already exists. */
-export const insertStoredResponse = async (context, { key, requestHash, responseBody }) => {
+export const insertStoredResponse = async (
+    context,
+    { key, requestHash, accessScope, responseBody },
+) => {
     const row = await context.database.queryRow(sql`
-        INSERT INTO idempotency_keys (user_id, org_id, key, request_hash, response_body, created_at)
+        INSERT INTO idempotency_keys
+            (user_id, org_id, key, request_hash, access_scope, response_body, created_at)
         VALUES (${context.user.id}, ${context.organization?.id}, ${key}, ${requestHash},
-            ${JSON.stringify(responseBody)}, ${context.now})
+            ${accessScope}, ${JSON.stringify(responseBody)}, ${context.now})
         ON CONFLICT DO NOTHING RETURNING key`);
     return Boolean(row);
 };

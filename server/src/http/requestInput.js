@@ -1,5 +1,5 @@
 // Reads a request's headers, body and `:id`, and passes them to the route's handler.
-// An `exchange` is { route, request, response }.
+// An `exchange` is { route, recordRoute, request, response }.
 import { promisify } from 'node:util';
 import express from 'express';
 import multer from 'multer';
@@ -11,13 +11,21 @@ import { parseInput } from '@firmstead/domain/validation';
 import { EditConflictError, ForbiddenError, HttpError, NotFoundError } from '../errors.js';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
+// A field name such as a[999999999] would otherwise become an array of that length.
+const MULTIPART_LIMITS = {
+    files: 1,
+    fields: 20,
+    fieldSize: 64 * 1024,
+    fieldNestingDepth: 1,
+    fieldArrayIndexLimit: 100,
+};
 const EMPTY_INPUT_SCHEMA = z.strictObject({});
 
 // Any content type is read as JSON, so that a mislabelled body is never silently ignored.
 const readJsonBody = promisify(express.json({ limit: MAX_JSON_BODY_BYTES, type: () => true }));
 
 const readMultipartBody = async (request, response, maxFileBytes) => {
-    const limits = { fileSize: maxFileBytes, files: 1, fields: 20 };
+    const limits = { ...MULTIPART_LIMITS, fileSize: maxFileBytes };
     const readParts = promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'));
     await readParts(request, response).catch((error) => {
         if (error.code === 'LIMIT_FILE_SIZE') {

@@ -52,7 +52,13 @@ export const authRoutes = [
         schema: refreshSchema,
         handle: refreshSession,
     },
-    { method: 'POST', path: '/auth/logout', permission: SIGNED_IN, handle: endSession },
+    {
+        method: 'POST',
+        path: '/auth/logout',
+        permission: SIGNED_IN,
+        allowsExpiredToken: true,
+        handle: endSession,
+    },
     { method: 'GET', path: '/me', permission: SIGNED_IN, handle: (context) => context.user },
     {
         method: 'PATCH',

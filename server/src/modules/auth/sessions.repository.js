@@ -4,22 +4,19 @@ import { buildInsertValues } from '../../database/sqlFragments.js';
 import { USER_COLUMNS } from './users.repository.js';
 
 export const insertSession = (context, session) =>
-    context.database.queryRows(sql`
-        WITH expired AS (
-            DELETE FROM sessions WHERE user_id = ${session.userId} AND expires_at <= ${context.now}
-        )
-        INSERT INTO sessions ${buildInsertValues([session])}`);
+    context.database.queryRows(sql`INSERT INTO sessions ${buildInsertValues([session])}`);
 
 export const insertTokenPair = (context, tokenPair) =>
     context.database.queryRows(sql`INSERT INTO token_pairs ${buildInsertValues([tokenPair])}`);
 
-export const findSessionUser = (context, sessionTokenHash) =>
+export const findSessionUser = (context, sessionTokenHash, allowsExpiredToken) =>
     context.database.queryRow(sql`
         SELECT ${USER_COLUMNS}, sessions.id AS session_id, sessions.email_verified_at
         FROM token_pairs
         JOIN sessions ON sessions.id = token_pairs.session_id
         JOIN users ON users.id = sessions.user_id
-        WHERE session_token_hash = ${sessionTokenHash} AND session_token_expires_at > ${context.now}`);
+        WHERE session_token_hash = ${sessionTokenHash} AND sessions.expires_at > ${context.now}
+            AND (session_token_expires_at > ${context.now} OR ${allowsExpiredToken})`);
 
 export const lockSessionByRefreshToken = (context, refreshTokenHash) =>
     context.database.queryRow(sql`
@@ -33,7 +30,8 @@ export const lockSessionByRefreshToken = (context, refreshTokenHash) =>
 
 export const updateRefreshedSession = (context, { sessionId, pairId, expiresAt }) =>
     context.database.queryRows(sql`
-        UPDATE sessions SET last_refreshed_pair_id = ${pairId}, expires_at = ${expiresAt}
+        UPDATE sessions
+        SET last_refreshed_pair_id = ${pairId}, expires_at = least(${expiresAt}, max_expires_at)
         WHERE id = ${sessionId}`);
 
 export const clearEmailVerification = (context) =>
@@ -47,3 +45,11 @@ export const deleteSession = (context, sessionId) =>
 export const deleteOtherSessions = (context) =>
     context.database.queryRows(sql`
         DELETE FROM sessions WHERE user_id = ${context.user.id} AND id <> ${context.session.id}`);
+
+export const deleteExpiredSessions = (context) =>
+    context.database.queryRows(sql`DELETE FROM sessions WHERE expires_at <= ${context.now}`);
+
+export const deleteTokenPairsExpiredBefore = (context, timestamp) =>
+    context.database.queryRows(
+        sql`DELETE FROM token_pairs WHERE session_token_expires_at < ${timestamp}`,
+    );

@@ -6,16 +6,20 @@ import { v7 as createId } from 'uuid';
 import { HttpError } from '../../errors.js';
 import { generateToken, hashSecret } from './secrets.js';
 import {
+    deleteExpiredSessions,
     deleteSession,
+    deleteTokenPairsExpiredBefore,
     findSessionUser,
     insertSession,
     insertTokenPair,
     lockSessionByRefreshToken,
     updateRefreshedSession,
 } from './sessions.repository.js';
+import { deleteExpiredSignInCodes } from './signInCodes.repository.js';
 
 const SESSION_TOKEN_LIFETIME_MINUTES = 60;
 const SESSION_IDLE_TIMEOUT_DAYS = 60;
+const MAX_SESSION_LIFETIME_DAYS = 365;
 
 const issueTokens = async (context, { sessionId, predecessorId }) => {
     const sessionToken = generateToken();
@@ -33,17 +37,28 @@ const issueTokens = async (context, { sessionId, predecessorId }) => {
 
 export const startSession = async (context, user, { emailVerifiedAt }) => {
     const sessionId = createId();
-    const expiresAt = addDays(context.now, SESSION_IDLE_TIMEOUT_DAYS);
-    await insertSession(context, { id: sessionId, userId: user.id, emailVerifiedAt, expiresAt });
+    await insertSession(context, {
+        id: sessionId,
+        userId: user.id,
+        emailVerifiedAt,
+        expiresAt: addDays(context.now, SESSION_IDLE_TIMEOUT_DAYS),
+        maxExpiresAt: addDays(context.now, MAX_SESSION_LIFETIME_DAYS),
+    });
     return { ...(await issueTokens(context, { sessionId, predecessorId: null })), user };
 };
 
-/** Returns `context` with the `user` and `session` of the bearer token. */
-export const authenticateRequest = async (context, authorizationHeader) => {
+/** Returns `context` with the `user` and `session` of the bearer token, or null. */
+export const findUserContext = async (
+    context,
+    authorizationHeader,
+    { allowsExpiredToken = false },
+) => {
     const sessionToken = authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
-    const row = sessionToken && (await findSessionUser(context, hashSecret(sessionToken)));
+    const row =
+        sessionToken &&
+        (await findSessionUser(context, hashSecret(sessionToken), allowsExpiredToken));
     if (!row) {
-        throw new HttpError(401, 'invalid_session', 'session token is missing, unknown or expired');
+        return null;
     }
     const { sessionId, emailVerifiedAt, ...user } = row;
     return { ...context, user, session: { id: sessionId, emailVerifiedAt } };
@@ -83,4 +98,11 @@ export const refreshSession = async (context, { refreshToken }) => {
 
 export const endSession = async (context) => {
     await deleteSession(context, context.session.id);
+};
+
+/** A superseded token pair is kept for the idle timeout, so that its reuse revokes the session. */
+export const deleteExpiredCredentials = async (context) => {
+    await deleteExpiredSignInCodes(context);
+    await deleteExpiredSessions(context);
+    await deleteTokenPairsExpiredBefore(context, addDays(context.now, -SESSION_IDLE_TIMEOUT_DAYS));
 };

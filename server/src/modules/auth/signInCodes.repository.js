@@ -2,7 +2,6 @@ import sql from 'sql-template-tag';
 
 export const insertSignInCode = (context, { codeHash, email, expiresAt }) =>
     context.database.queryRows(sql`
-        WITH expired AS (DELETE FROM sign_in_codes WHERE expires_at <= ${context.now} AND email = ${email})
         INSERT INTO sign_in_codes (code_hash, email, expires_at)
         VALUES (${codeHash}, ${email}, ${expiresAt})`);
 
@@ -13,3 +12,6 @@ export const consumeSignInCode = async (context, codeHash) => {
         RETURNING email`);
     return row?.email;
 };
+
+export const deleteExpiredSignInCodes = (context) =>
+    context.database.queryRows(sql`DELETE FROM sign_in_codes WHERE expires_at <= ${context.now}`);

@@ -1,4 +1,5 @@
 // The signed-in user's own account.
+import { dictionary } from '@zxcvbn-ts/language-common';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { RuleViolationError } from '@firmstead/domain/errors';
@@ -35,7 +36,19 @@ export const confirmIdentity = async (context, input) => {
     return input;
 };
 
+const assertPasswordUncommon = ({ email }, password) => {
+    const foldedPassword = password.toLowerCase();
+    if (foldedPassword === email || dictionary['passwords-common'].includes(foldedPassword)) {
+        throw new RuleViolationError(
+            'common_password',
+            'password is a common password or equals email',
+            { password: 'That password is too easy to guess. Choose another.' },
+        );
+    }
+};
+
 export const changePassword = async (context, { password }) => {
+    assertPasswordUncommon(context.user, password);
     await deleteOtherSessions(context);
     await clearEmailVerification(context);
     return updatePasswordHash(context, await hashPassword(password));
