@@ -72,9 +72,13 @@ module.exports = {
     projects: [
         buildNodeProject('node', [
             '<rootDir>/{domain,server,dev}/**/*.test.js',
-            '<rootDir>/test/api/*.test.js',
+            '<rootDir>/test/{api,bad-input,operations}/*.test.js',
         ]),
-        buildAppProject('ios', [ACCEPTANCE_TESTS, '<rootDir>/src/**/*.test.js']),
+        buildAppProject('ios', [
+            ACCEPTANCE_TESTS,
+            '<rootDir>/src/**/*.test.js',
+            '<rootDir>/test/{simulation,saved-formats}/*.test.js',
+        ]),
         buildAppProject('android', [ACCEPTANCE_TESTS, '<rootDir>/src/device/*.test.js']),
         buildNodeProject('browser', ['<rootDir>/test/browser/*.test.js']),
     ],

@@ -12,6 +12,7 @@ const faultSchema = z.strictObject({
     probability: z.number().min(0).max(1).default(1),
     delayMs: z.int().min(0).default(20_000),
     status: z.int().min(400).max(599).default(500),
+    code: z.string().default('injected_fault'),
 });
 
 const matchesRequest = (fault, request) =>
@@ -30,9 +31,9 @@ const FAULT_HANDLERS = {
         response.end = () => request.socket.destroy();
         next();
     },
-    status: ({ status }, request, response) => {
+    status: ({ status, code }, request, response) => {
         const fieldErrors = status === 422 ? { name: 'The server refused this value.' } : {};
-        const error = { code: 'injected_fault', message: `injected status ${status}`, fieldErrors };
+        const error = { code, message: `injected status ${status}`, fieldErrors };
         response.status(status).json({ error });
     },
 };

@@ -7,6 +7,9 @@ export const createFakeKeychain = (storage) => {
         readTokens: async () => JSON.parse(storage.getItem('tokens') ?? 'null'),
         writeTokens: async (tokens) => storage.setItem('tokens', JSON.stringify(tokens)),
         clearTokens: async () => storage.removeItem('tokens'),
+        readSignedOutTokens: async () => JSON.parse(storage.getItem('signedOutTokens') ?? '[]'),
+        writeSignedOutTokens: async (sessionTokens) =>
+            storage.setItem('signedOutTokens', JSON.stringify(sessionTokens)),
         getBiometryName: async () => keychain.biometryName,
         createBiometricSecret: async () => keychain.biometricOutcome !== 'cancelled',
         removeBiometricSecret: async () => {},

@@ -65,6 +65,10 @@ export const keychain = {
     readTokens: async () => JSON.parse((await readSecret(SECRET_SERVICES.tokens)) ?? 'null'),
     writeTokens: (tokens) => writeSecret(SECRET_SERVICES.tokens, JSON.stringify(tokens)),
     clearTokens: () => removeSecret(SECRET_SERVICES.tokens),
+    readSignedOutTokens: async () =>
+        JSON.parse((await readSecret(SECRET_SERVICES.signedOutTokens)) ?? '[]'),
+    writeSignedOutTokens: (sessionTokens) =>
+        writeSecret(SECRET_SERVICES.signedOutTokens, JSON.stringify(sessionTokens)),
     getBiometryName: async () => BIOMETRY_NAMES[await getSupportedBiometryType()] ?? null,
     createBiometricSecret,
     removeBiometricSecret,

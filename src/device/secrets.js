@@ -9,6 +9,7 @@ import {
 
 export const SECRET_SERVICES = {
     tokens: 'app.firmstead.tokens',
+    signedOutTokens: 'app.firmstead.signed-out-tokens',
     biometrics: 'app.firmstead.biometrics',
     storageKey: 'app.firmstead.storage-key',
 };

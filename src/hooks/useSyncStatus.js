@@ -21,6 +21,7 @@ const selectOldestStaleLoadTime = ({ connection }) =>
 
 export const useSyncStatus = () => ({
     connectionStatus: useSelector((state) => state.connection.status),
+    isStorageFull: useSelector((state) => state.connection.isStorageFull),
     staleLoadTime: useSelector(selectOldestStaleLoadTime),
     pendingWrites: useSelector(selectPendingWrites),
     failedWrites: useSelector(selectFailedWrites),

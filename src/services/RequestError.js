@@ -1,6 +1,6 @@
 /**
- * A failed request. `status` is undefined when no response arrived; `code` is then 'offline' or
- * 'timeout'. Otherwise `code` and `fieldErrors` come from the API's error body.
+ * A failed request. `status` is undefined when no response arrived; `code` is then 'offline',
+ * 'timeout' or the device's reason. Otherwise `code` and `fieldErrors` come from the API's error body.
  */
 export class RequestError extends Error {
     constructor({ status, code, fieldErrors = {}, currentRecord, retryAfterMs }) {

@@ -3,6 +3,7 @@ import axios from 'axios';
 
 import { omitUndefined } from '@firmstead/domain/objects';
 import { RequestError } from './RequestError';
+import { createRevocationService } from './revocation.service';
 
 // axios reports a timeout as ECONNABORTED through XMLHttpRequest, and as ETIMEDOUT through fetch.
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
@@ -115,7 +116,7 @@ export const createHttpService = ({
         } catch (error) {
             if (error.status === 401 && tokens === expiredTokens) {
                 await clearTokens();
-                onSessionExpired();
+                await onSessionExpired();
             }
             // The refresh's own status is no verdict on the request that awaits it.
             throw error.status ? new RequestError({ status: 401, code: 'refresh_failed' }) : error;
@@ -148,9 +149,23 @@ export const createHttpService = ({
         return sendWithToken(request, getSessionToken(request.userId));
     };
 
+    const { queueRevocation, sendRevocations } = createRevocationService(keychain, sendRequest);
+
+    /** Clears the tokens, and revokes their session now or at a later sendRevocations. */
+    const revokeTokens = async () => {
+        const sessionToken = tokens?.sessionToken;
+        await clearTokens();
+        if (sessionToken) {
+            await queueRevocation(sessionToken);
+            // Not awaited: signing out must not wait for the network.
+            sendRevocations();
+        }
+    };
+
     return {
         storeTokens,
-        clearTokens,
+        revokeTokens,
+        sendRevocations,
         sendPublicRequest: sendRequest,
         sendUserRequest: addAuthorization(sendRequest),
         downloadUserFile: addAuthorization(downloadFile),

@@ -37,7 +37,7 @@ const sendPrerequisiteWrites =
  */
 export const runCommand =
     ({ method = 'POST', resourceName, targetId, ...command }) =>
-    async (dispatch, getState, { device }) => {
+    async (dispatch, getState, { device, persistence }) => {
         const scope = selectCacheScope(getState());
         await dispatch(sendPrerequisiteWrites(command));
 
@@ -52,6 +52,10 @@ export const runCommand =
         const idempotencyKey = writeQueue.commandKeys[commandId] ?? createId(device);
         const isFirstAttempt = !(commandId in writeQueue.commandKeys);
         dispatch(storeCommandKey({ commandId, idempotencyKey }));
+        if (!persistence.isSaved(['writeQueue', 'commandKeys', commandId])) {
+            dispatch(removeCommandKey(commandId));
+            throw new RequestError({ code: 'storage_full' });
+        }
 
         try {
             const { data, headers } = await dispatch(

@@ -1,4 +1,4 @@
-// The state of the link to the API. None of it is persisted.
+// The state of the link to the API, and of the device store. None of it is persisted.
 import { createSlice } from '@reduxjs/toolkit';
 
 const connectionSlice = createSlice({
@@ -12,6 +12,8 @@ const connectionSlice = createSlice({
         staleLoadTimes: {},
         // { recordId, progress } while a file uploads; progress is 0 to 1.
         upload: null,
+        // Whether the device store has refused a value that is still unsaved.
+        isStorageFull: false,
     },
     reducers: {
         setConnectionStatus: (state, { payload: status }) => {
@@ -29,6 +31,9 @@ const connectionSlice = createSlice({
         setUpload: (state, { payload: upload }) => {
             state.upload = upload;
         },
+        setStorageFull: (state, { payload: isStorageFull }) => {
+            state.isStorageFull = isStorageFull;
+        },
     },
 });
 
@@ -38,6 +43,7 @@ export const {
     addStaleLoadTime,
     removeStaleLoadTime,
     setUpload,
+    setStorageFull,
 } = connectionSlice.actions;
 
 export default connectionSlice.reducer;

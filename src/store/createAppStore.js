@@ -1,4 +1,4 @@
-// Builds the Redux store. Thunks receive { device, http, queueSender, responseOrder }.
+// Builds the Redux store. Thunks receive { device, http, persistence, queueSender, responseOrder }.
 import { configureStore } from '@reduxjs/toolkit';
 
 import { createHttpService } from '../services/http.service';
@@ -6,7 +6,7 @@ import cache from './cache.slice';
 import connection, { setConnectionStatus } from './connection.slice';
 import { createQueueSender } from './createQueueSender';
 import { createResponseOrder } from './createResponseOrder';
-import { createPersistenceMiddleware, restoreState } from './persistence';
+import { createPersistence, restoreState } from './persistence';
 import session, { expireSession, selectUserId } from './session.slice';
 import writeQueue from './writeQueue.slice';
 
@@ -14,7 +14,8 @@ export const createAppStore = async (device) => {
     const storage = await device.storage.openStorage();
     const storedTokens = await device.keychain.readTokens();
 
-    const services = { device, responseOrder: createResponseOrder() };
+    const persistence = createPersistence(storage);
+    const services = { device, persistence, responseOrder: createResponseOrder() };
     const store = configureStore({
         reducer: { session, cache, writeQueue, connection },
         preloadedState: restoreState(storage),
@@ -24,19 +25,23 @@ export const createAppStore = async (device) => {
                 thunk: { extraArgument: services },
                 immutableCheck: false,
                 serializableCheck: false,
-            }).concat(createPersistenceMiddleware(storage)),
+            }).concat(persistence.middleware),
     });
+    const clearExpiredSession = () => {
+        store.dispatch(expireSession());
+        return device.files.clearCacheFiles();
+    };
     services.queueSender = createQueueSender(store, device.config);
     services.http = createHttpService({
         device,
         storedTokens,
         onConnectionStatus: (status) => store.dispatch(setConnectionStatus(status)),
-        onSessionExpired: () => store.dispatch(expireSession()),
+        onSessionExpired: clearExpiredSession,
     });
 
     const userId = selectUserId(store.getState());
     if (userId && userId !== storedTokens?.userId) {
-        store.dispatch(expireSession());
+        await clearExpiredSession();
     }
     return store;
 };

@@ -1,5 +1,6 @@
 // Mirrors the state into the encrypted key-value store, one key per record, response and write.
 // It runs synchronously after each action, so a write is on disk before it is sent.
+import { setStorageFull } from './connection.slice';
 import { INITIAL_SESSION } from './session.slice';
 
 const STORE_FORMAT_VERSION = 1;
@@ -12,35 +13,67 @@ const KEY_SEPARATOR = '|';
 // queue, so a confirmed record is stored before its write is removed.
 const KEY_DEPTHS = { session: 0, cache: 3, writeQueue: 2 };
 
-const saveDifferences = (storage, key, depth, previousValue, nextValue) => {
+/** Returns a [key, value] entry for each stored value that differs. A removed one is undefined. */
+const listDifferences = (key, depth, previousValue, nextValue) => {
     if (previousValue === nextValue) {
-        return;
+        return [];
     }
-    if (depth > 0) {
-        for (const name of Object.keys({ ...previousValue, ...nextValue })) {
-            saveDifferences(
-                storage,
+    if (depth === 0) {
+        return [[key, nextValue]];
+    }
+    return Object.keys({ ...previousValue, ...nextValue })
+        .filter((name) => previousValue?.[name] !== nextValue?.[name])
+        .flatMap((name) =>
+            listDifferences(
                 key + KEY_SEPARATOR + name,
                 depth - 1,
                 previousValue?.[name],
                 nextValue?.[name],
-            );
-        }
-    } else if (nextValue === undefined) {
-        storage.removeItem(key);
-    } else {
-        storage.setItem(key, JSON.stringify(nextValue));
-    }
+            ),
+        );
 };
 
-export const createPersistenceMiddleware = (storage) => (store) => (next) => (action) => {
-    const previousState = store.getState();
-    const result = next(action);
-    const nextState = store.getState();
-    for (const [sliceName, depth] of Object.entries(KEY_DEPTHS)) {
-        saveDifferences(storage, sliceName, depth, previousState[sliceName], nextState[sliceName]);
-    }
-    return result;
+export const createPersistence = (storage) => {
+    // The values that storage has refused, as on a full disk. Each later change retries them.
+    const unsavedValues = new Map();
+
+    /** Returns false if storage refuses the value. */
+    const saveEntry = ([key, value]) => {
+        try {
+            if (value === undefined) {
+                storage.removeItem(key);
+            } else {
+                storage.setItem(key, JSON.stringify(value));
+            }
+            unsavedValues.delete(key);
+            return true;
+        } catch {
+            unsavedValues.set(key, value);
+            return false;
+        }
+    };
+
+    const middleware = (store) => (next) => (action) => {
+        const previousState = store.getState();
+        const result = next(action);
+        const nextState = store.getState();
+        const entries = Object.entries(KEY_DEPTHS).flatMap(([sliceName, depth]) =>
+            listDifferences(sliceName, depth, previousState[sliceName], nextState[sliceName]),
+        );
+        if (entries.length > 0) {
+            entries.forEach(saveEntry);
+            const isStorageFull = ![...unsavedValues].every(saveEntry);
+            if (isStorageFull !== nextState.connection.isStorageFull) {
+                store.dispatch(setStorageFull(isStorageFull));
+            }
+        }
+        return result;
+    };
+
+    /** Whether the value at `path` in the state, such as ['writeQueue', 'writes', id], is on disk. */
+    const isSaved = (path) => !unsavedValues.has(path.join(KEY_SEPARATOR));
+
+    return { middleware, isSaved };
 };
 
 const setAtPath = (object, [name, ...remainingPath], value) => {
@@ -53,7 +86,7 @@ const setAtPath = (object, [name, ...remainingPath], value) => {
 };
 
 const assertSupportedFormat = (storage) => {
-    const formatVersion = Number(storage.getItem(FORMAT_VERSION_KEY) ?? STORE_FORMAT_VERSION);
+    const formatVersion = Number(storage.getItem(FORMAT_VERSION_KEY));
     if (formatVersion !== STORE_FORMAT_VERSION) {
         throw new Error(
             `store has formatVersion ${formatVersion}, expected ${STORE_FORMAT_VERSION}`,
@@ -62,8 +95,10 @@ const assertSupportedFormat = (storage) => {
 };
 
 export const restoreState = (storage) => {
+    if (!storage.getItem(FORMAT_VERSION_KEY)) {
+        storage.setItem(FORMAT_VERSION_KEY, String(STORE_FORMAT_VERSION));
+    }
     assertSupportedFormat(storage);
-    storage.setItem(FORMAT_VERSION_KEY, String(STORE_FORMAT_VERSION));
 
     const state = {
         session: INITIAL_SESSION,

@@ -8,13 +8,19 @@ import { selectUserId, setMemberships } from './session.slice';
 
 export const loadMemberships =
     () =>
-    async (dispatch, getState, { http, responseOrder }) => {
+    async (dispatch, getState, { device, http, responseOrder }) => {
         const userId = selectUserId(getState());
         const sequence = responseOrder.takeSequence();
         const url = '/me/memberships';
         const response = await http.sendUserRequest({ method: 'GET', url, userId });
-        if (selectUserId(getState()) === userId && responseOrder.claimKey(url, sequence)) {
-            dispatch(setMemberships(response.data.items));
+        if (selectUserId(getState()) !== userId || !responseOrder.claimKey(url, sequence)) {
+            return;
+        }
+        const previousScopes = Object.keys(getState().cache);
+        dispatch(setMemberships(response.data.items));
+        const hasLostAccess = previousScopes.some((scope) => !(scope in getState().cache));
+        if (hasLostAccess) {
+            await device.files.clearCacheFiles();
         }
     };
 

@@ -1,6 +1,7 @@
 // Sends one queued write and records its outcome.
 import { pickFields } from '@firmstead/domain/objects';
-import { ignoreRequestError, isTransientError } from '../services/RequestError';
+import { isTransientError, RequestError } from '../services/RequestError';
+import { createId } from '../utils/ids';
 import { receiveRecords } from './cache.thunks';
 import { setUpload } from './connection.slice';
 import { sendRequest } from './requests.thunks';
@@ -9,6 +10,7 @@ import { DEPENDENCY_FAILED, dependsOnWrite, rebaseLaterEdits } from './writeDepe
 import { selectFailedWrites, selectUserWrites, selectWrite, storeWrites } from './writeQueue.slice';
 
 const MAX_SERVER_ERROR_COUNT = 6;
+const DEVICE_ERROR = 'device_error';
 
 const buildRequest = (write, dispatch) => {
     const { method, resourceName, recordId, body, previousValues, file } = write;
@@ -42,9 +44,32 @@ const confirmWrite =
         }
     };
 
+/** An error of the device itself, such as an unreadable file, must not stop the queue. */
+const convertToRequestError = (error, { crashReporter }) => {
+    if (error instanceof RequestError) {
+        return error;
+    }
+    crashReporter.captureError(error);
+    return new RequestError({ code: DEVICE_ERROR });
+};
+
+// A database outage, like a network error, fails every write alike and so flags none.
+const countsTowardErrorLimit = ({ status, code }) =>
+    (status >= 500 && code !== 'database_unavailable') || code === DEVICE_ERROR;
+
+const isCorrectionOfAppliedCreate = (write, error) =>
+    write.method === 'POST' && write.previousValues && error.code === 'idempotency_key_reused';
+
+const convertCorrectionToEdit = (write, device) => ({
+    ...write,
+    method: 'PATCH',
+    body: pickFields(write.body, Object.keys(write.previousValues)),
+    idempotencyKey: createId(device),
+});
+
 /** Returns `write` after a failed attempt: still pending, or with its `error` set. */
 const applyFailure = (write, error) => {
-    const serverErrorCount = write.serverErrorCount + (error.status >= 500 ? 1 : 0);
+    const serverErrorCount = write.serverErrorCount + (countsTowardErrorLimit(error) ? 1 : 0);
     const isRetryable = isTransientError(error) && serverErrorCount < MAX_SERVER_ERROR_COUNT;
     const { status, code, fieldErrors, currentRecord } = error;
     return {
@@ -56,29 +81,39 @@ const applyFailure = (write, error) => {
 };
 
 /** Resolves to the RequestError if the write must be sent again later, and otherwise to null. */
-export const sendWrite = (write) => async (dispatch, getState) => {
-    if (selectFailedWrites(getState()).some((failedWrite) => dependsOnWrite(write, failedWrite))) {
-        dispatch(storeWrites([{ ...write, error: { code: DEPENDENCY_FAILED, fieldErrors: {} } }]));
-        return null;
-    }
-    const scope =
-        write.orgId === getState().session.orgId ? selectCacheScope(getState()) : undefined;
-    try {
-        const response = await dispatch(sendRequest(buildRequest(write, dispatch)));
-        await dispatch(confirmWrite(write, response.data, scope));
-        return null;
-    } catch (error) {
-        ignoreRequestError(error);
-        const isDiscarded = !selectWrite(getState(), write.id);
-        if (isDiscarded) {
+export const sendWrite =
+    (write) =>
+    async (dispatch, getState, { device }) => {
+        if (
+            selectFailedWrites(getState()).some((failedWrite) => dependsOnWrite(write, failedWrite))
+        ) {
+            dispatch(
+                storeWrites([{ ...write, error: { code: DEPENDENCY_FAILED, fieldErrors: {} } }]),
+            );
             return null;
         }
-        const attemptedWrite = applyFailure(write, error);
-        dispatch(storeWrites([attemptedWrite]));
-        return attemptedWrite.error ? null : error;
-    } finally {
-        if (write.file) {
-            dispatch(setUpload(null));
+        const scope =
+            write.orgId === getState().session.orgId ? selectCacheScope(getState()) : undefined;
+        try {
+            const response = await dispatch(sendRequest(buildRequest(write, dispatch)));
+            await dispatch(confirmWrite(write, response.data, scope));
+            return null;
+        } catch (caughtError) {
+            const error = convertToRequestError(caughtError, device);
+            const isDiscarded = !selectWrite(getState(), write.id);
+            if (isDiscarded) {
+                return null;
+            }
+            if (isCorrectionOfAppliedCreate(write, error)) {
+                dispatch(storeWrites([convertCorrectionToEdit(write, device)]));
+                return null;
+            }
+            const attemptedWrite = applyFailure(write, error);
+            dispatch(storeWrites([attemptedWrite]));
+            return attemptedWrite.error ? null : error;
+        } finally {
+            if (write.file) {
+                dispatch(setUpload(null));
+            }
         }
-    }
-};
+    };

@@ -1,3 +1,5 @@
+import sql from 'sql-template-tag';
+
 import { createCustomer, createPostedEntry } from '../../test/support/accounting';
 import {
     createTestMember,
@@ -11,6 +13,7 @@ import {
     NO_RETRIES,
 } from '../../test/support/storeFixture';
 import { setUpTestApi } from '../../test/support/testApi';
+import { waitUntil } from '../../test/support/testStore';
 import { ignoreRequestError } from '../services/RequestError';
 import { loadListPage } from './reads.thunks';
 import { signInWithPassword, signOutUser } from './session.thunks';
@@ -36,6 +39,9 @@ const readStoredText = async ({ device }) => {
     const storage = await device.storage.openStorage();
     return storage.getAllKeys().map(storage.getItem).join();
 };
+
+const countSessions = async ({ user }) =>
+    (await api.database.queryRows(sql`SELECT id FROM sessions WHERE user_id = ${user.id}`)).length;
 
 describe('401', () => {
     test('one refresh serves every request in flight', async () => {
@@ -141,4 +147,49 @@ describe('a shared tablet', () => {
             expect(await readStoredText(tablet)).not.toContain('Confidential');
         },
     );
+});
+
+describe('signing out', () => {
+    const waitUntilRevoked = ({ device }) =>
+        waitUntil(async () => (await device.keychain.readSignedOutTokens()).length === 0);
+
+    test('revokes the session', async () => {
+        const tablet = await createStoreFixture(admin);
+
+        await tablet.dispatch(signOutUser());
+        await waitUntilRevoked(tablet);
+
+        expect(await countSessions(admin)).toBe(0);
+    });
+
+    test('while offline revokes the session on reconnect, also after a restart', async () => {
+        const tablet = await createStoreFixture(admin);
+        tablet.link.disconnect();
+        await tablet.dispatch(signOutUser());
+        await waitUntil(() => tablet.link.requests.some(({ path }) => path === '/auth/logout'));
+        await tablet.restartStore();
+
+        tablet.link.reconnect();
+        await waitUntilRevoked(tablet);
+
+        expect(await countSessions(admin)).toBe(0);
+    });
+});
+
+test.each([
+    ['an ended session', (member) => member.post('/auth/logout')],
+    [
+        'a role change',
+        ({ membership }) => admin.patch(`/memberships/${membership.id}`, { role: 'sales' }),
+    ],
+    ['a removal', ({ membership }) => admin.delete(`/memberships/${membership.id}`)],
+])('%s deletes exported and downloaded files', async (description, endAccess) => {
+    const member = await createTestMember(admin, { role: 'hr' });
+    const tablet = await createStoreFixture(member);
+    await tablet.device.files.writeCacheFile('Employees.csv', 'name,salary');
+    await endAccess(member);
+
+    await tablet.dispatch(resumeSync());
+
+    expect(tablet.device.files.blobsByUri.size).toBe(0);
 });

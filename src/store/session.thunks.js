@@ -30,10 +30,8 @@ export const requestSignInCode =
 export const signOutUser =
     () =>
     async (dispatch, getState, { device, http }) => {
-        // Not awaited: signing out must work offline.
-        dispatch(sendRequest({ method: 'POST', url: '/auth/logout' })).catch(ignoreRequestError);
         dispatch(endSession());
-        await http.clearTokens();
+        await http.revokeTokens();
         await device.files.clearCacheFiles();
     };
 

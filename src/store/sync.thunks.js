@@ -10,7 +10,8 @@ import { selectUserId } from './session.slice';
 /** Sends the queue, and reloads the user's access, the visible data and the offline lists. */
 export const resumeSync =
     () =>
-    async (dispatch, getState, { queueSender }) => {
+    async (dispatch, getState, { http, queueSender }) => {
+        http.sendRevocations();
         if (!selectUserId(getState())) {
             return;
         }

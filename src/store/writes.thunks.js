@@ -3,6 +3,7 @@ import { getChangedFields } from '@firmstead/domain/changes';
 import { omitFields, pickFields } from '@firmstead/domain/objects';
 import { getResource } from '@firmstead/domain/resources';
 import { getLocalDate } from '@firmstead/domain/timeZones';
+import { RequestError } from '../services/RequestError';
 import { createId } from '../utils/ids';
 import { invalidateData } from './connection.slice';
 import { selectOrganization, selectRecordsById } from './records.selectors';
@@ -54,27 +55,38 @@ const submitWrite =
         };
     };
 
+/** Adds `write` to the queue. If it cannot be persisted, it restores the queue and throws. */
+const persistWrite =
+    (write, replacedWrite) =>
+    (dispatch, getState, { persistence }) => {
+        dispatch(storeWrites([write]));
+        if (!persistence.isSaved(['writeQueue', 'writes', write.id])) {
+            dispatch(replacedWrite ? storeWrites([replacedWrite]) : removeWrites([write.id]));
+            throw new RequestError({ code: 'storage_full' });
+        }
+    };
+
 /** A write that replaces a failed one takes its position, ahead of the writes that depend on it. */
 const enqueueWrite =
     (fields, replacedWrite) =>
-    (dispatch, getState, { device }) => {
+    async (dispatch, getState, { device }) => {
         const state = getState();
         const now = device.clock.getNow();
         const { timeZone } = selectOrganization(state) ?? device.config;
         const lastSequence = selectUserWrites(state).at(-1)?.sequence ?? 0;
-        return dispatch(
-            submitWrite({
-                ...fields,
-                id: replacedWrite?.id ?? createId(device),
-                sequence: replacedWrite?.sequence ?? lastSequence + 1,
-                idempotencyKey: createId(device),
-                userId: selectUserId(state),
-                orgId: replacedWrite?.orgId ?? state.session.orgId,
-                createdAt: now.toISOString(),
-                localDate: getLocalDate(now, timeZone),
-                attemptCount: 0,
-            }),
-        );
+        const write = clearFailure({
+            idempotencyKey: createId(device),
+            ...fields,
+            id: replacedWrite?.id ?? createId(device),
+            sequence: replacedWrite?.sequence ?? lastSequence + 1,
+            userId: selectUserId(state),
+            orgId: replacedWrite?.orgId ?? state.session.orgId,
+            createdAt: now.toISOString(),
+            localDate: getLocalDate(now, timeZone),
+            attemptCount: 0,
+        });
+        dispatch(persistWrite(write, replacedWrite));
+        return dispatch(submitWrite(write));
     };
 
 export const retryWrite = submitWrite;
@@ -101,15 +113,36 @@ export const discardWrite =
         );
     };
 
+/**
+ * A failed create may have been applied, as after a 5xx. Its correction keeps the idempotency key,
+ * so the server reports that case, and sendWrite then sends the corrected fields as an edit.
+ */
+const buildCorrection = (failedCreate, body) => ({
+    idempotencyKey: failedCreate.idempotencyKey,
+    previousValues: {
+        ...getPreviousValues(failedCreate.body, getChangedFields(failedCreate.body, body)),
+        ...failedCreate.previousValues,
+    },
+});
+
 /** `file` is a result of `device.files.storeFile`, to upload as the request's multipart file. */
 export const createRecord =
     (resourceName, values, { replacedWrite, file } = {}) =>
     (dispatch, getState, { device }) => {
         const body = { id: replacedWrite?.recordId ?? createId(device), ...values };
         const title = getResource(resourceName).getTitle(body);
+        const correction = replacedWrite && buildCorrection(replacedWrite, body);
         return dispatch(
             enqueueWrite(
-                { method: 'POST', resourceName, recordId: body.id, body, file, title },
+                {
+                    method: 'POST',
+                    resourceName,
+                    recordId: body.id,
+                    body,
+                    file,
+                    title,
+                    ...correction,
+                },
                 replacedWrite,
             ),
         );

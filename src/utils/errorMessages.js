@@ -7,6 +7,8 @@ const MESSAGES_BY_CODE = {
     dependency_failed: 'It relies on another change that wasn’t saved.',
     idempotency_key_reused:
         'Your earlier attempt went through, so this one wasn’t saved. Check it before you send another.',
+    storage_full: 'This device is out of storage, so nothing was saved. Free some and try again.',
+    device_error: 'This device couldn’t send it. Try again.',
     not_a_member: 'You’re no longer a member of this firm.',
 };
 

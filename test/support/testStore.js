@@ -32,7 +32,7 @@ export const storeSession = async (device, client) => {
 
 /** Restores the store from `device` and starts syncing, as App does at launch. */
 export const openStore = async (device) => {
-    const storage = { ...(await device.storage.openStorage()) };
+    const storage = Object.create(await device.storage.openStorage());
     const keychain = { ...device.keychain };
     const store = await createAppStore({
         ...device,

@@ -1,4 +1,5 @@
-// The banners under every toolbar: the connection's state with the data's age, and failed writes.
+// The banners under every toolbar: full storage, the connection's state with the data's age, and
+// failed writes.
 import { useNavigation, useRoute } from '@react-navigation/native';
 
 import { formatCount } from '@firmstead/domain/text';
@@ -25,7 +26,7 @@ const SyncBanner = () => {
     const navigation = useNavigation();
     const route = useRoute();
     const { timeZone, today } = useSession();
-    const { connectionStatus, staleLoadTime, failedWrites } = useSyncStatus();
+    const { connectionStatus, isStorageFull, staleLoadTime, failedWrites } = useSyncStatus();
     const { resumeSync } = useSyncActions();
 
     const { icon, title, advice } = BANNERS_BY_STATUS[connectionStatus];
@@ -35,6 +36,15 @@ const SyncBanner = () => {
 
     return (
         <>
+            {isStorageFull && (
+                <Banner
+                    isFullWidth
+                    title="This device is out of storage."
+                    message="Free some to keep saving changes."
+                    actionLabel="Retry"
+                    onAction={resumeSync}
+                />
+            )}
             {(connectionStatus !== 'online' || ageText) && (
                 <Banner
                     isFullWidth
