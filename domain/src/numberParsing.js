@@ -9,6 +9,7 @@ import { MINOR_UNITS_PER_UNIT } from './money.js';
 const ZERO_CODE_POINTS = [0x1040, 0x09e6, 0x0966, 0x06f0, 0x0660];
 const NON_LATIN_DIGIT_PATTERN =
     /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u1040-\u1049]/g;
+const FULL_WIDTH_PATTERN = /[\uff01-\uff5e\uffe0-\uffe6]/g;
 const CURRENCY_SIGN = '[A-Z]{0,2}[$¢£¥৳฿\u20a0-\u20c0]';
 const CURRENCY_ABBREVIATION = '(?:Rs|Rp|Tk|kr|Fr|zł|Kč|RM)\\.?';
 const CURRENCY = [CURRENCY_SIGN, ...currencyCodes.codes(), CURRENCY_ABBREVIATION].join('|');
@@ -24,7 +25,9 @@ const convertToLatinDigit = (digit) => {
 };
 
 export const convertToLatinDigits = (text) =>
-    text.replace(NON_LATIN_DIGIT_PATTERN, convertToLatinDigit);
+    text
+        .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
+        .replace(NON_LATIN_DIGIT_PATTERN, convertToLatinDigit);
 
 const normalizeNumberText = (text, decimalSeparator) =>
     convertToLatinDigits(text)

@@ -16,16 +16,19 @@ export const sumField = (items, fieldName) =>
 export const indexByField = (items, fieldName) =>
     new Map(items.map((item) => [item[fieldName], item]));
 
-/** Returns a Map from each value of `fieldName` to the items that have it. */
-export const groupByField = (items, fieldName) => {
+/** Returns a Map from each `getKey(item)` to the items that have it, in their order. */
+export const groupByKey = (items, getKey) => {
     const groups = new Map();
     for (const item of items) {
-        const group = groups.get(item[fieldName]) ?? [];
+        const key = getKey(item);
+        const group = groups.get(key) ?? [];
         group.push(item);
-        groups.set(item[fieldName], group);
+        groups.set(key, group);
     }
     return groups;
 };
+
+export const groupByField = (items, fieldName) => groupByKey(items, (item) => item[fieldName]);
 
 export const splitIntoChunks = (items, chunkSize) =>
     Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>

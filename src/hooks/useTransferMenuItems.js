@@ -2,6 +2,7 @@
 import { getExportTable } from '@firmstead/domain/exports/exportTables';
 import { buildFileName } from '@firmstead/domain/fileNames';
 import { canImportResource, IMPORT_DEFINITIONS } from '@firmstead/domain/imports/importDefinitions';
+import { hasPermission } from '@firmstead/domain/permissions';
 import { buildUrl } from '../utils/urls';
 import { useFileExport } from './useFileExport';
 import { useRecordNavigation } from './useRecordNavigation';
@@ -21,25 +22,27 @@ export const useImportMenuItem = (resourceName) => {
     );
 };
 
-/** Returns `isExporting`, and `buildExportItem(tableName, query)`. */
+/** Returns `isExporting`, and `buildExportItem(tableName, query)`, which is false without access. */
 export const useExportMenuItems = () => {
-    const { today } = useSession();
+    const { membership, today } = useSession();
     const { shareDownload, isExporting } = useFileExport();
     const isOffline = useIsOffline();
 
     const buildExportItem = (tableName, query) => {
-        const { title } = getExportTable(tableName);
-        return {
-            label: `Export ${title.toLowerCase()} as CSV`,
-            icon: 'file-delimited-outline',
-            disabledReason: isOffline && 'Needs a connection',
-            onPress: () =>
-                shareDownload({
-                    url: buildUrl(`/exports/${tableName}`, query),
-                    name: buildFileName(`${title} ${today}`, 'csv'),
-                    type: 'text/csv',
-                }),
-        };
+        const { title, resourceName } = getExportTable(tableName);
+        return (
+            hasPermission(membership, `${resourceName}.read`) && {
+                label: `Export ${title.toLowerCase()} as CSV`,
+                icon: 'file-delimited-outline',
+                disabledReason: isOffline && 'Needs a connection',
+                onPress: () =>
+                    shareDownload({
+                        url: buildUrl(`/exports/${tableName}`, query),
+                        name: buildFileName(`${title} ${today}`, 'csv'),
+                        type: 'text/csv',
+                    }),
+            }
+        );
     };
     return { buildExportItem, isExporting };
 };

@@ -1,5 +1,6 @@
 // Any field's name and value in the user's words, for views that span resources.
 import { formatAmount } from '@firmstead/domain/money';
+import { formatPhone } from '@firmstead/domain/phones';
 import { convertToPlainText } from '@firmstead/domain/rich-text/parseRichText';
 import { convertToSentenceCase } from '@firmstead/domain/text';
 import { getLocalDate } from '@firmstead/domain/timeZones';
@@ -51,11 +52,16 @@ const RICH_TEXT_FIELDS = ['summary', 'text'];
 const DATE_FIELD_PATTERN = /^(date|start|end|due|expectedClose)$|Date$/;
 const TIMESTAMP_FIELD_PATTERN = /^(at|clockIn|clockOut)$|At$/;
 
-// 1 January 2024 is a Monday, which is ISO weekday 1.
 const FIELD_FORMATTERS = {
     fiscalStartMonth: (month) => formatDate(`2024-${String(month).padStart(2, '0')}-01`, 'MMMM'),
     fiscalYear: String,
+    phone: formatPhone,
     role: (role) => ROLE_LABELS[role],
+    scores: (scores) =>
+        Object.entries(scores)
+            .map((entry) => entry.join(' '))
+            .join(', ') || 'Empty',
+    // 1 January 2024 is a Monday, which is ISO weekday 1.
     workWeek: (weekday) => formatDate(`2024-01-0${weekday}`, 'EEE'),
     year: String,
 };

@@ -11,6 +11,9 @@ const EMPTY_PATTERN = /^$/;
 const DATABASE_NULL_PATTERN = /^(|NULL|\\N|#N\/A)$/;
 const NO_VALUE_PATTERN = /^(|null|\\N|#?n\/a|none|[$€£]? *[-–—]+)$/i;
 
+// Excel saves a long number as it displays it, such as 8.80171E+12, and so drops digits.
+const SCIENTIFIC_PATTERN = /^-?\d[.,]\d+E[+-]\d+$/;
+const DATE_SERIAL_PATTERN = /^\d{5}$/;
 const TRUE_PATTERN = /^(yes|y|true|1|x)$/i;
 const FALSE_PATTERN = /^(no|n|false|0)$/i;
 
@@ -28,6 +31,9 @@ const parseAmountCell = (cell, { decimalSeparator }) => {
 };
 
 const parseDateCell = (cell, formats) => {
+    if (DATE_SERIAL_PATTERN.test(cell)) {
+        return { error: 'This is a plain number. Format the column as Date, and save again.' };
+    }
     const value = parseDateText(String(cell), formats);
     return value ? { value } : { error: 'Enter a date like 2026-01-31.' };
 };
@@ -73,6 +79,9 @@ export const parseCell = (cell, field, formats) => {
     const { parseValue, schema, blankPattern } = FIELD_TYPES[field.type];
     if (blankPattern.test(cell)) {
         return {};
+    }
+    if (SCIENTIFIC_PATTERN.test(cell)) {
+        return { error: 'Digits may be missing. Format the column as Number, and save again.' };
     }
     const { value, error } = parseValue(cell, formats);
     if (error) {

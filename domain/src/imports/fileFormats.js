@@ -2,7 +2,7 @@
 import { format } from 'date-fns/format';
 
 import { parseCalendarDate } from '../dates.js';
-import { listDecimalSeparators, parseDecimal } from '../numberParsing.js';
+import { convertToLatinDigits, listDecimalSeparators, parseDecimal } from '../numberParsing.js';
 import { DATE_ORDERS, parseDateText } from './dateParsing.js';
 import { quoteCell } from './importReport.js';
 
@@ -35,20 +35,24 @@ export const chooseDateOrder = (texts, today, report) => {
     );
 };
 
+// Only a mark before exactly three digits can be a thousands separator.
+const isAmbiguousNumber = (text) =>
+    /[.,]\d{3}(?!\d)/.test(convertToLatinDigits(text)) && listDecimalSeparators(text).length === 2;
+
 /** Returns the separator for those of `texts` that either one can read, such as "1.234". */
 export const chooseDecimalSeparator = (texts, report) => {
-    const evidentSeparators = new Set();
-    let ambiguousText;
-    for (const text of texts) {
-        const separators = listDecimalSeparators(text);
-        if (separators.length === 1) {
-            evidentSeparators.add(separators[0]);
-        } else if (parseDecimal(text, '.').value !== parseDecimal(text, ',').value) {
-            ambiguousText ??= text;
-        }
+    const ambiguousText = texts.find(isAmbiguousNumber);
+    if (!ambiguousText) {
+        return '.';
     }
-    if (evidentSeparators.size === 1 || !ambiguousText) {
-        return [...evidentSeparators][0] ?? '.';
+    const evidentSeparators = new Set(
+        texts
+            .map(listDecimalSeparators)
+            .filter(({ length }) => length === 1)
+            .flat(),
+    );
+    if (evidentSeparators.size === 1) {
+        return [...evidentSeparators][0];
     }
 
     const describeReading = (separator) => {

@@ -3,7 +3,7 @@ import { assertValidAccount } from '../accounting/accountRules.js';
 import { accountResource } from '../accounting/accounts.js';
 import { buildNetDebitLine } from '../accounting/postings.js';
 import { MAX_TREE_DEPTH } from '../limits.js';
-import { indexByField, pickFields } from '../objects.js';
+import { groupByKey, indexByField, pickFields } from '../objects.js';
 import { completeDrafts, createDraft, parseAccountChoices } from './accountDrafts.js';
 import {
     createCodeGenerator,
@@ -12,7 +12,7 @@ import {
 } from './accountMatching.js';
 import { quoteCell } from './importReport.js';
 import { planOpeningBalances } from './openingBalances.js';
-import { buildMatchKey, groupByKey } from './recordMatching.js';
+import { buildMatchKey } from './recordMatching.js';
 
 const pickAccountValues = (account) => pickFields(account, Object.keys(accountResource.fields));
 

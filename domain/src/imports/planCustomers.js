@@ -1,14 +1,9 @@
 // Rows that repeat a customer's details are one customer, with a contact from each row.
 import { contactResource } from '../crm/contacts.js';
 import { customerResource } from '../crm/customers.js';
+import { groupByKey } from '../objects.js';
 import { parseInput } from '../validation.js';
-import {
-    buildMatchKey,
-    chooseSkippedRows,
-    createLookup,
-    groupByKey,
-    joinTexts,
-} from './recordMatching.js';
+import { buildMatchKey, chooseSkippedRows, createLookup, joinTexts } from './recordMatching.js';
 
 const buildAddress = ({ address, addressLine2, city, region, postalCode, country }) =>
     joinTexts([address, addressLine2, joinTexts([city, region, postalCode], ' '), country], '\n');

@@ -22,6 +22,14 @@ test('builds the address from its columns, without NULL cells', () => {
     expect(customers[0].address).toBe('1 High St\nLeeds LS1');
 });
 
+test('reports a number that Excel saved in scientific notation', () => {
+    const { errors } = analyzeLines('customers', ['Name|VAT', 'Acme|1.23457E+11']);
+
+    expect(errors).toMatchObject([
+        { column: 'VAT', message: expect.stringContaining('Digits may be missing') },
+    ]);
+});
+
 test('asks about a name that a stored customer has', () => {
     const { questions } = analyzeLines('customers', ['Name', 'ACME'], { state: STATE });
 

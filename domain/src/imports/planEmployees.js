@@ -1,6 +1,6 @@
 // A manager is named by ID or by name, and is in any row of the file or already an employee.
 import { assertValidEmploymentDates, employeeResource } from '../hr/employees.js';
-import { pickFields } from '../objects.js';
+import { groupByKey, pickFields } from '../objects.js';
 import { formatCount } from '../text.js';
 import { parseInput } from '../validation.js';
 import { quoteCell } from './importReport.js';
@@ -8,7 +8,6 @@ import {
     buildMatchKey,
     chooseSkippedRows,
     createLookup,
-    groupByKey,
     joinTexts,
     sortParentsFirst,
 } from './recordMatching.js';

@@ -6,10 +6,10 @@ import {
     getDefaultDueDate,
 } from '../accounting/invoices.js';
 import { assertEntryPostable } from '../accounting/journal.js';
-import { pickFields, sumField } from '../objects.js';
+import { groupByKey, pickFields, sumField } from '../objects.js';
 import { quoteCell } from './importReport.js';
 import { buildOpeningEntry } from './openingBalances.js';
-import { buildMatchKey, createLookup, groupByKey } from './recordMatching.js';
+import { buildMatchKey, createLookup } from './recordMatching.js';
 
 const PREVIEW_FIELDS = ['number', 'buyerName', 'issueDate', 'dueDate', 'total'];
 const CLOSED_STATUS_PATTERN = /^(paid|void(ed)?|draft|cancell?ed|deleted)$/i;

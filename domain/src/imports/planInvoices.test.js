@@ -16,7 +16,7 @@ test('leaves out a paid invoice', () => {
 });
 
 test('adds an unknown customer once', () => {
-    const { customers } = analyzeInvoices(['A-1|Acme|2026-01-01||1|', 'A-2|ACME|2026-01-01||1|']);
+    const { customers } = analyzeInvoices(['A-1|Acme|2026-01-01||1|', 'A-2|ACME.|2026-01-01||1|']);
 
     expect(customers).toMatchObject([{ name: 'Acme' }]);
 });

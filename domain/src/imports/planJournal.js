@@ -8,10 +8,10 @@ import {
 import { buildNetDebitLine } from '../accounting/postings.js';
 import { MAX_TEXT_LENGTH } from '../limits.js';
 import { formatPlainAmount } from '../money.js';
-import { sumField } from '../objects.js';
+import { groupByKey, sumField } from '../objects.js';
 import { parseInput } from '../validation.js';
 import { createAccountLookup, describeAccountMismatch } from './accountNames.js';
-import { groupByKey, joinTexts } from './recordMatching.js';
+import { buildMatchKey, joinTexts } from './recordMatching.js';
 
 const getNetDebit = ({ debit = 0, credit = 0, amount = 0 }) =>
     debit || credit ? debit - credit : amount;
@@ -64,7 +64,8 @@ const findRowAccount = (row, findAccounts, report) => {
 };
 
 const buildMemo = (rows, report) => {
-    const memos = [...new Set(rows.map(({ memo }) => memo))].filter(Boolean);
+    const memoGroups = groupByKey(rows.map(({ memo }) => memo).filter(Boolean), buildMatchKey);
+    const memos = [...memoGroups.values()].map(([firstMemo]) => firstMemo);
     const memo = joinTexts(memos, '; ');
     if (memo?.length > MAX_TEXT_LENGTH) {
         const message =

@@ -1,34 +1,21 @@
 // Compares the names in a file with each other and with stored records.
+import { groupByField, groupByKey } from '../objects.js';
 import { foldText, formatCount } from '../text.js';
 import { quoteCell } from './importReport.js';
 
-/** Equal for `texts` that differ only in case, accents and spacing. */
+// A trailing "." is an abbreviation's, and a trailing ".0" is a whole number's.
+const normalizeText = (text) =>
+    foldText(text.normalize('NFKC')).replace(/\s+/g, ' ').trim().replace(/\.0?$/, '');
+
+/** Equal for `texts` that differ only in case, accents, character width and spacing. */
 export const buildMatchKey = (...texts) =>
-    texts
-        .map((text) =>
-            foldText(text ?? '')
-                .replace(/\s+/g, ' ')
-                .trim(),
-        )
-        .join('\n');
+    texts.map((text) => normalizeText(text ?? '')).join('\n');
 
-/** Returns a Map from each `getKey(item)` to the items that have it, in their order. */
-export const groupByKey = (items, getKey) => {
-    const groups = new Map();
-    for (const item of items) {
-        const key = getKey(item);
-        if (!groups.has(key)) {
-            groups.set(key, []);
-        }
-        groups.get(key).push(item);
-    }
-    return groups;
-};
-
-/** Returns `(text) => items` whose `fieldName` matches that text. */
+/** Returns `(text) => items` whose `fieldName` equals that text, or else has its match key. */
 export const createLookup = (items, fieldName) => {
     const groups = groupByKey(items, (item) => buildMatchKey(item[fieldName]));
-    return (text) => (text && groups.get(buildMatchKey(text))) || [];
+    const exactGroups = groupByField(items, fieldName);
+    return (text) => (text && (exactGroups.get(text) ?? groups.get(buildMatchKey(text)))) || [];
 };
 
 export const joinTexts = (texts, separator) => texts.filter(Boolean).join(separator) || undefined;
@@ -57,7 +44,7 @@ export const chooseSkippedRows = (rows, report) => {
 /** Orders `records` so that each follows the one in its `parentField`. It omits those in or under a cycle. */
 export const sortParentsFirst = (records, parentField) => {
     const ids = new Set(records.map(({ id }) => id));
-    const childrenByParentId = groupByKey(records, (record) => record[parentField]);
+    const childrenByParentId = groupByField(records, parentField);
     const sortedRecords = records.filter((record) => !ids.has(record[parentField]));
     for (let index = 0; index < sortedRecords.length; index += 1) {
         childrenByParentId

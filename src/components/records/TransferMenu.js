@@ -32,7 +32,7 @@ const TransferMenu = ({ resourceName, query }) => {
         ...(RELATED_TABLE_NAMES[resourceName] ?? []).map((tableName) => buildExportItem(tableName)),
     ];
     return importItem ? (
-        <OverflowMenu icon="file-swap-outline" label="Import or export" items={items} />
+        <OverflowMenu icon="swap-vertical" label="Import or export" items={items} />
     ) : (
         <OverflowMenu icon="export-variant" label="Export" items={items} />
     );

@@ -5,6 +5,7 @@ import { v7 as createId } from 'uuid';
 
 import { omitFields, pickFields } from '@firmstead/domain/objects';
 import { HttpError } from '../../errors.js';
+import { describeError } from '../../logging.js';
 import { addImportEvent } from '../audit/auditEvents.js';
 import { IMPORTERS } from './importers.service.js';
 import { analyzeTables, findPreviousImport, insertImport } from './imports.repository.js';
@@ -88,10 +89,15 @@ export const runImport = async (context, preparedImport) => {
     return { ...omitFields(result, ['columns', 'previewRows']), importedCount };
 };
 
-/** Until autovacuum runs, lists would be planned for the table sizes before a large import. */
-export const refreshStatistics = async (context, resourceName, result) => {
+/**
+ * Until autovacuum runs, lists would be planned for the table sizes before a large import.
+ * The response does not wait for this.
+ */
+export const refreshStatistics = (context, resourceName, result) => {
     if (result.rowCount >= MIN_ROW_COUNT_TO_ANALYZE) {
-        await analyzeTables(context, IMPORTERS[resourceName].tableNames);
+        analyzeTables(context, IMPORTERS[resourceName].tableNames).catch((error) =>
+            context.logger.warn(describeError(error), 'ANALYZE failed'),
+        );
     }
     return result;
 };

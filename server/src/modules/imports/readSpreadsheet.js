@@ -19,6 +19,8 @@ const SAMPLE_BYTES = 128 * 1024;
 const MAX_INFLATED_BYTES = 150 * 1024 * 1024;
 // The exact limit applies later, once titles and totals are left out.
 const MAX_SHEET_ROW_COUNT = MAX_IMPORT_ROW_COUNT + 1_000;
+// A row that only draws a line, such as "-----", counts as empty.
+const EMPTY_OR_RULE_PATTERN = /^([-=_*`]{3,})?$/;
 const EXCEL_SIGNIFICANT_DIGITS = 15;
 
 const createFileError = (message, userMessage) =>
@@ -37,7 +39,7 @@ const convertCell = (cell) => {
 
 const convertRow = (cells, index) => ({ rowNumber: index + 1, cells: cells.map(convertCell) });
 
-const isRowFilled = ({ cells }) => cells.some((cell) => cell !== '');
+const isRowFilled = ({ cells }) => cells.some((cell) => !EMPTY_OR_RULE_PATTERN.test(cell));
 
 const convertRows = (cellRows) => cellRows.map(convertRow).filter(isRowFilled);
 

@@ -34,6 +34,10 @@ test.each([
     ]);
 });
 
+test('omits a row that only draws a line', async () => {
+    expect(await readCells('Name\n-----\nAnn')).toEqual([['Name'], ['Ann']]);
+});
+
 test("reads a workbook's dates and numbers", async () => {
     const workbook = buildWorkbook([['Ann', new Date('2026-03-04'), 100.1 - 100]]);
 
