@@ -10,13 +10,19 @@ export class ContentResponse {
     }
 }
 
+const ignoreClientDisconnect = (error) => {
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+        throw error;
+    }
+};
+
 const sendContent = async (response, { contentType, content, fileName }) => {
     if (fileName) {
         response.attachment(fileName);
     }
     response.type(contentType);
     if (content instanceof Readable) {
-        await pipeline(content, response);
+        await pipeline(content, response).catch(ignoreClientDisconnect);
     } else {
         response.send(content);
     }

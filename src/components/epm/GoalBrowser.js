@@ -12,6 +12,7 @@ import { useRecordSelection } from '../../hooks/useRecordSelection';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import ListControls from '../records/ListControls';
 import RecordPanes from '../records/RecordPanes';
+import TransferMenu from '../records/TransferMenu';
 import EmptyListMessage from '../ui/EmptyListMessage';
 import ListPane from '../ui/ListPane';
 import LoadBoundary from '../ui/LoadBoundary';
@@ -90,14 +91,21 @@ const GoalBrowser = ({ title, ownerId, emptyHint }) => {
         <ScreenLayout
             title={isDetailOnly ? goalResource.label : title}
             actions={
-                canCreate &&
                 !isDetailOnly && (
-                    <ToolbarAction
-                        icon="plus"
-                        label="Add goal"
-                        variant={selectedId ? 'secondary' : 'primary'}
-                        onPress={addGoal}
-                    />
+                    <>
+                        <TransferMenu
+                            resourceName="goals"
+                            query={{ ownerId, status: view.status, search }}
+                        />
+                        {canCreate && (
+                            <ToolbarAction
+                                icon="plus"
+                                label="Add goal"
+                                variant={selectedId ? 'secondary' : 'primary'}
+                                onPress={addGoal}
+                            />
+                        )}
+                    </>
                 )
             }
             onBack={selection.canCloseDetail ? selection.closeDetail : undefined}
