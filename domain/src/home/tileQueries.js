@@ -1,6 +1,5 @@
-// The lists whose totals are Home's tiles.
+// The lists behind the Home tiles that the server totals and that a pending write can change.
 import { OPEN_DEAL_STAGES } from '../crm/deals.js';
 
-export const CASH_ACCOUNTS_QUERY = { isCash: true };
 export const OPEN_DEALS_QUERY = { stage: OPEN_DEAL_STAGES };
 export const ACTIVE_EMPLOYEES_QUERY = { status: ['active'] };

@@ -1,5 +1,5 @@
-// Each resource's `listRecords` and `getRecord`, as its own routes use them. Exports and history read
-// through these, so they show a member no more than those routes do.
+// Each resource's `listRecords`, `getListTotals` and `getRecord`, as its own routes use them. Exports,
+// history and Home read through these, so they show a member no more than those routes do.
 import { accountRepository } from './accounting/accounts.repository.js';
 import { budgetRepository } from './accounting/budgets.repository.js';
 import { creditNoteRepository } from './accounting/creditNotes.repository.js';
@@ -12,6 +12,7 @@ import { contactRepository } from './crm/contacts.repository.js';
 import { customerRepository } from './crm/customers.repository.js';
 import { dealRepository } from './crm/deals.repository.js';
 import { interactionRepository } from './crm/interactions.repository.js';
+import { goalRepository } from './epm/goals.repository.js';
 import { getGoal, listGoals } from './epm/goals.service.js';
 import { strategyRepository } from './epm/strategies.repository.js';
 import { attendanceRepository, listShifts } from './hr/attendance.repository.js';
@@ -38,7 +39,7 @@ export const RECORD_READERS = {
     budgets: budgetRepository,
     obligations: obligationRepository,
     employees: employeeRepository,
-    attendance: { listRecords: listShifts, getRecord: attendanceRepository.getRecord },
+    attendance: { ...attendanceRepository, listRecords: listShifts },
     holidays: holidayRepository,
     'leave-types': leaveTypeRepository,
     'leave-requests': leaveRequestRepository,
@@ -53,6 +54,6 @@ export const RECORD_READERS = {
     candidates: candidateRepository,
     courses: courseRepository,
     assignments: assignmentRepository,
-    goals: { listRecords: listGoals, getRecord: getGoal },
+    goals: { ...goalRepository, listRecords: listGoals, getRecord: getGoal },
     strategies: strategyRepository,
 };

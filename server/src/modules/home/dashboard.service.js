@@ -1,20 +1,17 @@
 // Home's KPI tiles. A member gets only the tiles whose records their role may read.
 import { countGoalsOnTrack, evaluateGoals } from '@firmstead/domain/epm/goalProgress';
-import {
-    ACTIVE_EMPLOYEES_QUERY,
-    CASH_ACCOUNTS_QUERY,
-    OPEN_DEALS_QUERY,
-} from '@firmstead/domain/home/tileQueries';
+import { ACTIVE_EMPLOYEES_QUERY, OPEN_DEALS_QUERY } from '@firmstead/domain/home/tileQueries';
+import { sumField } from '@firmstead/domain/objects';
 import { hasRolePermission } from '@firmstead/domain/permissions';
-import { accountRepository } from '../accounting/accounts.repository.js';
+import { findCashAccounts } from '../accounting/accounts.repository.js';
 import { dealRepository } from '../crm/deals.repository.js';
 import { findGoalMeasures } from '../epm/goals.repository.js';
 import { employeeRepository } from '../hr/employees.repository.js';
 import { countClockedInEmployees } from './dashboard.repository.js';
 
 const loadCashFigures = async (context) => {
-    const totals = await accountRepository.getListTotals(context, CASH_ACCOUNTS_QUERY, 'balance');
-    return { cashBalance: totals.amount, cashAccountCount: totals.count };
+    const accounts = await findCashAccounts(context);
+    return { cashBalance: sumField(accounts, 'balance'), cashAccountCount: accounts.length };
 };
 
 const loadDealFigures = async (context) => {

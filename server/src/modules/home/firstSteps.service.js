@@ -2,7 +2,7 @@
 import { countDaysBetween } from '@firmstead/domain/dates';
 import { hasRolePermission } from '@firmstead/domain/permissions';
 import { getLocalDate } from '@firmstead/domain/timeZones';
-import { LIST_REPOSITORIES } from './listRepositories.js';
+import { RECORD_READERS } from '../recordReaders.js';
 
 // Steps expire, so that a module that the organization does not use stops appearing on Home.
 const NEW_ORGANIZATION_DAY_COUNT = 30;
@@ -19,7 +19,7 @@ const FIRST_STEPS = [
 
 const isStepOpen = async (context, { resourceName, initialCount = 0 }) =>
     hasRolePermission(context.membership, `${resourceName}.create`) &&
-    (await LIST_REPOSITORIES[resourceName].getListTotals(context, {})).count <= initialCount;
+    (await RECORD_READERS[resourceName].getListTotals(context, {})).count <= initialCount;
 
 export const listFirstSteps = async (context) => {
     const { createdAt, timeZone } = context.organization;

@@ -2,7 +2,7 @@
 import { listAllowedWaitingItems } from '@firmstead/domain/home/waitingItems';
 import { MAX_PAGE_SIZE } from '@firmstead/domain/limits';
 import { hasOtherManager } from '../hr/managers.repository.js';
-import { LIST_REPOSITORIES } from './listRepositories.js';
+import { RECORD_READERS } from '../recordReaders.js';
 
 const findIdsForOtherManager = async (context, repository, query) => {
     const { employeeId } = context.membership;
@@ -19,7 +19,7 @@ const findFirstRecord = async (context, repository, query, excludedIds) => {
 };
 
 const summarizeItem = async (context, item) => {
-    const repository = LIST_REPOSITORIES[item.resourceName];
+    const repository = RECORD_READERS[item.resourceName];
     const query = item.buildQuery({
         today: context.today,
         employeeId: context.membership.employeeId,
