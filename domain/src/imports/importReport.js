@@ -3,11 +3,18 @@ import { RuleViolationError } from '../errors.js';
 
 const MAX_LISTED_MESSAGE_COUNT = 1_000;
 const MAX_QUOTED_LENGTH = 60;
+// A response is stored for replays, and PostgreSQL rejects NUL and an unpaired surrogate.
+const UNSTORABLE_CHARACTERS_PATTERN = /[\0\ud800-\udfff]/gu;
 
 export const truncateCell = (cell) => {
     const characters = [...String(cell).slice(0, MAX_QUOTED_LENGTH * 4)];
     const suffix = characters.length > MAX_QUOTED_LENGTH ? '…' : '';
-    return characters.slice(0, MAX_QUOTED_LENGTH).join('').replace(/\0/g, '') + suffix;
+    return (
+        characters
+            .slice(0, MAX_QUOTED_LENGTH)
+            .join('')
+            .replace(UNSTORABLE_CHARACTERS_PATTERN, '�') + suffix
+    );
 };
 
 export const quoteCell = (cell) => `“${truncateCell(cell)}”`;
