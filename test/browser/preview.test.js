@@ -53,7 +53,7 @@ describe('the deals board under touch', () => {
 
     const openBoard = async (viewport) => {
         const page = await openPage('sales', viewport);
-        await page.getByRole('button', { name: /^Open deals/ }).click();
+        await page.getByRole('button', { name: /^Deals/ }).click();
         return page;
     };
 
