@@ -52,3 +52,11 @@ export const dropDatabase = (databaseUrl) =>
         databaseUrl,
         `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
     );
+
+/** `sourceUrl` must have no open connection. */
+export const copyDatabase = (sourceUrl, targetUrl) =>
+    runMaintenanceQuery(
+        targetUrl,
+        `CREATE DATABASE ${pg.escapeIdentifier(getDatabaseName(targetUrl))}
+        TEMPLATE ${pg.escapeIdentifier(getDatabaseName(sourceUrl))} STRATEGY FILE_COPY`,
+    );
