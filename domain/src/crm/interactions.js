@@ -18,7 +18,7 @@ export const interactionResource = defineResource({
         at: timestampSchema.optional(),
         summary: richTextSchema,
     },
-    readOnlyFields: ['userId', 'userName'],
+    readOnlyFields: ['userId', 'userName', 'customerName'],
     filters: {
         customerId: filterById('customerId'),
         type: filterByEnum('type', Object.keys(INTERACTION_TYPE_LABELS)),

@@ -42,9 +42,13 @@ export const getSystemAccountIds = async (context) => {
     return Object.fromEntries(rows.map((row) => [row.systemRole, row.id]));
 };
 
-/** Whether a journal line, an invoice or a budget refers to `id`, which is a value or a column. */
+/**
+ * Whether a journal line, an invoice or a budget refers to `id`, which is a value or a column.
+ * ORDER BY selects the index; with EXISTS, each unused account would scan every journal line.
+ */
 export const buildAccountUsageCondition = (orgId, id) => sql`(
-    EXISTS (SELECT FROM journal_lines WHERE org_id = ${orgId} AND account_id = ${id})
+    (SELECT TRUE FROM journal_lines WHERE org_id = ${orgId} AND account_id = ${id}
+        ORDER BY posted_date, entry_id, line_index LIMIT 1) IS NOT NULL
     OR EXISTS (SELECT FROM budgets WHERE org_id = ${orgId} AND account_id = ${id})
     OR EXISTS (SELECT FROM invoices WHERE org_id = ${orgId} AND income_account_id = ${id}))`;
 

@@ -62,6 +62,13 @@ describe('tables', () => {
         expect(await readExportRows(admin, 'customers')).toMatchObject([{ Customer: "'=1+1" }]);
     });
 
+    test("names an interaction's customer", async () => {
+        const { id: customerId } = await createCustomer(admin, { name: 'Acme' });
+        await admin.post('/interactions', { customerId, type: 'call', summary: 'Called' });
+
+        expect(await readExportRows(admin, 'interactions')).toMatchObject([{ Customer: 'Acme' }]);
+    });
+
     test('writes rich text as plain text', async () => {
         const { id: customerId } = await createCustomer(admin);
         await admin.post('/interactions', {
