@@ -1,0 +1,29 @@
+// SIMULATION_SEED_COUNT and SIMULATION_FIRST_SEED choose the seeds. A test's title names its seed.
+import { setUpServerProcesses } from '../support/serverProcesses';
+import { setUpTestApi } from '../support/testApi';
+import { findViolations } from './findViolations';
+import { runSimulation } from './runSimulation';
+
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 8);
+const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
+
+// This API only creates and inspects each firm. The tablets talk to the two processes.
+const api = setUpTestApi();
+const startServer = setUpServerProcesses();
+let servers;
+
+beforeAll(async () => {
+    servers = await Promise.all([startServer(), startServer()]);
+});
+
+const takeServerErrors = () =>
+    servers
+        .flatMap(({ logEntries }) => logEntries.splice(0))
+        .filter(({ msg }) => msg === 'request failed');
+
+test.each(SEEDS)('every invariant holds with seed %i', async (seed) => {
+    const violations = await runSimulation({ api, servers, seed }, findViolations);
+
+    expect({ ...violations, serverErrors: takeServerErrors() }).toEqual({ serverErrors: [] });
+});
