@@ -24,6 +24,8 @@ CREATE TABLE attendance (
     clock_out timestamptz CHECK (clock_out >= clock_in),
     on_site text NOT NULL CHECK (on_site IN ('yes', 'no', 'unknown')),
     correction_reason text,
+    -- When the employee's own clock-in or clock-out arrived, if that was long after its stated time.
+    received_late_at timestamptz,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, employee_id) REFERENCES employees

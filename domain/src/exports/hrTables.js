@@ -43,6 +43,7 @@ export const HR_TABLES = [
             buildTimeColumn('Clock in', 'clockIn'),
             buildTimeColumn('Clock out', 'clockOut'),
             buildEnumColumn('On site', 'onSite'),
+            buildTimeColumn('Received late', 'receivedLateAt'),
             buildColumn('Correction reason', 'correctionReason'),
             ...buildIdColumns('employeeId'),
         ],

@@ -25,7 +25,7 @@ export const attendanceResource = defineResource({
     updateOnlyFields: { correctionReason: textSchema },
     defaults: { onSite: 'unknown' },
     immutableFields: ['employeeId'],
-    readOnlyFields: ['date', 'employeeName', 'isClockOutMissed'],
+    readOnlyFields: ['date', 'employeeName', 'isClockOutMissed', 'receivedLateAt'],
     filters: {
         employeeId: filterById('employeeId'),
         employeeIds: { field: 'employeeId', operator: 'isOneOf', schema: employeeIdsSchema },

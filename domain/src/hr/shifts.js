@@ -11,12 +11,21 @@ export const MAX_SHIFT_HOURS = 24;
 // Allows for a device clock that is wrong, and for recording today's shift before it ends.
 const MAX_HOURS_AHEAD = 12;
 
+// Allows for a slow connection, and for a device clock that is slightly behind.
+const MAX_PUNCTUAL_DELAY_MINUTES = 15;
+
 const calculateElapsedMs = (start, end) => new Date(end) - new Date(start);
 
 const calculateElapsedHours = (start, end) => calculateElapsedMs(start, end) / millisecondsInHour;
 
 export const calculateElapsedMinutes = (start, end) =>
     Math.max(0, Math.round(calculateElapsedMs(start, end) / millisecondsInMinute));
+
+/** Whether `clockIn` or `clockOut` reaches the server too late for its clock to confirm them. */
+export const isReceivedLate = ({ clockIn, clockOut }, now) =>
+    [clockIn, clockOut].some(
+        (time) => time && calculateElapsedMinutes(time, now) > MAX_PUNCTUAL_DELAY_MINUTES,
+    );
 
 /** A shift without a clock-out counts no time. */
 export const sumWorkedMinutes = (shifts) =>

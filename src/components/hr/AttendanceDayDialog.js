@@ -8,7 +8,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useHistoryMenuItem } from '../../hooks/useTransferMenuItems';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate, formatPastInstant } from '../../utils/dateFormat';
 import DialogLayout from '../ui/DialogLayout';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
@@ -19,7 +19,7 @@ import { getShiftsStatus } from './statuses';
 
 const ShiftRow = ({ shift, onCorrect, onClose }) => {
     const { clock } = useDevice();
-    const { timeZone } = useSession();
+    const { timeZone, today } = useSession();
     const deleteItem = useDeleteMenuItem('attendance', shift, onClose);
     const historyItem = useHistoryMenuItem('attendance', shift);
     const openHistory = () => {
@@ -28,6 +28,8 @@ const ShiftRow = ({ shift, onCorrect, onClose }) => {
     };
     const details = [
         shift.clockOut && formatDuration(sumWorkedMinutes([shift])),
+        shift.receivedLateAt &&
+            `Sent late: received ${formatPastInstant(shift.receivedLateAt, { timeZone, today })}`,
         shift.correctionReason && `Corrected: ${shift.correctionReason}`,
     ];
     return (

@@ -4,6 +4,8 @@ import { formatShortDate } from '../../utils/dateFormat';
 
 export const MISSED_CLOCK_OUT_STATUS = { label: 'No clock-out', tone: 'danger' };
 
+const RECEIVED_LATE_STATUS = { label: 'Sent late', tone: 'warning' };
+
 const ON_SITE_STATUSES = {
     yes: { label: 'On site', tone: 'success' },
     no: { label: 'Off site', tone: 'info' },
@@ -39,6 +41,13 @@ export const getShiftsStatus = (shifts, now) =>
         ? MISSED_CLOCK_OUT_STATUS
         : ON_SITE_STATUSES[shifts[0].onSite];
 
+/** In a manager's view, a time that arrived late also outranks the place. */
+const getPresentDayStatus = (shifts, now) => {
+    const status = getShiftsStatus(shifts, now);
+    const hasLateShift = shifts.some(({ receivedLateAt }) => receivedLateAt);
+    return hasLateShift && status !== MISSED_CLOCK_OUT_STATUS ? RECEIVED_LATE_STATUS : status;
+};
+
 export const getLeaveStatus = (request) => LEAVE_STATUSES[request.status];
 
 export const getReviewStatus = (review) => REVIEW_STATUSES[review.status];
@@ -47,7 +56,7 @@ export const getReviewStatus = (review) => REVIEW_STATUSES[review.status];
 export const getDayStatus = ({ status, shifts, holiday }, now) => {
     switch (status) {
         case 'present':
-            return getShiftsStatus(shifts, now);
+            return getPresentDayStatus(shifts, now);
         case 'on_leave':
             return { label: 'On leave', tone: 'violet' };
         case 'holiday':

@@ -15,7 +15,7 @@ export const attendanceRepository = createRepository({
     resource: attendanceResource,
     tableName: 'attendance',
     buildColumns: (context) => sql`
-        employee_id, date, clock_in, clock_out, on_site, correction_reason,
+        employee_id, date, clock_in, clock_out, on_site, correction_reason, received_late_at,
         ${buildMissedClockOutCondition(context)} AS is_clock_out_missed,
         ${buildEmployeeName('attendance')} AS employee_name`,
     buildSearchCondition: buildEmployeeSearchCondition,

@@ -4,6 +4,7 @@ import {
     assertNoShiftOverlap,
     assertValidShiftTimes,
     isPlainClockOut,
+    isReceivedLate,
 } from '@firmstead/domain/hr/shifts';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import {
@@ -39,6 +40,12 @@ const assertCorrectionAllowed = (context, { correctionReason }) => {
     }
 };
 
+/** The server cannot tell an offline tap from a backdated one, so it marks both for HR. */
+const buildLateMark = ({ membership, now }, employee, times) =>
+    employee.id === membership.employeeId && isReceivedLate(times, now)
+        ? { receivedLateAt: now.toISOString() }
+        : {};
+
 export const createShift = async (context, input) => {
     const employee = await getTargetEmployee(context, input, 'attendance.create');
     const clockIn = input.clockIn ?? context.now.toISOString();
@@ -51,7 +58,10 @@ export const createShift = async (context, input) => {
             clockOut: 'Ask HR to record a shift this long.',
         });
     }
-    return attendanceRepository.insertRecord(context, shift);
+    return attendanceRepository.insertRecord(context, {
+        ...shift,
+        ...buildLateMark(context, employee, shift),
+    });
 };
 
 export const updateShift = async (context, shift, input) => {
@@ -67,7 +77,11 @@ export const updateShift = async (context, shift, input) => {
         ? getLocalDate(changes.clockIn, context.organization.timeZone)
         : shift.date;
     await assertShiftAllowed(context, { ...shift, ...changes, date }, employee);
-    return attendanceRepository.updateRecord(context, shift, { ...changes, date });
+    return attendanceRepository.updateRecord(context, shift, {
+        ...changes,
+        date,
+        ...buildLateMark(context, employee, changes),
+    });
 };
 
 export const getTimesheet = async (context, period) => ({

@@ -185,3 +185,36 @@ describe('the timesheet', () => {
         ).toBe(422);
     });
 });
+
+describe('receivedLateAt', () => {
+    const RECEIPT_TIME = expect.stringMatching(/^2027-01-08T04:0/);
+
+    test.each([
+        ['09:50', null],
+        ['09:00', RECEIPT_TIME],
+    ])('of a member’s own clock-in for %s that arrives at 10:00', async (time, expected) => {
+        const shift = await createShift(member, { clockIn: `2027-01-08T${time}:00+06:00` });
+
+        expect(shift.receivedLateAt).toEqual(expected);
+    });
+
+    test('is null for a past shift that a manager records', async () => {
+        const shift = await createShift(admin, {
+            employeeId: member.employee.id,
+            ...buildThursdayShift('09:00'),
+        });
+
+        expect(shift.receivedLateAt).toBeNull();
+    });
+
+    test('is set by a member’s backdated clock-out', async () => {
+        const shift = await createShift(admin, {
+            employeeId: member.employee.id,
+            ...buildThursdayShift('09:00'),
+        });
+
+        const response = await updateShift(member, shift, { clockOut: buildThursdayTime('20:00') });
+
+        expect(response.body.receivedLateAt).toEqual(RECEIPT_TIME);
+    });
+});
