@@ -3,6 +3,7 @@ const BABEL_PLUGINS = ['babel-plugin-transform-import-meta'];
 
 // Jest loads CommonJS only, so packages that ship ES modules, JSX or Flow pass through Babel.
 const ES_MODULE_PACKAGES = [
+    '@apidevtools',
     '@borewit/text-codec',
     '@tokenizer',
     'file-type',

@@ -10,10 +10,11 @@ import { healthRoutes } from './modules/health/health.routes.js';
 import { homeRoutes } from './modules/home/home.routes.js';
 import { hrRoutes } from './modules/hr/hr.routes.js';
 import { importRoutes } from './modules/imports/imports.routes.js';
+import { createOpenApiRoute } from './modules/openapi/openApi.routes.js';
 import { organizationRoutes } from './modules/organization/organization.routes.js';
 import { talentRoutes } from './modules/talent/talent.routes.js';
 
-export const routes = [
+const moduleRoutes = [
     ...healthRoutes,
     ...authRoutes,
     ...organizationRoutes,
@@ -28,3 +29,5 @@ export const routes = [
     ...exportRoutes,
     ...auditRoutes,
 ];
+
+export const routes = [...moduleRoutes, createOpenApiRoute(moduleRoutes)];

@@ -2,6 +2,7 @@ import { EVERYONE, MEMBERS, SIGNED_IN_USERS } from './callers.js';
 
 export const organizationAccess = {
     'GET /health': EVERYONE,
+    'GET /openapi.json': EVERYONE,
     'POST /auth/magic': EVERYONE,
     'GET /auth/link': EVERYONE,
     'POST /auth/verify': EVERYONE,

@@ -58,6 +58,7 @@ export const authRoutes = [
         permission: SIGNED_IN,
         allowsExpiredToken: true,
         handle: endSession,
+        status: 204,
     },
     { method: 'GET', path: '/me', permission: SIGNED_IN, handle: (context) => context.user },
     {
@@ -82,5 +83,6 @@ export const authRoutes = [
         schema: accountDeletionSchema,
         prepare: confirmIdentity,
         handle: deleteAccount,
+        status: 204,
     },
 ];
