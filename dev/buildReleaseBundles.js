@@ -1,6 +1,10 @@
-// `npm run bundle`: builds each platform's release bundle into build/ and compiles it with hermesc.
+// `npm run bundle`: builds each platform's release bundle into build/, checks that it holds no
+// development code, and compiles it with hermesc.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { relative } from 'node:path';
+
+import { findDevelopmentMarkers } from './developmentMarkers.js';
 
 const OUTPUT_DIRECTORY = 'build';
 const HERMESC_DIRECTORIES = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' };
@@ -8,6 +12,17 @@ const HERMESC_PATH = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORIES
 
 const runProgram = (path, programArguments) =>
     execFileSync(path, programArguments, { stdio: ['ignore', 'ignore', 'inherit'] });
+
+const assertNoDevelopmentCode = (bundlePath) => {
+    const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+    const markers = findDevelopmentMarkers({
+        paths: sources.map((source) => relative('.', source)),
+        code: readFileSync(bundlePath, 'utf8'),
+    });
+    if (markers.length > 0) {
+        throw new Error(`${bundlePath} contains development code: ${markers.join(', ')}`);
+    }
+};
 
 const buildBundle = (platform) => {
     const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.bundle`;
@@ -23,6 +38,7 @@ const buildBundle = (platform) => {
         `--assets-dest=${OUTPUT_DIRECTORY}/${platform}-assets`,
         `--sourcemap-output=${bundlePath}.map`,
     ]);
+    assertNoDevelopmentCode(bundlePath);
     // The flags of React Native's release builds.
     runProgram(HERMESC_PATH, [
         '-w',

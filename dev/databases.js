@@ -30,8 +30,7 @@ const runMaintenanceQuery = async (databaseUrl, text, values) => {
     }
 };
 
-/** Creates the database if it is missing, and migrates it. */
-export const prepareDatabase = async (databaseUrl) => {
+export const createMissingDatabase = async (databaseUrl) => {
     const name = getDatabaseName(databaseUrl);
     const { rowCount } = await runMaintenanceQuery(
         databaseUrl,
@@ -44,6 +43,10 @@ export const prepareDatabase = async (databaseUrl) => {
             `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
         );
     }
+};
+
+export const prepareDatabase = async (databaseUrl) => {
+    await createMissingDatabase(databaseUrl);
     await migrateDatabase(databaseUrl);
 };
 

@@ -1,26 +1,13 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
-
+import { setUpSmtpServer } from '../../test/support/smtpServer.js';
 import { createSmtpMailer } from './smtpMailer.js';
 
+const mailbox = setUpSmtpServer();
+
 const deliverMail = async (mail) => {
-    const delivery = {};
-    const smtpServer = new SMTPServer({
-        disabledCommands: ['AUTH', 'STARTTLS'],
-        disableReverseLookup: true,
-        onData: async (stream, session, acceptMail) => {
-            delivery.recipients = session.envelope.rcptTo.map(({ address }) => address);
-            delivery.source = await text(stream);
-            acceptMail();
-        },
-    });
-    const listener = smtpServer.listen(0, '127.0.0.1');
-    await once(listener, 'listening');
-    const smtpUrl = `smtp://127.0.0.1:${listener.address().port}`;
-    await createSmtpMailer({ smtpUrl, mailFrom: 'mail@firmstead.example' }).sendMail(mail);
-    await new Promise((resolve) => smtpServer.close(resolve));
-    return delivery;
+    await createSmtpMailer({ smtpUrl: mailbox.url, mailFrom: 'mail@firmstead.example' }).sendMail(
+        mail,
+    );
+    return mailbox.deliveries.at(-1);
 };
 
 test('delivers a mail over SMTP', async () => {

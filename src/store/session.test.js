@@ -13,7 +13,7 @@ import {
     NO_RETRIES,
 } from '../../test/support/storeFixture';
 import { setUpTestApi } from '../../test/support/testApi';
-import { waitUntil } from '../../test/support/testStore';
+import { waitUntil } from '../../test/support/waitUntil';
 import { ignoreRequestError } from '../services/RequestError';
 import { loadListPage } from './reads.thunks';
 import { signInWithPassword, signOutUser } from './session.thunks';

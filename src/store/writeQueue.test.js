@@ -9,7 +9,7 @@ import {
 } from '../../test/support/storeFixture';
 import { setUpTestApi } from '../../test/support/testApi';
 import { emitAppState } from '../../test/support/testDevice';
-import { waitUntil } from '../../test/support/testStore';
+import { waitUntil } from '../../test/support/waitUntil';
 import {
     createRecord,
     deleteRecord,

@@ -12,7 +12,8 @@ import {
 } from '../support/testApp';
 import { createTestCrashReporter } from '../support/testCrashReporter';
 import { createTestDevice } from '../support/testDevice';
-import { storeSession, waitUntil } from '../support/testStore';
+import { storeSession } from '../support/testStore';
+import { waitUntil } from '../support/waitUntil';
 
 const CUSTOMER_FIELDS = {
     name: 'Lakeview Clinic',

@@ -20,7 +20,7 @@ import {
     TEST_PASSWORD,
 } from '../support/clients';
 import { createLinkedMember, requestLeave } from '../support/hr';
-import { waitUntil } from '../support/testStore';
+import { waitUntil } from '../support/waitUntil';
 import { createSimulatedTablet } from './createSimulatedTablet';
 import { SIMULATED_RESOURCES, STEPS } from './steps';
 

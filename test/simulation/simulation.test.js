@@ -17,6 +17,9 @@ beforeAll(async () => {
     servers = await Promise.all([startServer(), startServer()]);
 });
 
+// The recorded calls of React Native's mocks would keep every store in memory.
+afterEach(() => jest.clearAllMocks());
+
 const takeServerErrors = () =>
     servers
         .flatMap(({ logEntries }) => logEntries.splice(0))

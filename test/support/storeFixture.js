@@ -5,7 +5,8 @@ import { selectFailedWrites, selectPendingWrites } from '../../src/store/writeQu
 import { createRecord, updateRecord } from '../../src/store/writes.thunks';
 import { readBody } from './clients';
 import { createTestDevice } from './testDevice';
-import { closeStore, openStore, storeSession, waitUntil } from './testStore';
+import { closeStore, openStore, storeSession } from './testStore';
+import { waitUntil } from './waitUntil';
 
 export const FAST_RETRIES = { minRetryDelayMs: 1, maxRetryDelayMs: 4 };
 export const NO_RETRIES = { minRetryDelayMs: 3_600_000 };

@@ -20,9 +20,9 @@ const createFakeMailer = () => {
 };
 
 /** Call once at the top of a test file. It registers the hooks that start and stop the API. */
-export const setUpTestApi = () => {
+export const setUpTestApi = (databaseUrl = process.env.TEST_DATABASE_URL) => {
     const logger = pino({ level: 'error' });
-    const database = createDatabase(process.env.TEST_DATABASE_URL, logger);
+    const database = createDatabase(databaseUrl, logger);
     const mailer = createFakeMailer();
     const config = { publicUrl: 'https://firmstead.example', trustedProxyCount: 0 };
     let clockOffsetMs = 0;

@@ -1,13 +1,8 @@
 // The app's store without its screens.
-import { setTimeout as delay } from 'node:timers/promises';
-
 import { createAppStore } from '../../src/store/createAppStore';
 import { loadMemberships } from '../../src/store/requests.thunks';
 import { setOrgId, startSession } from '../../src/store/session.slice';
 import { startSync } from '../../src/store/sync.thunks';
-
-const WAIT_TIMEOUT_MS = 100_000;
-const POLL_INTERVAL_MS = 10;
 
 const ignoreCall = () => {};
 
@@ -48,14 +43,4 @@ export const openStore = async (device) => {
         Object.assign(keychain, { writeTokens: ignoreCall, clearTokens: ignoreCall });
     });
     return store;
-};
-
-export const waitUntil = async (isConditionMet) => {
-    const deadline = Date.now() + WAIT_TIMEOUT_MS;
-    while (!(await isConditionMet())) {
-        if (Date.now() > deadline) {
-            throw new Error(`condition not met within ${WAIT_TIMEOUT_MS} ms: ${isConditionMet}`);
-        }
-        await delay(POLL_INTERVAL_MS);
-    }
 };

@@ -1,7 +1,12 @@
 import sql from 'sql-template-tag';
 
 import { createCustomer } from '../../../test/support/accounting.js';
-import { createTestOrganization, readBody } from '../../../test/support/clients.js';
+import {
+    createTestEmployee,
+    createTestOrganization,
+    readBody,
+} from '../../../test/support/clients.js';
+import { createLinkedMember } from '../../../test/support/hr.js';
 import { setUpTestApi } from '../../../test/support/testApi.js';
 import { createRouter } from './createRouter.js';
 
@@ -32,6 +37,34 @@ describe('Idempotency-Key', () => {
 
         expect(response.body.error.code).toBe('idempotency_key_reused');
     });
+
+    test('the order of a body’s keys does not matter', async () => {
+        const postBody = (body) => admin.post('/customers', body).set('Idempotency-Key', 'key');
+        const first = await postBody({ name: 'Padma', industry: 'Retail' });
+
+        const second = await postBody({ industry: 'Retail', name: 'Padma' });
+
+        expect(second.body).toEqual(first.body);
+    });
+
+    test.each([
+        ['admin', 201],
+        ['employee', 403],
+    ])(
+        'a replay of another employee’s shift by an HR member who became %s gets %i',
+        async (role, expectedStatus) => {
+            const member = await createLinkedMember(admin, { role: 'hr' });
+            const { id: employeeId } = await createTestEmployee(admin);
+            const postShift = () =>
+                member.post('/attendance', { employeeId }).set('Idempotency-Key', 'key');
+            await readBody(postShift());
+            await admin.patch(`/memberships/${member.membership.id}`, { role });
+
+            const response = await postShift();
+
+            expect(response.status).toBe(expectedStatus);
+        },
+    );
 
     test('a rejected request does not use up its key', async () => {
         await postCustomer('');

@@ -21,7 +21,7 @@ import {
     pressRadio,
     pressTab,
 } from '../../../test/support/testApp';
-import { waitUntil } from '../../../test/support/testStore';
+import { waitUntil } from '../../../test/support/waitUntil';
 
 const api = setUpTestApi();
 let fixture;

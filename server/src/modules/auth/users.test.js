@@ -49,6 +49,20 @@ describe('POST /me/password', () => {
         },
     );
 
+    test.each([
+        ['a common password', () => 'Qwertyuiop'],
+        ['the user’s e-mail address', ({ email }) => email],
+    ])('returns 422 for %s', async (description, getPassword) => {
+        const client = await createTestUser(api);
+
+        const response = await client.post('/me/password', {
+            currentPassword: TEST_PASSWORD,
+            password: getPassword(client.user),
+        });
+
+        expect(response.body.error.code).toBe('common_password');
+    });
+
     test('signs out every other device', async () => {
         const client = await createTestUser(api);
         const tokens = await readBody(
