@@ -14,6 +14,7 @@ import {
     createTestOrganization,
     readBody,
 } from '../../../../test/support/clients.js';
+import { createGoal } from '../../../../test/support/epm.js';
 import { createLinkedMember, createReview } from '../../../../test/support/hr.js';
 import {
     downloadArchive,
@@ -38,6 +39,21 @@ test('every resource has an export table', () => {
 });
 
 describe('tables', () => {
+    test('omits the title of a parent goal that the employee may not read', async () => {
+        const member = await createLinkedMember(admin);
+        const objective = await createGoal(admin, { title: 'Sell the firm' });
+        await createGoal(admin, {
+            title: 'Audit',
+            parentId: objective.id,
+            ownerId: member.employee.id,
+        });
+
+        const [row] = await readExportRows(member, 'goals');
+
+        expect(Object.values(row)).toContain('Audit');
+        expect(Object.values(row)).not.toContain('Sell the firm');
+    });
+
     test('exports every page of a list', async () => {
         await importFile(admin, 'customers', [
             'Name',
