@@ -151,10 +151,10 @@ export const createHttpService = ({
 
     const { queueRevocation, sendRevocations } = createRevocationService(keychain, sendRequest);
 
-    /** Clears the tokens, and revokes their session now or at a later sendRevocations. */
-    const revokeTokens = async () => {
+    /** Runs `changeTokens`, and revokes the previous session now or at a later sendRevocations. */
+    const leaveSession = async (changeTokens) => {
         const sessionToken = tokens?.sessionToken;
-        await clearTokens();
+        await changeTokens();
         if (sessionToken) {
             await queueRevocation(sessionToken);
             // Not awaited: signing out must not wait for the network.
@@ -163,8 +163,8 @@ export const createHttpService = ({
     };
 
     return {
-        storeTokens,
-        revokeTokens,
+        replaceTokens: (newTokens) => leaveSession(() => storeTokens(newTokens)),
+        revokeTokens: () => leaveSession(clearTokens),
         sendRevocations,
         sendPublicRequest: sendRequest,
         sendUserRequest: addAuthorization(sendRequest),

@@ -149,10 +149,19 @@ describe('a shared tablet', () => {
     );
 });
 
-describe('signing out', () => {
-    const waitUntilRevoked = ({ device }) =>
-        waitUntil(async () => (await device.keychain.readSignedOutTokens()).length === 0);
+const waitUntilRevoked = ({ device }) =>
+    waitUntil(async () => (await device.keychain.readSignedOutTokens()).length === 0);
 
+test('signing in again revokes the device’s previous session', async () => {
+    const tablet = await createStoreFixture(admin);
+
+    await signInUser(tablet, admin);
+    await waitUntilRevoked(tablet);
+
+    expect((await admin.get('/me')).status).toBe(401);
+});
+
+describe('signing out', () => {
     test('revokes the session', async () => {
         const tablet = await createStoreFixture(admin);
 

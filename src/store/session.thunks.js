@@ -12,7 +12,7 @@ const requestSession =
     (url, body, { isResettingPassword } = {}) =>
     async (dispatch, getState, { http }) => {
         const { data } = await http.sendPublicRequest({ method: 'POST', url, body });
-        await http.storeTokens(data);
+        await http.replaceTokens(data);
         dispatch(startSession({ user: data.user, isResettingPassword }));
         dispatch(resumeSync());
     };

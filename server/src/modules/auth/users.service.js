@@ -10,6 +10,7 @@ import { findUserByPassword } from './signIn.service.js';
 import { deleteUser, updatePasswordHash } from './users.repository.js';
 
 const EMAIL_VERIFICATION_LIFETIME_MINUTES = 30;
+const COMMON_PASSWORDS = new Set([...dictionary['passwords-common'], 'firmstead']);
 
 /** Requires `input.currentPassword`, unless the session has just begun with a sign-in code. */
 export const confirmIdentity = async (context, input) => {
@@ -38,7 +39,12 @@ export const confirmIdentity = async (context, input) => {
 
 const assertPasswordUncommon = ({ email }, password) => {
     const foldedPassword = password.toLowerCase();
-    if (foldedPassword === email || dictionary['passwords-common'].includes(foldedPassword)) {
+    const withoutSuffix = foldedPassword.replace(/[\d!.-]{1,5}$/, '');
+    if (
+        foldedPassword === email ||
+        COMMON_PASSWORDS.has(foldedPassword) ||
+        COMMON_PASSWORDS.has(withoutSuffix)
+    ) {
         throw new RuleViolationError(
             'common_password',
             'password is a common password or equals email',

@@ -51,6 +51,7 @@ describe('POST /me/password', () => {
 
     test.each([
         ['a common password', () => 'Qwertyuiop'],
+        ['a common password with a short suffix', () => 'Firmstead2027!'],
         ['the user’s e-mail address', ({ email }) => email],
     ])('returns 422 for %s', async (description, getPassword) => {
         const client = await createTestUser(api);

@@ -23,8 +23,9 @@ export const reviewRepository = createRepository({
         cycle_id, employee_id, comment, status, ${buildEmployeeName('reviews')} AS employee_name,
         ${buildCycleColumn(sql`name`)} AS cycle_name, ${buildCycleColumn(sql`criteria`)} AS criteria,
         ${buildCycleColumn(sql`due_date`)} AS due_date, (
-            SELECT coalesce(json_object_agg(criterion, score), '{}') FROM review_scores
-            WHERE org_id = reviews.org_id AND review_id = reviews.id
+            SELECT coalesce(json_object_agg(criterion, score
+                ORDER BY array_position(${buildCycleColumn(sql`criteria`)}, criterion)), '{}')
+            FROM review_scores WHERE org_id = reviews.org_id AND review_id = reviews.id
         ) AS scores`,
     buildSearchCondition: buildEmployeeSearchCondition,
     buildVisibilityCondition,

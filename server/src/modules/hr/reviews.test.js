@@ -171,3 +171,15 @@ describe('a submitted review', () => {
         );
     });
 });
+
+test('scores are in the order of the cycle’s criteria', async () => {
+    const { id: cycleId } = await createReviewCycle(fixture.admin, {
+        name: 'Annual',
+        criteria: ['Teamwork', 'Safety'],
+    });
+    const { id } = await createReview(fixture, { cycleId, scores: { Safety: 4, Teamwork: 3 } });
+
+    const { scores } = await readBody(fixture.admin.get(`/reviews/${id}`));
+
+    expect(Object.keys(scores)).toEqual(['Teamwork', 'Safety']);
+});
