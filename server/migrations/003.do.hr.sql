@@ -9,10 +9,15 @@ CREATE TABLE employees (
     salary bigint CHECK (salary >= 0),
     manager_id uuid,
     phone text,
+    search_name text GENERATED ALWAYS AS (fold_text(name)) STORED,
+    search_text text GENERATED ALWAYS AS (
+        fold_text(name) || E'\n' || fold_text(job_title) || E'\n' || fold_text(department)
+    ) STORED,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, manager_id) REFERENCES employees
 );
+CREATE INDEX ON employees (org_id, (fold_text(name) COLLATE "C"), id);
 
 CREATE TABLE attendance (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -114,7 +119,9 @@ CREATE TABLE reviews (
     CONSTRAINT reviews_employee_id_key UNIQUE (cycle_id, employee_id, org_id)
 );
 CREATE INDEX ON reviews (employee_id);
+CREATE INDEX ON reviews (cycle_id, org_id, status);
 CREATE INDEX ON reviews (org_id, created_at, id);
+CREATE INDEX ON reviews (org_id, created_at, id) WHERE status = 'draft';
 
 CREATE TABLE review_scores (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,

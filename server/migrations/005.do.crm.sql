@@ -11,7 +11,10 @@ CREATE TABLE customers (
     PRIMARY KEY (org_id, id)
 );
 CREATE INDEX ON customers (org_id, (fold_text(name) COLLATE "C"), id);
-CREATE INDEX ON customers USING gin (search_text gin_trgm_ops);
+CREATE INDEX ON customers (org_id, (fold_text(industry) COLLATE "C"), id);
+-- Every search reads a GIN index's whole pending list, which by default grows to 4 MB.
+CREATE INDEX ON customers USING gin (search_text gin_trgm_ops)
+    WITH (gin_pending_list_limit = 128);
 
 CREATE TABLE contacts (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -27,7 +30,8 @@ CREATE TABLE contacts (
 );
 CREATE INDEX ON contacts (customer_id);
 CREATE INDEX ON contacts (org_id, (fold_text(name) COLLATE "C"), id);
-CREATE INDEX ON contacts USING gin (search_text gin_trgm_ops);
+CREATE INDEX ON contacts USING gin (search_text gin_trgm_ops)
+    WITH (gin_pending_list_limit = 128);
 
 CREATE TABLE interactions (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -53,6 +57,8 @@ CREATE TABLE deals (
     stage text NOT NULL CHECK (stage IN ('lead', 'qualified', 'proposal', 'won', 'lost')),
     stage_changed_at timestamptz NOT NULL,
     expected_close date,
+    -- Whether an invoice that is not void refers to the deal. A trigger on invoices maintains it.
+    has_invoice boolean NOT NULL DEFAULT false,
     search_text text GENERATED ALWAYS AS (fold_text(title)) STORED,
     created_at timestamptz NOT NULL,
     PRIMARY KEY (org_id, id),
@@ -61,3 +67,6 @@ CREATE TABLE deals (
 CREATE INDEX ON deals (customer_id);
 CREATE INDEX ON deals (org_id, stage, stage_changed_at, id) INCLUDE (value);
 CREATE INDEX ON deals (org_id, stage_changed_at, id);
+CREATE INDEX ON deals (org_id, stage_changed_at, id) WHERE stage = 'won' AND NOT has_invoice;
+CREATE INDEX ON deals (org_id, (fold_text(title) COLLATE "C"), id);
+CREATE INDEX ON deals (org_id, value, id);

@@ -21,10 +21,12 @@ CREATE TABLE journal_entries (
     CHECK ((status = 'draft') = (number IS NULL))
 );
 CREATE INDEX ON journal_entries (org_id, date, id);
-CREATE INDEX ON journal_entries (org_id, source_type, date) INCLUDE (invoice_id, reversal_of);
+CREATE INDEX ON journal_entries (org_id, source_type, date) INCLUDE (invoice_id);
 CREATE INDEX ON journal_entries (source_id) WHERE source_id IS NOT NULL;
 CREATE INDEX ON journal_entries (invoice_id) WHERE invoice_id IS NOT NULL;
 CREATE UNIQUE INDEX ON journal_entries (reversal_of, org_id) WHERE reversal_of IS NOT NULL;
+CREATE INDEX ON journal_entries USING gin (search_text gin_trgm_ops)
+    WITH (gin_pending_list_limit = 128);
 
 CREATE TABLE journal_lines (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -54,6 +56,7 @@ CREATE TABLE monthly_balances (
     PRIMARY KEY (org_id, account_id, month, is_opening),
     FOREIGN KEY (org_id, account_id) REFERENCES accounts
 );
+CREATE INDEX ON monthly_balances (org_id, month);
 
 -- The cash that each non-cash account brought in per day. It depends on accounts.is_cash, so a change
 -- to that flag rebuilds the organization's rows.

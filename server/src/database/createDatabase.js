@@ -7,6 +7,9 @@ import { describeError } from '../logging.js';
 import { throwDatabaseError } from './connectionErrors.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A connection keeps the plans of its prepared statements, triggers and foreign keys. Replacing it
+// bounds their memory, and discards the plans that were made while a table was small.
+const MAX_CONNECTION_USE_COUNT = 2_000;
 const BIGINT_ARRAY_TYPE_ID = 1016;
 
 // The timeout releases the row locks of a process that hangs, or whose host is lost, mid-write.
@@ -37,17 +40,24 @@ types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 types.setTypeParser(BIGINT_ARRAY_TYPE_ID, (text) => parseTextArray(text).map(parseSafeNumber));
 
+// Several times faster than Object.fromEntries, which allocates a pair for every value.
+const buildRowObject = (keys, row) => {
+    const object = {};
+    keys.forEach((key, index) => {
+        object[key] = row[index];
+    });
+    return object;
+};
+
 /** `statement` is built with sql-template-tag, which sends every value as a parameter. */
 const createQueryRunner = (connection) => {
     const queryRows = async (statement) => {
-        const { text, values } = statement;
+        const { name, text, values } = statement;
         const result = await connection
-            .query({ text, values, rowMode: 'array' })
+            .query({ name, text, values, rowMode: 'array' })
             .catch(throwDatabaseError);
         const keys = result.fields.map((field) => camelCase(field.name));
-        return result.rows.map((row) =>
-            Object.fromEntries(keys.map((key, index) => [key, row[index]])),
-        );
+        return result.rows.map((row) => buildRowObject(keys, row));
     };
     const queryRow = async (statement) => (await queryRows(statement))[0];
     return { queryRows, queryRow };
@@ -59,6 +69,9 @@ export const createDatabase = (databaseUrl, logger) => {
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
         keepAlive: true,
         keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+        maxUses: MAX_CONNECTION_USE_COUNT,
+        // No statement here runs long enough to repay its compilation.
+        onConnect: (client) => client.query('SET jit = off'),
         types,
     });
 

@@ -55,8 +55,8 @@ export const queryTotals = (context, { resource, source, query, amountField }) =
         FROM (${source}) AS record
         WHERE ${join([sql`TRUE`, ...buildFilterConditions(resource, query)], ' AND ')}`);
 
-/** Returns the `{ items, nextCursor }` page of `query` from the rows of the `source` SELECT. */
-export const queryPage = async (context, { resource, source, query }) => {
+/** Selects the page of `query` from the rows of the `source` SELECT, and one more row. */
+export const buildPageStatement = ({ resource, source, query }) => {
     const { field, type, isDescending } = getSortOrder(resource, query);
     const sortKey = buildSortKey(buildColumn(field), type);
     const direction = raw(isDescending ? 'DESC' : 'ASC');
@@ -68,12 +68,17 @@ export const queryPage = async (context, { resource, source, query }) => {
         conditions.push(sql`(${sortKey}, id) ${comparison} (${buildSortKey(value, type)}, ${id})`);
     }
 
-    const rows = await context.database.queryRows(sql`
+    return sql`
         SELECT * FROM (${source}) AS record
         WHERE ${join([sql`TRUE`, ...conditions], ' AND ')}
         ORDER BY ${sortKey} ${direction}, id ${direction}
-        LIMIT ${query.limit + 1}`);
+        LIMIT ${query.limit + 1}`;
+};
 
+/** Returns the `{ items, nextCursor }` of buildPageStatement. */
+export const queryPage = async (context, { resource, source, query }) => {
+    const rows = await context.database.queryRows(buildPageStatement({ resource, source, query }));
+    const { field } = getSortOrder(resource, query);
     const items = rows.slice(0, query.limit);
     const lastItem = items.at(-1);
     const hasNextPage = rows.length > query.limit;

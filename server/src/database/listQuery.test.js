@@ -1,6 +1,6 @@
 import { customerResource } from '@firmstead/domain/crm/customers';
 import { queryRecords } from '@firmstead/domain/listQuery';
-import { createCustomer } from '../../../test/support/accounting.js';
+import { createCustomer, createIssuedInvoice } from '../../../test/support/accounting.js';
 import { createTestOrganization, readBody } from '../../../test/support/clients.js';
 import { setUpTestApi } from '../../../test/support/testApi.js';
 
@@ -39,6 +39,24 @@ test.each([
     ['_', ['delta_one']],
 ])('search "%s" finds %j', async (search, expectedNames) => {
     expect(await listNames({ search })).toEqual(expectedNames);
+});
+
+test('a search of two tables pages through each match once, in order', async () => {
+    const owner = await createTestOrganization(api);
+    const matchingCustomer = await createCustomer(owner, { name: 'Depot 00002' });
+    await createIssuedInvoice(owner, { total: 100, customerId: matchingCustomer.id });
+    await createIssuedInvoice(owner, { total: 200 });
+    await createIssuedInvoice(owner, { total: 300 });
+    await createIssuedInvoice(owner, { total: 400, customerId: matchingCustomer.id });
+    const query = { search: '00002', sort: 'total', limit: 2 };
+
+    const firstPage = await readBody(owner.get('/invoices', query));
+    const lastPage = await readBody(
+        owner.get('/invoices', { ...query, cursor: firstPage.nextCursor }),
+    );
+
+    expect(firstPage.items).toMatchObject([{ total: 100 }, { total: 200, number: 'INV-00002' }]);
+    expect(lastPage).toMatchObject({ items: [{ total: 400 }], nextCursor: null });
 });
 
 test.each([{ cursor: 'invalid' }, { limit: 501 }, { sort: 'address' }, { colour: 'red' }])(

@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 
 import { accountResource } from '@firmstead/domain/accounting/accounts';
 import { createRepository } from '../../database/createRepository.js';
+import { prepareStatement } from '../../database/prepareStatement.js';
 
 const CHART_COLUMNS = sql`code, name, type, parent_id, archived, system_role, is_cash, cash_flow_category`;
 
@@ -28,17 +29,21 @@ export const findChartOfAccounts = (context) =>
         ORDER BY code COLLATE "C"`);
 
 export const findAccountsByIds = (context, ids) =>
-    context.database.queryRows(sql`
+    context.database.queryRows(
+        prepareStatement(sql`
         SELECT id, ${CHART_COLUMNS} FROM accounts
-        WHERE org_id = ${context.organization.id} AND id = ANY(${ids})`);
+        WHERE org_id = ${context.organization.id} AND id = ANY(${ids})`),
+    );
 
 export const findCashAccounts = (context) => accountRepository.findRecords(context, sql`is_cash`);
 
 /** Returns an object from each systemRole to its account's id. */
 export const getSystemAccountIds = async (context) => {
-    const rows = await context.database.queryRows(sql`
+    const rows = await context.database.queryRows(
+        prepareStatement(sql`
         SELECT system_role, id FROM accounts
-        WHERE org_id = ${context.organization.id} AND system_role IS NOT NULL`);
+        WHERE org_id = ${context.organization.id} AND system_role IS NOT NULL`),
+    );
     return Object.fromEntries(rows.map((row) => [row.systemRole, row.id]));
 };
 

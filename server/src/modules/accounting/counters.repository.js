@@ -1,13 +1,17 @@
 import sql from 'sql-template-tag';
 
+import { prepareStatement } from '../../database/prepareStatement.js';
+
 /** Adds `increments` ({ name: amount }) to the organization's counters; returns their new values. */
 export const incrementCounters = async (context, increments) => {
-    const rows = await context.database.queryRows(sql`
+    const rows = await context.database.queryRows(
+        prepareStatement(sql`
         INSERT INTO counters (org_id, name, value)
         SELECT ${context.organization.id}, key, value::bigint
         FROM json_each_text(${JSON.stringify(increments)})
         ON CONFLICT (org_id, name) DO UPDATE SET value = counters.value + excluded.value
-        RETURNING name, value`);
+        RETURNING name, value`),
+    );
     return Object.fromEntries(rows.map((row) => [row.name, row.value]));
 };
 

@@ -2,6 +2,7 @@ import sql, { raw } from 'sql-template-tag';
 
 import { invoiceResource } from '@firmstead/domain/accounting/invoices';
 import { createRepository } from '../../database/createRepository.js';
+import { prepareStatement } from '../../database/prepareStatement.js';
 import { buildInsertValues } from '../../database/sqlFragments.js';
 import { buildCustomerName, buildCustomerSearchCondition } from '../crm/customers.repository.js';
 import { buildSourceEntryColumns } from './journal.repository.js';
@@ -37,8 +38,10 @@ export const invoiceRepository = createRepository({
                 ORDER BY line_index)
             FROM invoice_lines WHERE org_id = invoices.org_id AND invoice_id = invoices.id
         ) AS lines`,
-    buildSearchCondition: (pattern, context) =>
-        sql`search_text LIKE ${pattern} OR ${buildCustomerSearchCondition(pattern, context)}`,
+    buildSearchCondition: (pattern, context) => [
+        sql`search_text LIKE ${pattern}`,
+        buildCustomerSearchCondition(pattern, context),
+    ],
 });
 
 export const insertInvoiceLines = (context, invoices) => {
@@ -52,7 +55,9 @@ export const insertInvoiceLines = (context, invoices) => {
             unitPrice,
         })),
     );
-    return context.database.queryRows(sql`INSERT INTO invoice_lines ${buildInsertValues(rows)}`);
+    return context.database.queryRows(
+        prepareStatement(sql`INSERT INTO invoice_lines ${buildInsertValues(rows)}`),
+    );
 };
 
 export const deleteInvoiceLines = (context, invoice) =>

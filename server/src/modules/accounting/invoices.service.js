@@ -12,7 +12,7 @@ import {
 import { buildInvoiceEntry } from '@firmstead/domain/accounting/postings';
 import { RuleViolationError } from '@firmstead/domain/errors';
 import { addUpdateEvent } from '../audit/auditEvents.js';
-import { customerRepository } from '../crm/customers.repository.js';
+import { findCustomerParty } from '../crm/customers.repository.js';
 import { getSystemAccountIds } from './accounts.repository.js';
 import { getPostableAccount } from './accounts.service.js';
 import { allocateDocumentNumber, raiseCounter } from './counters.repository.js';
@@ -81,7 +81,7 @@ export const issueInvoice = async (context, draft) => {
     assertInvoiceIssuable(draft);
     await assertValidIncomeAccount(context, draft);
 
-    const customer = await customerRepository.getRecord(context, draft.customerId);
+    const customer = await findCustomerParty(context, draft.customerId);
     const invoice = await invoiceRepository.updateRecord(context, draft, {
         ...buildInvoiceParties(context.organization, customer),
         status: 'issued',

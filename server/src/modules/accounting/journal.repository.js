@@ -2,6 +2,7 @@ import sql, { raw } from 'sql-template-tag';
 
 import { journalResource } from '@firmstead/domain/accounting/journal';
 import { createRepository } from '../../database/createRepository.js';
+import { prepareStatement } from '../../database/prepareStatement.js';
 import { buildInsertValues } from '../../database/sqlFragments.js';
 
 /** The `entry_id` and `entry_number` of the entry that a row of `tableName` posted. */
@@ -45,7 +46,9 @@ export const insertDraftLines = (context, entry, lines) => {
         orgId: entry.orgId,
         entryId: entry.id,
     }));
-    return context.database.queryRows(sql`INSERT INTO journal_lines ${buildInsertValues(rows)}`);
+    return context.database.queryRows(
+        prepareStatement(sql`INSERT INTO journal_lines ${buildInsertValues(rows)}`),
+    );
 };
 
 export const deleteDraftLines = (context, entry) =>
@@ -54,5 +57,7 @@ export const deleteDraftLines = (context, entry) =>
 
 /** Deletes a draft that its posted version replaces, so it adds no audit event. */
 export const deleteReplacedDraft = (context, entry) =>
-    context.database.queryRows(sql`
-        DELETE FROM journal_entries WHERE org_id = ${entry.orgId} AND id = ${entry.id}`);
+    context.database.queryRows(
+        prepareStatement(sql`
+        DELETE FROM journal_entries WHERE org_id = ${entry.orgId} AND id = ${entry.id}`),
+    );

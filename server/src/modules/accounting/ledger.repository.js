@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 
 import { getMonthEnd, getMonthStart } from '@firmstead/domain/dates';
 import { MIN_DATE } from '@firmstead/domain/limits';
+import { prepareStatement } from '../../database/prepareStatement.js';
 
 // The order of a ledger.
 const LINE_KEY = sql`(posted_date, entry_id, line_index)`;
@@ -11,7 +12,8 @@ const buildLineKey = ({ date, entryId, lineIndex }) => sql`(${date}, ${entryId},
 
 /** One statement, because the database checks an entry's balance when the statement ends. */
 export const insertPostedEntries = ({ database, organization, now }, entries) =>
-    database.queryRows(sql`
+    database.queryRows(
+        prepareStatement(sql`
         WITH entry AS (
             SELECT * FROM json_to_recordset(${JSON.stringify(entries)}) AS entry (
                 id uuid, number text, date date, memo text, "sourceType" text, "sourceId" uuid,
@@ -38,7 +40,8 @@ export const insertPostedEntries = ({ database, organization, now }, entries) =>
             is_opening, sum(debit - credit)
         FROM line GROUP BY account_id, month, is_opening
         ON CONFLICT (org_id, account_id, month, is_opening)
-        DO UPDATE SET net_debit = monthly_balances.net_debit + excluded.net_debit`);
+        DO UPDATE SET net_debit = monthly_balances.net_debit + excluded.net_debit`),
+    );
 
 /**
  * Returns each account that has postings, with `netDebit` from `from` through `to`, in code order.

@@ -10,6 +10,8 @@ export const paymentRepository = createRepository({
     tableName: 'payments',
     buildColumns: () => sql`
         ${buildSettlementColumns('payments', 'payment')}, deposit_account_id, method, reversal_date`,
-    buildSearchCondition: (pattern, context) =>
-        sql`search_text LIKE ${pattern} OR ${buildCustomerSearchCondition(pattern, context)}`,
+    buildSearchCondition: (pattern, context) => [
+        sql`search_text LIKE ${pattern}`,
+        buildCustomerSearchCondition(pattern, context),
+    ],
 });

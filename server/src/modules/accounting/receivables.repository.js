@@ -45,9 +45,14 @@ export const findCustomerMovements = ({ database }, customer, { from, to }) =>
             AND date BETWEEN ${from} AND ${to}
         ORDER BY date, type_order, created_at, source_id`);
 
+// NOT EXISTS would allow a nested loop, which is quadratic until statistics cover an import.
+const buildNotImportedCondition = (orgId) => sql`EXISTS (
+    SELECT FROM journal_entries
+    WHERE org_id = ${orgId} AND source_type = 'opening' AND invoice_id = invoices.id) IS FALSE`;
+
 /**
  * Returns sales and their tax per `taxRate`. Credit notes and voids count as credited on their own
- * date. An imported invoice has no entry with source_type 'invoice', so it is not counted.
+ * date. An imported invoice is an opening balance, so it is not counted.
  */
 export const sumSalesByTaxRate = ({ database, organization }, { from, to }) =>
     database.queryRows(sql`
@@ -57,11 +62,13 @@ export const sumSalesByTaxRate = ({ database, organization }, { from, to }) =>
             coalesce(sum(net) FILTER (WHERE is_credit), 0) AS credited_net,
             coalesce(sum(tax) FILTER (WHERE is_credit), 0) AS credited_tax
         FROM (
-            SELECT tax_rate, net, tax, reversal_of IS NOT NULL AS is_credit
-            FROM journal_entries AS entry
-            JOIN invoices ON invoices.org_id = entry.org_id AND invoices.id = invoice_id
-            WHERE entry.org_id = ${organization.id} AND source_type = 'invoice'
-                AND date BETWEEN ${from} AND ${to}
+            SELECT tax_rate, net, tax, FALSE AS is_credit FROM invoices
+            WHERE org_id = ${organization.id} AND issue_date BETWEEN ${from} AND ${to}
+                AND status <> 'draft' AND ${buildNotImportedCondition(organization.id)}
+            UNION ALL
+            SELECT tax_rate, net, tax, TRUE FROM invoices
+            WHERE org_id = ${organization.id} AND void_date BETWEEN ${from} AND ${to}
+                AND ${buildNotImportedCondition(organization.id)}
             UNION ALL
             SELECT tax_rate, amount - credit_note.tax, credit_note.tax, TRUE
             FROM credit_notes AS credit_note

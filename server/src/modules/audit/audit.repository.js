@@ -3,19 +3,22 @@ import sql from 'sql-template-tag';
 import { auditEventResource } from '@firmstead/domain/audit/auditEvents';
 import { splitIntoChunks } from '@firmstead/domain/objects';
 import { buildSearchPattern, queryPage } from '../../database/listQuery.js';
+import { prepareStatement } from '../../database/prepareStatement.js';
 
 // Serializing all of a large import's events at once would block the event loop.
 const INSERT_CHUNK_SIZE = 5_000;
 
 export const insertAuditEvents = async (context) => {
     for (const events of splitIntoChunks(context.auditEvents, INSERT_CHUNK_SIZE)) {
-        await context.database.queryRows(sql`
+        await context.database.queryRows(
+            prepareStatement(sql`
             INSERT INTO audit_events (org_id, user_id, created_at, id, resource, record_id,
                 record_title, action, old_values, new_values)
             SELECT ${context.organization.id}, ${context.user.id}, ${context.now}, event.*
             FROM json_to_recordset(${JSON.stringify(events)}) AS event (
                 id uuid, resource text, "recordId" uuid, "recordTitle" text, action text,
-                "oldValues" jsonb, "newValues" jsonb)`);
+                "oldValues" jsonb, "newValues" jsonb)`),
+        );
     }
 };
 

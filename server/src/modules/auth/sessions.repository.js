@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 
+import { prepareStatement } from '../../database/prepareStatement.js';
 import { buildInsertValues } from '../../database/sqlFragments.js';
 import { USER_COLUMNS } from './users.repository.js';
 
@@ -10,13 +11,15 @@ export const insertTokenPair = (context, tokenPair) =>
     context.database.queryRows(sql`INSERT INTO token_pairs ${buildInsertValues([tokenPair])}`);
 
 export const findSessionUser = (context, sessionTokenHash, allowsExpiredToken) =>
-    context.database.queryRow(sql`
+    context.database.queryRow(
+        prepareStatement(sql`
         SELECT ${USER_COLUMNS}, sessions.id AS session_id, sessions.email_verified_at
         FROM token_pairs
         JOIN sessions ON sessions.id = token_pairs.session_id
         JOIN users ON users.id = sessions.user_id
         WHERE session_token_hash = ${sessionTokenHash} AND sessions.expires_at > ${context.now}
-            AND (session_token_expires_at > ${context.now} OR ${allowsExpiredToken})`);
+            AND (session_token_expires_at > ${context.now} OR ${allowsExpiredToken})`),
+    );
 
 export const lockSessionByRefreshToken = (context, refreshTokenHash) =>
     context.database.queryRow(sql`

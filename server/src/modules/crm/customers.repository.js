@@ -3,6 +3,7 @@ import sql, { raw } from 'sql-template-tag';
 import { getFiscalYear, getFiscalYearRange } from '@firmstead/domain/accounting/fiscalYears';
 import { customerResource } from '@firmstead/domain/crm/customers';
 import { createRepository } from '../../database/createRepository.js';
+import { prepareStatement } from '../../database/prepareStatement.js';
 
 /** The name of the customer in `customer_id` of `tableName`. */
 export const buildCustomerName = (tableName) => sql`(
@@ -37,6 +38,14 @@ export const customerRepository = createRepository({
         (SELECT count(*) FROM payments WHERE ${BELONGS_TO_CUSTOMER}) AS payment_count`,
     buildSearchCondition: (pattern) => sql`search_text LIKE ${pattern}`,
 });
+
+/** The fields that an invoice copies, without the totals that `getRecord` computes. */
+export const findCustomerParty = ({ database, organization }, id) =>
+    database.queryRow(
+        prepareStatement(sql`
+        SELECT name, address, tax_number FROM customers
+        WHERE org_id = ${organization.id} AND id = ${id}`),
+    );
 
 export const hasCustomerHistory = async (context, { orgId, id }) => {
     const { hasHistory } = await context.database.queryRow(sql`

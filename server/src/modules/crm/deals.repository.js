@@ -12,11 +12,8 @@ export const dealRepository = createRepository({
     resource: dealResource,
     tableName: 'deals',
     buildColumns: () => sql`
-        customer_id, title, value, stage, stage_changed_at, expected_close,
-        ${buildCustomerName('deals')} AS customer_name, EXISTS (
-            SELECT FROM invoices
-            WHERE org_id = deals.org_id AND deal_id = deals.id AND status <> 'void'
-        ) AS has_invoice`,
+        customer_id, title, value, stage, stage_changed_at, expected_close, has_invoice,
+        ${buildCustomerName('deals')} AS customer_name`,
     buildSearchCondition,
 });
 

@@ -49,6 +49,25 @@ test('a void invoice does not count as the invoice of a won deal', async () => {
     expect(await listUninvoicedDeals()).toEqual([deal]);
 });
 
+test('deleting its only draft invoice makes a won deal uninvoiced again', async () => {
+    const deal = await createDeal(admin, { stage: 'won' });
+    const invoice = await createDraftInvoice(admin, getInvoiceFields(deal));
+
+    await readBody(admin.delete(`/invoices/${invoice.id}`));
+
+    expect(await listUninvoicedDeals()).toMatchObject([{ id: deal.id }]);
+});
+
+test("changing an invoice's dealId leaves only its earlier deal uninvoiced", async () => {
+    const firstDeal = await createDeal(admin, { stage: 'won' });
+    const secondDeal = await createDeal(admin, { stage: 'won', customerId: firstDeal.customerId });
+    const invoice = await createDraftInvoice(admin, getInvoiceFields(firstDeal));
+
+    await readBody(admin.patch(`/invoices/${invoice.id}`, { dealId: secondDeal.id }));
+
+    expect(await listUninvoicedDeals()).toMatchObject([{ id: firstDeal.id }]);
+});
+
 test('returns 422 when changing the customer of an invoiced deal', async () => {
     const deal = await createDeal(admin);
     await createDraftInvoice(admin, getInvoiceFields(deal));

@@ -20,7 +20,7 @@ export const buildEmployeeName = (tableName, columnName = 'employee_id') => sql`
 export const buildEmployeeSearchCondition = (pattern, context) => sql`
     employee_id IN (
         SELECT id FROM employees
-        WHERE org_id = ${context.organization.id} AND fold_text(name) LIKE ${pattern})`;
+        WHERE org_id = ${context.organization.id} AND search_name LIKE ${pattern})`;
 
 const unredactedRepository = createRepository({
     resource: employeeResource,
@@ -29,9 +29,7 @@ const unredactedRepository = createRepository({
         name, job_title, department, hire_date, end_date, salary, manager_id, phone,
         CASE WHEN end_date < ${today} THEN 'terminated' ELSE 'active' END AS status,
         ${buildEmployeeName('employees', 'manager_id')} AS manager_name`,
-    buildSearchCondition: (pattern) => sql`
-        fold_text(name) LIKE ${pattern} OR fold_text(job_title) LIKE ${pattern}
-            OR fold_text(department) LIKE ${pattern}`,
+    buildSearchCondition: (pattern) => sql`search_text LIKE ${pattern}`,
     buildVisibilityCondition: (context) =>
         buildOwnRecordsCondition(context, 'employees.read', 'id'),
 });

@@ -210,6 +210,19 @@ describe('ledger', () => {
         expect(await getNetDebits(admin)).toMatchObject({ Cash: 4000, Receivables: 6000 });
     });
 
+    test('the tax summary omits imported invoices and their voids', async () => {
+        await importInvoices();
+        const [invoice] = await listItems(admin, '/invoices');
+        await readBody(admin.post(`/invoices/${invoice.id}/void`, { date: '2026-07-01' }));
+
+        const report = await getReport(admin, 'tax-summary', {
+            from: '2026-01-01',
+            to: '2026-12-31',
+        });
+
+        expect(report.rows).toEqual([]);
+    });
+
     test('issues INV-00008 after INV-00007 was imported', async () => {
         await importInvoices();
 

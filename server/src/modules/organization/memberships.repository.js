@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 
 import { membershipResource } from '@firmstead/domain/organization/memberships';
 import { createRepository } from '../../database/createRepository.js';
+import { prepareStatement } from '../../database/prepareStatement.js';
 
 const USER_NAME = sql`(SELECT name FROM users WHERE users.id = memberships.user_id)`;
 
@@ -23,7 +24,8 @@ export const membershipRepository = createRepository({
 });
 
 const queryMembershipsWithOrganization = async (context, condition) => {
-    const rows = await context.database.queryRows(sql`
+    const rows = await context.database.queryRows(
+        prepareStatement(sql`
         SELECT organizations.*, json_build_object(
             'id', memberships.id, 'orgId', org_id, 'userId', user_id, 'email', email,
             'role', role, 'status', status, 'employeeId', employee_id,
@@ -31,7 +33,8 @@ const queryMembershipsWithOrganization = async (context, condition) => {
         ) AS membership
         FROM memberships JOIN organizations ON organizations.id = memberships.org_id
         WHERE email = ${context.user.email} AND status <> 'removed' AND ${condition}
-        ORDER BY organizations.id`);
+        ORDER BY organizations.id`),
+    );
     return rows.map(({ membership, ...organization }) => ({ ...membership, organization }));
 };
 

@@ -1,16 +1,19 @@
 import sql from 'sql-template-tag';
 
 import { throwSaveError } from '../../database/constraintErrors.js';
+import { prepareStatement } from '../../database/prepareStatement.js';
 import { buildAssignments, buildInsertValues } from '../../database/sqlFragments.js';
 
 /** Locks nothing unless the user is a member or is invited, so outsiders cannot delay writes. */
 export const lockOrganization = (context, orgId) =>
-    context.database.queryRow(sql`
+    context.database.queryRow(
+        prepareStatement(sql`
         SELECT id FROM organizations
         WHERE id = ${orgId} AND EXISTS (
             SELECT FROM memberships
             WHERE email = ${context.user.email} AND org_id = ${orgId} AND status <> 'removed')
-        FOR NO KEY UPDATE`);
+        FOR NO KEY UPDATE`),
+    );
 
 export const insertOrganization = (context, organization) =>
     context.database

@@ -1,0 +1,14 @@
+import { hash } from 'node:crypto';
+
+// A bulk insert has a different text for each row count, and a large plan.
+const MAX_PREPARED_VALUE_COUNT = 100;
+
+/**
+ * Names `statement`, so that each connection parses and plans it once. Use it only where one plan
+ * suits every value: inserts and key lookups, never lists, searches or date ranges.
+ */
+export const prepareStatement = ({ text, values }) => ({
+    name: values.length <= MAX_PREPARED_VALUE_COUNT ? hash('sha256', text, 'base64') : undefined,
+    text,
+    values,
+});
