@@ -80,8 +80,8 @@ export const dateSchema = z.iso
 
 export const timestampSchema = z.iso
     .datetime({ offset: true, error: 'Choose a date and time.' })
-    .refine(isDateInRange, 'Choose a date between 1900 and 2199.')
-    .transform((value) => new Date(value).toISOString());
+    .transform((value) => new Date(value).toISOString())
+    .refine(isDateInRange, 'Choose a date between 1900 and 2199.');
 
 export const yearSchema = z
     .int('Enter a year.')

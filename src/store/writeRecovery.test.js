@@ -7,6 +7,7 @@ import {
     listCustomerNames,
 } from '../../test/support/storeFixture';
 import { setUpTestApi } from '../../test/support/testApi';
+import { fillStorage } from '../../test/support/testDevice';
 import { runCommand } from './commands.thunks';
 import { createRecord } from './writes.thunks';
 
@@ -25,25 +26,17 @@ const correctCustomer = (values) =>
     );
 
 describe('with full storage', () => {
-    /** Makes `setItem` throw as MMKV does, until `mockRestore` is called on the result. */
-    const fillStorage = async () =>
-        jest
-            .spyOn(await tablet.device.storage.openStorage(), 'setItem')
-            .mockImplementation((key) => {
-                throw new Error(`Failed to set value for key "${key}"!`);
-            });
-
     const sendQueuedWriteWithFullStorage = async () => {
         tablet.link.disconnect();
         await tablet.addCustomer('Padma');
-        const setItemSpy = await fillStorage();
+        const setItemSpy = await fillStorage(tablet.device);
         tablet.link.reconnect();
         await tablet.waitUntilSent();
         return setItemSpy;
     };
 
     test('a new write is rejected and not queued', async () => {
-        await fillStorage();
+        await fillStorage(tablet.device);
 
         await expect(tablet.addCustomer('Padma')).rejects.toMatchObject({ code: 'storage_full' });
 
@@ -52,7 +45,7 @@ describe('with full storage', () => {
 
     test('a rejected correction leaves the failed write in place', async () => {
         await tablet.addCustomer('');
-        await fillStorage();
+        await fillStorage(tablet.device);
 
         await expect(correctCustomer({ name: 'Padma' })).rejects.toMatchObject({
             code: 'storage_full',
@@ -64,7 +57,7 @@ describe('with full storage', () => {
     test('a payment is not sent, because its idempotency key cannot be stored', async () => {
         const invoice = await createIssuedInvoice(admin);
         const command = { url: '/payments', body: { invoiceId: invoice.id, amount: 6000 } };
-        await fillStorage();
+        await fillStorage(tablet.device);
 
         await expect(tablet.dispatch(runCommand(command))).rejects.toMatchObject({
             code: 'storage_full',
@@ -97,7 +90,7 @@ describe('with full storage', () => {
 
     test('the app launches with its stored records', async () => {
         await tablet.addCustomer('Padma');
-        await fillStorage();
+        await fillStorage(tablet.device);
 
         await tablet.restartStore();
 

@@ -86,3 +86,18 @@ test('a multipart field with a huge array index gets 400', async () => {
 
     expect(describeOutcome(response)).toBe('400 malformed_request');
 });
+
+// A list cursor could not name such a record.
+test('a timestamp whose UTC date is after 2199 gets 422', async () => {
+    const { id: customerId } = await createCustomer(admin);
+    const at = '2199-12-31T23:00:00-05:00';
+
+    const response = await admin.post('/interactions', {
+        customerId,
+        type: 'call',
+        summary: 'Called',
+        at,
+    });
+
+    expect(describeOutcome(response)).toBe('422 validation_failed');
+});

@@ -49,3 +49,9 @@ const emitEvent = (mockedModule, eventName, payload) => {
 export const emitAppState = (appState) => emitEvent(AppState, 'change', appState);
 
 export const emitLink = (url) => emitEvent(Linking, 'url', { url });
+
+/** Makes `setItem` throw as MMKV does, until `mockRestore` is called on the result. */
+export const fillStorage = async (device) =>
+    jest.spyOn(await device.storage.openStorage(), 'setItem').mockImplementation((key) => {
+        throw new Error(`Failed to set value for key "${key}"!`);
+    });

@@ -11,6 +11,7 @@ import {
     pressRadio,
     restartApp,
 } from '../../../test/support/testApp';
+import { fillStorage } from '../../../test/support/testDevice';
 
 const api = setUpTestApi();
 let admin;
@@ -174,4 +175,13 @@ describe('queued writes', () => {
 
         expect(await screen.findByText('Sign out with 1 unsent change?')).toBeOnTheScreen();
     });
+});
+
+test('with full storage, a form says that nothing was saved and keeps what was typed', async () => {
+    await fillStorage(device);
+
+    await renameCustomer('Padma Textiles');
+
+    expect(await screen.findByText(/out of storage, so nothing was saved/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Padma Textiles')).toBeOnTheScreen();
 });
