@@ -44,7 +44,7 @@ CREATE TABLE audit_events (
     created_at timestamptz NOT NULL,
     PRIMARY KEY (org_id, id)
 );
-CREATE INDEX ON audit_events (record_id);
+CREATE INDEX ON audit_events (record_id, org_id);
 CREATE INDEX ON audit_events (org_id, created_at, id);
 CREATE INDEX ON audit_events (org_id, resource, created_at, id);
 CREATE TRIGGER reject_change BEFORE UPDATE OR DELETE ON audit_events

@@ -38,7 +38,7 @@ CREATE TABLE attendance (
 CREATE INDEX ON attendance (org_id, date);
 CREATE INDEX ON attendance (org_id, clock_in, id);
 CREATE INDEX ON attendance (org_id, clock_in) WHERE clock_out IS NULL;
-CREATE INDEX ON attendance (employee_id, clock_in);
+CREATE INDEX ON attendance (employee_id, org_id, clock_in);
 
 CREATE TABLE holidays (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -76,7 +76,7 @@ CREATE TABLE leave_requests (
     FOREIGN KEY (org_id, employee_id) REFERENCES employees,
     FOREIGN KEY (org_id, type_id) REFERENCES leave_types
 );
-CREATE INDEX ON leave_requests (employee_id, start);
+CREATE INDEX ON leave_requests (employee_id, org_id, start);
 CREATE INDEX ON leave_requests (org_id, start, id);
 CREATE INDEX ON leave_requests (org_id, status, "end");
 
@@ -93,7 +93,7 @@ CREATE TABLE leave_adjustments (
     FOREIGN KEY (org_id, employee_id) REFERENCES employees,
     FOREIGN KEY (org_id, type_id) REFERENCES leave_types
 );
-CREATE INDEX ON leave_adjustments (employee_id);
+CREATE INDEX ON leave_adjustments (employee_id, org_id);
 
 CREATE TABLE review_cycles (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -118,7 +118,7 @@ CREATE TABLE reviews (
     FOREIGN KEY (org_id, employee_id) REFERENCES employees,
     CONSTRAINT reviews_employee_id_key UNIQUE (cycle_id, employee_id, org_id)
 );
-CREATE INDEX ON reviews (employee_id);
+CREATE INDEX ON reviews (employee_id, org_id);
 CREATE INDEX ON reviews (cycle_id, org_id, status);
 CREATE INDEX ON reviews (org_id, created_at, id);
 CREATE INDEX ON reviews (org_id, created_at, id) WHERE status = 'draft';

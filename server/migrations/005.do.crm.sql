@@ -28,7 +28,7 @@ CREATE TABLE contacts (
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, customer_id) REFERENCES customers ON DELETE CASCADE
 );
-CREATE INDEX ON contacts (customer_id);
+CREATE INDEX ON contacts (customer_id, org_id);
 CREATE INDEX ON contacts (org_id, (fold_text(name) COLLATE "C"), id);
 CREATE INDEX ON contacts USING gin (search_text gin_trgm_ops)
     WITH (gin_pending_list_limit = 128);
@@ -45,7 +45,7 @@ CREATE TABLE interactions (
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, customer_id) REFERENCES customers
 );
-CREATE INDEX ON interactions (customer_id, at);
+CREATE INDEX ON interactions (customer_id, org_id, at);
 CREATE INDEX ON interactions (org_id, at, id);
 
 CREATE TABLE deals (
@@ -64,7 +64,7 @@ CREATE TABLE deals (
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, customer_id) REFERENCES customers
 );
-CREATE INDEX ON deals (customer_id);
+CREATE INDEX ON deals (customer_id, org_id);
 CREATE INDEX ON deals (org_id, stage, stage_changed_at, id) INCLUDE (value);
 CREATE INDEX ON deals (org_id, stage_changed_at, id);
 CREATE INDEX ON deals (org_id, stage_changed_at, id) WHERE stage = 'won' AND NOT has_invoice;

@@ -74,7 +74,7 @@ CREATE INDEX ON invoices (org_id, issue_date);
 CREATE INDEX ON invoices (org_id, void_date) WHERE void_date IS NOT NULL;
 CREATE INDEX ON invoices (customer_id, org_id, created_at) INCLUDE (status, issue_date, total);
 CREATE INDEX ON invoices (customer_id, org_id) INCLUDE (balance, due_date) WHERE balance > 0;
-CREATE INDEX ON invoices (deal_id) WHERE deal_id IS NOT NULL;
+CREATE INDEX ON invoices (deal_id, org_id) WHERE deal_id IS NOT NULL;
 CREATE INDEX ON invoices USING gin (search_text gin_trgm_ops)
     WITH (gin_pending_list_limit = 128);
 
@@ -121,7 +121,7 @@ CREATE TABLE payments (
     FOREIGN KEY (org_id, deposit_account_id) REFERENCES accounts
 );
 CREATE INDEX ON payments (org_id, date, id);
-CREATE INDEX ON payments (invoice_id);
+CREATE INDEX ON payments (invoice_id, org_id);
 CREATE INDEX ON payments (customer_id, org_id, date);
 CREATE INDEX ON payments (org_id, reversal_date) WHERE reversal_date IS NOT NULL;
 CREATE INDEX ON payments USING gin (search_text gin_trgm_ops)
@@ -146,8 +146,8 @@ CREATE TABLE credit_notes (
     CONSTRAINT credit_notes_number_key UNIQUE (number, org_id)
 );
 CREATE INDEX ON credit_notes (org_id, date, id);
-CREATE INDEX ON credit_notes (invoice_id);
-CREATE INDEX ON credit_notes (customer_id, date);
+CREATE INDEX ON credit_notes (invoice_id, org_id);
+CREATE INDEX ON credit_notes (customer_id, org_id, date);
 
 -- Every change to what a customer owes on an invoice. type_order sorts the movements of one day.
 CREATE VIEW receivable_movements AS

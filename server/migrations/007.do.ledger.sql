@@ -22,8 +22,8 @@ CREATE TABLE journal_entries (
 );
 CREATE INDEX ON journal_entries (org_id, date, id);
 CREATE INDEX ON journal_entries (org_id, source_type, date) INCLUDE (invoice_id);
-CREATE INDEX ON journal_entries (source_id) WHERE source_id IS NOT NULL;
-CREATE INDEX ON journal_entries (invoice_id) WHERE invoice_id IS NOT NULL;
+CREATE INDEX ON journal_entries (source_id, org_id) WHERE source_id IS NOT NULL;
+CREATE INDEX ON journal_entries (invoice_id, org_id) WHERE invoice_id IS NOT NULL;
 CREATE UNIQUE INDEX ON journal_entries (reversal_of, org_id) WHERE reversal_of IS NOT NULL;
 CREATE INDEX ON journal_entries USING gin (search_text gin_trgm_ops)
     WITH (gin_pending_list_limit = 128);

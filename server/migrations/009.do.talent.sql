@@ -56,4 +56,4 @@ CREATE TABLE assignments (
 );
 CREATE INDEX ON assignments (org_id, created_at, id);
 CREATE INDEX ON assignments (course_id, org_id) INCLUDE (due, completed_at);
-CREATE INDEX ON assignments (employee_id);
+CREATE INDEX ON assignments (employee_id, org_id);

@@ -24,8 +24,8 @@ CREATE TABLE goals (
     )
 );
 CREATE INDEX ON goals (org_id, due, id);
-CREATE INDEX ON goals (parent_id);
-CREATE INDEX ON goals (owner_id);
+CREATE INDEX ON goals (parent_id, org_id);
+CREATE INDEX ON goals (owner_id, org_id);
 
 CREATE TABLE strategies (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
@@ -36,5 +36,5 @@ CREATE TABLE strategies (
     PRIMARY KEY (org_id, id),
     FOREIGN KEY (org_id, goal_id) REFERENCES goals ON DELETE CASCADE
 );
-CREATE INDEX ON strategies (goal_id);
+CREATE INDEX ON strategies (goal_id, org_id);
 CREATE INDEX ON strategies (org_id, created_at, id);
