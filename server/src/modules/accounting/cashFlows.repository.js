@@ -1,39 +1,41 @@
 // daily_cash_flows: the non-cash lines of entries that touch a cash account, per account and day.
 import sql from 'sql-template-tag';
 
-const addCashFlows = ({ database, organization }, lineCondition) =>
-    database.queryRows(sql`
-        INSERT INTO daily_cash_flows (org_id, date, account_id, amount)
-        SELECT ${organization.id}, posted_date, account_id, sum(amount) FROM (
-            SELECT posted_date, account_id, credit - debit AS amount, is_cash,
-                bool_or(is_cash) OVER (PARTITION BY entry_id) AS has_cash_line
-            FROM journal_lines AS line
-            JOIN accounts ON accounts.org_id = line.org_id AND accounts.id = account_id
-            WHERE line.org_id = ${organization.id} AND ${lineCondition}
-        ) AS lines
-        WHERE has_cash_line AND NOT is_cash AND posted_date IS NOT NULL
-        GROUP BY posted_date, account_id
-        ON CONFLICT (org_id, date, account_id)
-        DO UPDATE SET amount = daily_cash_flows.amount + excluded.amount`);
+import { prepareStatement } from '../../database/prepareStatement.js';
+
+/** `lines` selects entry_id, posted_date, account_id, debit and credit. */
+const buildCashFlowUpsert = (orgId, lines) => sql`
+    INSERT INTO daily_cash_flows (org_id, date, account_id, amount)
+    SELECT ${orgId}, posted_date, account_id, sum(amount) FROM (
+        SELECT posted_date, account_id, credit - debit AS amount, account_id = ANY(ids) AS is_cash,
+            bool_or(account_id = ANY(ids)) OVER (PARTITION BY entry_id) AS has_cash_line
+        FROM (${lines}) AS line,
+            (SELECT array_agg(id) AS ids FROM accounts WHERE org_id = ${orgId} AND is_cash) AS cash
+    ) AS lines
+    WHERE has_cash_line AND NOT is_cash
+    GROUP BY posted_date, account_id
+    ON CONFLICT (org_id, date, account_id)
+    DO UPDATE SET amount = daily_cash_flows.amount + excluded.amount`;
 
 /** Adds newly posted `entries`. Opening balances are not movements. */
-export const addEntryCashFlows = (context, entries) => {
-    const entryIds = entries
-        .filter(({ sourceType }) => sourceType !== 'opening')
-        .map(({ id }) => id);
-    return addCashFlows(context, sql`entry_id = ANY(${entryIds})`);
+export const addEntryCashFlows = ({ database, organization }, entries) => {
+    const movements = entries.filter(({ sourceType }) => sourceType !== 'opening');
+    const lines = sql`
+        SELECT id AS entry_id, date AS posted_date, "accountId" AS account_id, debit, credit
+        FROM json_to_recordset(${JSON.stringify(movements)}) AS entry (id uuid, date date, lines json),
+            json_to_recordset(entry.lines) AS line ("accountId" uuid, debit bigint, credit bigint)`;
+    return database.queryRows(prepareStatement(buildCashFlowUpsert(organization.id, lines)));
 };
 
 /** Recomputes the organization's rows from its lines, after an account's `isCash` has changed. */
-export const rebuildCashFlows = async (context) => {
-    const orgId = context.organization.id;
-    await context.database.queryRows(sql`DELETE FROM daily_cash_flows WHERE org_id = ${orgId}`);
-    await addCashFlows(
-        context,
-        sql`NOT EXISTS (
+export const rebuildCashFlows = async ({ database, organization }) => {
+    const lines = sql`
+        SELECT entry_id, posted_date, account_id, debit, credit FROM journal_lines
+        WHERE org_id = ${organization.id} AND posted_date IS NOT NULL AND NOT EXISTS (
             SELECT FROM journal_entries
-            WHERE org_id = ${orgId} AND id = line.entry_id AND source_type = 'opening')`,
-    );
+            WHERE org_id = ${organization.id} AND id = entry_id AND source_type = 'opening')`;
+    await database.queryRows(sql`DELETE FROM daily_cash_flows WHERE org_id = ${organization.id}`);
+    await database.queryRows(buildCashFlowUpsert(organization.id, lines));
 };
 
 export const sumCashFlowsByAccount = ({ database, organization }, { from, to }) =>

@@ -15,6 +15,7 @@ import { contactRepository } from '../crm/contacts.repository.js';
 import { customerRepository } from '../crm/customers.repository.js';
 import { employeeRepository } from '../hr/employees.repository.js';
 import {
+    discardQueryPlans,
     findAccountsWithUsage,
     findCustomerParties,
     findEmployeeNames,
@@ -28,6 +29,7 @@ const CHUNK_SIZE = 1_000;
 
 const saveInChunks = async (context, saveRecords, records) => {
     for (const chunk of splitIntoChunks(records, CHUNK_SIZE)) {
+        await discardQueryPlans(context);
         await saveRecords(context, chunk);
     }
 };
