@@ -6,6 +6,12 @@ const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
  *
  * @type {import('@react-native/metro-config').MetroConfig}
  */
-const config = {};
+const config = {
+    resolver: {
+        // React Native's fields, plus `module`. Without it, the bundle holds both the CommonJS and
+        // the ES module build of victory, d3 and react-hook-form.
+        resolverMainFields: ['react-native', 'browser', 'module', 'main'],
+    },
+};
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), config);
