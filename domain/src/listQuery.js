@@ -3,10 +3,23 @@ import { foldText } from './text.js';
 
 const OPERATOR_PREDICATES = {
     equals: (value, operand) => value === operand,
-    isOneOf: (value, operand) => [operand].flat().includes(value),
+    isOneOf: (value, operand) =>
+        Array.isArray(operand) ? operand.includes(value) : value === operand,
     isAtLeast: (value, operand) => value !== null && value >= operand,
     isAtMost: (value, operand) => value !== null && value <= operand,
     isPresent: (value, operand) => (value !== null) === operand,
+};
+
+// Folding dominates a search or a sort. A changed record is a new object, so no entry goes stale.
+const foldedFieldsByRecord = new WeakMap();
+
+const getFoldedField = (record, field) => {
+    if (!foldedFieldsByRecord.has(record)) {
+        foldedFieldsByRecord.set(record, {});
+    }
+    const foldedFields = foldedFieldsByRecord.get(record);
+    foldedFields[field] ??= foldText(record[field] ?? '');
+    return foldedFields[field];
 };
 
 /** Returns the filters of `resource` that `query` sets, each with its `operand`. */
@@ -31,7 +44,7 @@ export const filterRecords = (resource, records, query) => {
         );
     const matchesSearch = (record) =>
         searchText === '' ||
-        resource.searchFields.some((field) => foldText(record[field] ?? '').includes(searchText));
+        resource.searchFields.some((field) => getFoldedField(record, field).includes(searchText));
     return records.filter((record) => matchesFilters(record) && matchesSearch(record));
 };
 
@@ -45,7 +58,7 @@ const compareValues = (first, second) => {
 export const sortRecords = (resource, records, query) => {
     const { field, type, isDescending } = getSortOrder(resource, query);
     const getSortKey = (record) =>
-        type === 'text' ? foldText(record[field] ?? '') : record[field];
+        type === 'text' ? getFoldedField(record, field) : record[field];
     const ascendingRecords = records
         .map((record) => ({ record, sortKey: getSortKey(record) }))
         .sort(

@@ -1,4 +1,5 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 import { useHardwareBack } from './useHardwareBack';
 import { useWindowSizeClass } from './useWindowSizeClass';
@@ -15,10 +16,13 @@ export const useRecordSelection = () => {
     const { selectedId, isPushed } = route.params ?? {};
     const isDetailOnly = Boolean(selectedId) && !isExpanded;
 
-    const selectRecord = ({ id }) =>
-        isExpanded
-            ? navigation.setParams({ selectedId: id })
-            : navigation.push(route.name, { ...route.params, selectedId: id, isPushed: true });
+    const selectRecord = useCallback(
+        ({ id }) =>
+            isExpanded
+                ? navigation.setParams({ selectedId: id })
+                : navigation.push(route.name, { ...route.params, selectedId: id, isPushed: true }),
+        [isExpanded, navigation, route],
+    );
 
     const closeDetail = () =>
         isPushed && isDetailOnly

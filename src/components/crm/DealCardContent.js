@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isDealOverdue } from '@firmstead/domain/crm/deals';
@@ -39,4 +40,4 @@ const styles = StyleSheet.create({
     value: { marginTop: spacing.sm },
 });
 
-export default DealCardContent;
+export default memo(DealCardContent);

@@ -1,4 +1,6 @@
 // The records that match `search`, grouped by resource.
+import { memo } from 'react';
+
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useIsOffline } from '../../hooks/useSyncStatus';
@@ -11,9 +13,20 @@ import LoadBoundary from '../ui/LoadBoundary';
 import ScrollContent from '../ui/ScrollContent';
 import { useSearchResults } from './useSearchResults';
 
-const MatchesSection = ({ list }) => {
+// Memoized, so that a keystroke renders only the matches that it changes.
+const MatchRow = memo(({ resourceName, record, getRowProps }) => {
     const { today } = useSession();
     const { getRecordLink } = useRecordNavigation();
+    return (
+        <ListRow
+            {...getRowProps(record, today)}
+            trailing={<SyncBadge record={record} />}
+            onPress={getRecordLink(resourceName, record.id)}
+        />
+    );
+});
+
+const MatchesSection = ({ list }) => {
     const { resourceName, title, records, getRowProps, hasMore, isExpanded, showMore } = list;
     return (
         <ListSection
@@ -25,11 +38,11 @@ const MatchesSection = ({ list }) => {
             }
         >
             {records.map((record) => (
-                <ListRow
+                <MatchRow
                     key={record.id}
-                    {...getRowProps(record, today)}
-                    trailing={<SyncBadge record={record} />}
-                    onPress={getRecordLink(resourceName, record.id)}
+                    resourceName={resourceName}
+                    record={record}
+                    getRowProps={getRowProps}
                 />
             ))}
         </ListSection>

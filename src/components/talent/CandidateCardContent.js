@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getLocalDate } from '@firmstead/domain/timeZones';
@@ -34,4 +35,4 @@ const styles = StyleSheet.create({
     details: { alignItems: 'flex-start', gap: 2, marginTop: spacing.sm },
 });
 
-export default CandidateCardContent;
+export default memo(CandidateCardContent);
