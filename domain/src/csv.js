@@ -17,6 +17,11 @@ export class AmountCell {
         this.amount = amount;
     }
 
+    // A deep comparison of two tables calls valueOf, and without it the much slower toString.
+    valueOf() {
+        return this.amount;
+    }
+
     toString() {
         return formatPlainAmount(this.amount);
     }

@@ -8,6 +8,7 @@ import { selectListLoad } from '../store/cache.slice';
 import { getListUrl, getPrefetchKey, loadAllPages, loadListPage } from '../store/reads.thunks';
 import { selectRecordsById } from '../store/records.selectors';
 import { buildUrl } from '../utils/urls';
+import { useFocusedSelector } from './useFocusedSelector';
 import { useLoadState, useRead } from './useRead';
 
 const SEARCH_DELAY_MS = 250;
@@ -15,7 +16,7 @@ const SEARCH_DELAY_MS = 250;
 /** Returns the stored records that match `query`, with pending writes applied. Loads nothing. */
 export const useStoredRecords = (resourceName, { search, ...filters } = {}) => {
     const resource = getResource(resourceName);
-    const recordsById = useSelector((state) => selectRecordsById(state, resourceName));
+    const recordsById = useFocusedSelector((state) => selectRecordsById(state, resourceName));
     const filtersJson = JSON.stringify(filters);
     const sortedRecords = useMemo(() => {
         const query = JSON.parse(filtersJson);

@@ -1,10 +1,9 @@
-import { useSelector } from 'react-redux';
-
 import { filterRecords } from '@firmstead/domain/listQuery';
 import { getResource } from '@firmstead/domain/resources';
 import { calculateStageTotal } from '@firmstead/domain/stages';
 import { selectStoredRecords } from '../store/cache.slice';
 import { useComputedResponse } from './useComputedResponse';
+import { useFocusedSelector } from './useFocusedSelector';
 import { useStoredRecords } from './useRecordList';
 
 /**
@@ -14,7 +13,9 @@ import { useStoredRecords } from './useRecordList';
 export const useStageTotals = (resourceName, query) => {
     const { data } = useComputedResponse(`/${resourceName}/stage-totals`, query);
     const records = useStoredRecords(resourceName, query);
-    const confirmedRecordsById = useSelector((state) => selectStoredRecords(state, resourceName));
+    const confirmedRecordsById = useFocusedSelector((state) =>
+        selectStoredRecords(state, resourceName),
+    );
     const confirmedRecords = filterRecords(
         getResource(resourceName),
         Object.values(confirmedRecordsById),

@@ -13,6 +13,11 @@ const KEY_SEPARATOR = '|';
 // queue, so a confirmed record is stored before its write is removed.
 const KEY_DEPTHS = { session: 0, cache: 3, writeQueue: 2 };
 
+const listChangedNames = (previousObject = {}, nextObject = {}) => [
+    ...Object.keys(previousObject).filter((name) => !(name in nextObject)),
+    ...Object.keys(nextObject).filter((name) => previousObject[name] !== nextObject[name]),
+];
+
 /** Returns a [key, value] entry for each stored value that differs. A removed one is undefined. */
 const listDifferences = (key, depth, previousValue, nextValue) => {
     if (previousValue === nextValue) {
@@ -21,16 +26,14 @@ const listDifferences = (key, depth, previousValue, nextValue) => {
     if (depth === 0) {
         return [[key, nextValue]];
     }
-    return Object.keys({ ...previousValue, ...nextValue })
-        .filter((name) => previousValue?.[name] !== nextValue?.[name])
-        .flatMap((name) =>
-            listDifferences(
-                key + KEY_SEPARATOR + name,
-                depth - 1,
-                previousValue?.[name],
-                nextValue?.[name],
-            ),
-        );
+    return listChangedNames(previousValue, nextValue).flatMap((name) =>
+        listDifferences(
+            key + KEY_SEPARATOR + name,
+            depth - 1,
+            previousValue?.[name],
+            nextValue?.[name],
+        ),
+    );
 };
 
 export const createPersistence = (storage) => {
