@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { createCustomer } from '../support/accounting';
 import { createTestOrganization, readBody } from '../support/clients';
@@ -20,6 +20,6 @@ test('Acceptance check 11: Offline edit', async () => {
     expect(await screen.findAllByText('Pending')).not.toHaveLength(0);
 
     device.link.reconnect();
-    await waitFor(() => expect(screen.queryAllByText('Pending')).toHaveLength(0));
+    await waitForElementToBeRemoved(() => screen.queryAllByText('Pending'));
     expect((await readBody(admin.get(`/customers/${customer.id}`))).name).toBe('Lakeview Clinic');
 });
