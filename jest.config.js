@@ -1,5 +1,8 @@
 // `node` runs the domain, the API and the dev tools. `ios` and `android` run the app.
-const BABEL_PLUGINS = ['babel-plugin-transform-import-meta'];
+const BABEL_PLUGINS = [
+    'babel-plugin-transform-import-meta',
+    '@babel/plugin-transform-dynamic-import',
+];
 
 // Jest loads CommonJS only, so packages that ship ES modules, JSX or Flow pass through Babel.
 const ES_MODULE_PACKAGES = [

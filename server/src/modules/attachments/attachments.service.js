@@ -1,7 +1,6 @@
 // Uploads and downloads. attachmentOwners.js links an upload to its record.
 import { subDays } from 'date-fns/subDays';
 import { fileTypeFromBuffer } from 'file-type/core';
-import sharp from 'sharp';
 
 import {
     ATTACHMENT_CONTENT_TYPES,
@@ -47,11 +46,14 @@ const detectFileType = async (content) => {
 };
 
 // sharp's output has no EXIF, XMP or IPTC, so the EXIF orientation is applied to the pixels first.
-const removeImageMetadata = (content) =>
-    sharp(content, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_IMAGE_PIXELS })
+const removeImageMetadata = async (content) => {
+    // Loaded on first use, to save memory in a process that receives no image.
+    const { default: sharp } = await import('sharp');
+    return sharp(content, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_IMAGE_PIXELS })
         .jpeg({ quality: JPEG_QUALITY, force: false })
         .toBuffer()
         .catch(throwUnreadableFileError);
+};
 
 /** Checks and cleans the uploaded `file`. The stored name has the extension of the detected type. */
 export const prepareAttachment = async (context, { file, name = file.name, ...fields }) => {

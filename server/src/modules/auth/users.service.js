@@ -1,5 +1,4 @@
 // The signed-in user's own account.
-import { dictionary } from '@zxcvbn-ts/language-common';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { RuleViolationError } from '@firmstead/domain/errors';
@@ -10,7 +9,6 @@ import { findUserByPassword } from './signIn.service.js';
 import { deleteUser, updatePasswordHash } from './users.repository.js';
 
 const EMAIL_VERIFICATION_LIFETIME_MINUTES = 30;
-const COMMON_PASSWORDS = new Set([...dictionary['passwords-common'], 'firmstead']);
 
 /** Requires `input.currentPassword`, unless the session has just begun with a sign-in code. */
 export const confirmIdentity = async (context, input) => {
@@ -37,13 +35,19 @@ export const confirmIdentity = async (context, input) => {
     return input;
 };
 
-const assertPasswordUncommon = ({ email }, password) => {
+const isCommonPassword = async (password) => {
+    // Loaded on first use, to save memory in a process that changes no password.
+    const { dictionary } = await import('@zxcvbn-ts/language-common');
+    return password === 'firmstead' || dictionary['passwords-common'].includes(password);
+};
+
+const assertPasswordUncommon = async ({ email }, password) => {
     const foldedPassword = password.toLowerCase();
     const withoutSuffix = foldedPassword.replace(/[\d!.-]{1,5}$/, '');
     if (
         foldedPassword === email ||
-        COMMON_PASSWORDS.has(foldedPassword) ||
-        COMMON_PASSWORDS.has(withoutSuffix)
+        (await isCommonPassword(foldedPassword)) ||
+        (await isCommonPassword(withoutSuffix))
     ) {
         throw new RuleViolationError(
             'common_password',
@@ -54,7 +58,7 @@ const assertPasswordUncommon = ({ email }, password) => {
 };
 
 export const changePassword = async (context, { password }) => {
-    assertPasswordUncommon(context.user, password);
+    await assertPasswordUncommon(context.user, password);
     await deleteOtherSessions(context);
     await clearEmailVerification(context);
     return updatePasswordHash(context, await hashPassword(password));
