@@ -70,3 +70,5 @@ CREATE INDEX ON deals (org_id, stage_changed_at, id);
 CREATE INDEX ON deals (org_id, stage_changed_at, id) WHERE stage = 'won' AND NOT has_invoice;
 CREATE INDEX ON deals (org_id, (fold_text(title) COLLATE "C"), id);
 CREATE INDEX ON deals (org_id, value, id);
+CREATE INDEX ON deals USING gin (search_text gin_trgm_ops)
+    WITH (gin_pending_list_limit = 128);

@@ -32,6 +32,8 @@ CREATE TABLE candidates (
 CREATE INDEX ON candidates (opening_id, org_id, stage);
 CREATE INDEX ON candidates (org_id, stage, stage_changed_at, id);
 CREATE INDEX ON candidates (org_id, stage_changed_at, id);
+CREATE INDEX ON candidates USING gin (search_text gin_trgm_ops)
+    WITH (gin_pending_list_limit = 128);
 
 CREATE TABLE courses (
     org_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,

@@ -67,27 +67,27 @@ export const sumPostingsByAccount = ({ database, organization }, { from = MIN_DA
         FROM totals JOIN accounts ON org_id = ${organization.id} AND id = account_id
         ORDER BY code COLLATE "C"`);
 
-/** Returns debits minus credits of `accountIds` through `to`. `lineCondition` filters its month. */
-const sumNetDebitWhere = async ({ database, organization }, accountIds, to, lineCondition) => {
+/** Returns debits minus credits of `accountIds` through the month of `to`, less its `laterLines`. */
+const sumNetDebitWhere = async ({ database, organization }, accountIds, to, laterLines) => {
     const accountCondition = sql`org_id = ${organization.id} AND account_id = ANY(${accountIds})`;
     const row = await database.queryRow(sql`
         SELECT (
             SELECT coalesce(sum(net_debit), 0) FROM monthly_balances
-            WHERE ${accountCondition} AND month < ${getMonthStart(to)}
-        ) + (
+            WHERE ${accountCondition} AND month <= ${to}
+        ) - (
             SELECT coalesce(sum(debit - credit), 0) FROM journal_lines
-            WHERE ${accountCondition} AND posted_date BETWEEN ${getMonthStart(to)} AND ${to}
-                AND ${lineCondition}
+            WHERE ${accountCondition} AND posted_date BETWEEN ${to} AND ${getMonthEnd(to)}
+                AND ${laterLines}
         ) AS net_debit`);
     return row.netDebit;
 };
 
 export const sumNetDebit = (context, accountIds, to) =>
-    sumNetDebitWhere(context, accountIds, to, sql`TRUE`);
+    sumNetDebitWhere(context, accountIds, to, sql`posted_date > ${to}`);
 
 /** Sums in ledger order, up to and including a line of findLedgerLines. */
 export const sumNetDebitThroughLine = (context, accountIds, line) =>
-    sumNetDebitWhere(context, accountIds, line.date, sql`${LINE_KEY} <= ${buildLineKey(line)}`);
+    sumNetDebitWhere(context, accountIds, line.date, sql`${LINE_KEY} > ${buildLineKey(line)}`);
 
 /** Returns the net debit that opening balances dated `from` through `to` posted to `accountIds`. */
 export const sumOpeningPostings = async ({ database, organization }, accountIds, { from, to }) => {
