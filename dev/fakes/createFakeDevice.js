@@ -4,7 +4,7 @@ import { createFakeFiles } from './createFakeFiles';
 import { createFakeKeychain } from './createFakeKeychain';
 
 /** The interface that `storage.openStorage` resolves to, backed by a Map. */
-export const createMemoryStorage = (items = new Map()) => ({
+const createMemoryStorage = (items = new Map()) => ({
     getItem: (key) => items.get(key),
     setItem: (key, value) => items.set(key, value),
     removeItem: (key) => items.delete(key),

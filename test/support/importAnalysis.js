@@ -6,7 +6,7 @@ import { analyzeImport } from '@firmstead/domain/imports/analyzeImport';
 
 const buildAccountId = (code) => `00000000-0000-0000-0000-00000000${code}`;
 
-export const STARTER_ACCOUNTS = getStarterAccounts('other').map(({ parentCode, ...account }) => ({
+const STARTER_ACCOUNTS = getStarterAccounts('other').map(({ parentCode, ...account }) => ({
     id: buildAccountId(account.code),
     parentId: parentCode ? buildAccountId(parentCode) : null,
     archived: false,
