@@ -6,6 +6,7 @@ const MAX_PREPARED_VALUE_COUNT = 100;
 /**
  * Names `statement`, so that each connection parses and plans it once. Use it only where one plan
  * suits every value: inserts and key lookups, never lists, searches or date ranges.
+ * List its columns: with `*`, it fails once another process's migration adds a column.
  */
 export const prepareStatement = ({ text, values }) => ({
     name: values.length <= MAX_PREPARED_VALUE_COUNT ? hash('sha256', text, 'base64') : undefined,

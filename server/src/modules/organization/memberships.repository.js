@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { membershipResource } from '@firmstead/domain/organization/memberships';
 import { createRepository } from '../../database/createRepository.js';
 import { prepareStatement } from '../../database/prepareStatement.js';
+import { ORGANIZATION_COLUMNS } from './organizations.repository.js';
 
 const USER_NAME = sql`(SELECT name FROM users WHERE users.id = memberships.user_id)`;
 
@@ -26,7 +27,7 @@ export const membershipRepository = createRepository({
 const queryMembershipsWithOrganization = async (context, condition) => {
     const rows = await context.database.queryRows(
         prepareStatement(sql`
-        SELECT organizations.*, json_build_object(
+        SELECT ${ORGANIZATION_COLUMNS}, json_build_object(
             'id', memberships.id, 'orgId', org_id, 'userId', user_id, 'email', email,
             'role', role, 'status', status, 'employeeId', employee_id,
             'employeeEndDate', ${EMPLOYEE_END_DATE}, 'invitationExpiresAt', invitation_expires_at

@@ -4,6 +4,11 @@ import { throwSaveError } from '../../database/constraintErrors.js';
 import { prepareStatement } from '../../database/prepareStatement.js';
 import { buildAssignments, buildInsertValues } from '../../database/sqlFragments.js';
 
+export const ORGANIZATION_COLUMNS = sql`
+    organizations.id, version, name, industry, currency, fiscal_start_month, time_zone, country,
+    address, tax_number, site_lat, site_lng, site_radius_m, lock_date, work_week,
+    organizations.created_at`;
+
 /** Locks nothing unless the user is a member or is invited, so outsiders cannot delay writes. */
 export const lockOrganization = (context, orgId) =>
     context.database.queryRow(
@@ -17,13 +22,15 @@ export const lockOrganization = (context, orgId) =>
 
 export const insertOrganization = (context, organization) =>
     context.database
-        .queryRow(sql`INSERT INTO organizations ${buildInsertValues([organization])} RETURNING *`)
+        .queryRow(
+            sql`INSERT INTO organizations ${buildInsertValues([organization])} RETURNING ${ORGANIZATION_COLUMNS}`,
+        )
         .catch(throwSaveError);
 
 export const updateOrganizationRow = (context, changes) =>
     context.database.queryRow(sql`
         UPDATE organizations SET version = version + 1, ${buildAssignments(changes)}
-        WHERE id = ${context.organization.id} RETURNING *`);
+        WHERE id = ${context.organization.id} RETURNING ${ORGANIZATION_COLUMNS}`);
 
 export const deleteOrganization = (context, orgId) =>
     context.database.queryRows(sql`DELETE FROM organizations WHERE id = ${orgId}`);
