@@ -23,7 +23,11 @@ const PasswordChangeDialog = ({ onClose }) => {
             message="Your other devices will be signed out."
             onClose={onClose}
         >
-            <PasswordInputField name="currentPassword" label="Current password" />
+            <PasswordInputField
+                name="currentPassword"
+                label="Current password"
+                hint="If you’ve forgotten it, sign out and choose “Forgot password?”."
+            />
             <NewPasswordField form={form} />
         </OnlineFormDialog>
     );

@@ -11,13 +11,12 @@ import { useSessionActions } from '../../hooks/useSessionActions';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 const SignInCodeScreen = ({ navigation, route }) => {
-    const { purpose, email = 'your address', code: linkCode } = route.params;
+    const { email = 'your address', code: linkCode } = route.params;
     const { signInWithCode } = useSessionActions();
     const form = useValidatedForm({
         schema: signInCodeSchema,
         defaultValues: { code: '' },
-        onSubmit: ({ code }) =>
-            signInWithCode(code, { isResettingPassword: purpose === 'resetPassword' }),
+        onSubmit: ({ code }) => signInWithCode(code),
     });
 
     const submitCode = useEffectEvent((code) => {

@@ -27,7 +27,7 @@ const SignInLinkScreen = ({ navigation, route }) => {
         schema: magicLinkSchema,
         defaultValues: { email: route.params.email },
         onSubmit: async ({ email }) => {
-            await requestSignInCode(email);
+            await requestSignInCode(email, { isPasswordReset: purpose === 'resetPassword' });
             navigation.navigate('SignInCode', { purpose, email });
         },
     });

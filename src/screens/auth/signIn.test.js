@@ -9,7 +9,13 @@ import {
     TEST_PASSWORD,
 } from '../../../test/support/clients';
 import { readSignInCode, setUpTestApi } from '../../../test/support/testApi';
-import { fillFields, pressButtons, pressLink, renderApp } from '../../../test/support/testApp';
+import {
+    fillFields,
+    pressButtons,
+    pressLink,
+    renderApp,
+    restartApp,
+} from '../../../test/support/testApp';
 import { createTestDevice, emitLink } from '../../../test/support/testDevice';
 
 const NEW_PASSWORD = 'a newly chosen password';
@@ -18,10 +24,16 @@ const api = setUpTestApi();
 
 const launchSignedOut = async () => renderApp(await createTestDevice(api));
 
-const verifyEmailByCode = async (email) => {
+const readSignInLink = (email) => `firmstead://sign-in?code=${readSignInCode(api, email)}`;
+
+const requestCodeInApp = async (email) => {
     await fillFields({ 'E-mail': email });
     await pressButtons('Send link');
     await screen.findByLabelText('Code');
+};
+
+const verifyEmailByCode = async (email) => {
+    await requestCodeInApp(email);
     await fillFields({ Code: readSignInCode(api, email) });
     await pressButtons('Continue');
 };
@@ -29,7 +41,7 @@ const verifyEmailByCode = async (email) => {
 const requestMagicLink = async () => {
     const { email } = (await createTestUser(api)).user;
     await createClient(api).post('/auth/magic', { email });
-    return `firmstead://sign-in?code=${readSignInCode(api, email)}`;
+    return readSignInLink(email);
 };
 
 test('a password leads to the user’s organizations', async () => {
@@ -71,6 +83,19 @@ test('"Forgot password?" asks for a new password after the code', async () => {
 
     await pressLink('Forgot password?');
     await verifyEmailByCode(user.email);
+
+    expect(await screen.findByText('Choose a new password')).toBeOnTheScreen();
+});
+
+test('a reset link that relaunches the app asks for a new password', async () => {
+    const { email } = (await createTestUser(api)).user;
+    const device = await createTestDevice(api);
+    await renderApp(device);
+    await pressLink('Forgot password?');
+    await requestCodeInApp(email);
+    Linking.getInitialURL.mockResolvedValueOnce(readSignInLink(email));
+
+    await restartApp(device);
 
     expect(await screen.findByText('Choose a new password')).toBeOnTheScreen();
 });
