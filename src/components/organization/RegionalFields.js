@@ -25,7 +25,7 @@ const RegionalFields = () => {
                 />
                 <SelectInputField
                     name="fiscalStartMonth"
-                    label="Financial year starts in"
+                    label="Fiscal year starts in"
                     hint={FIXED_HINT}
                     options={MONTH_OPTIONS}
                 />

@@ -1,5 +1,6 @@
 // Writes a draft invoice. A role that may post can also issue it.
 import { getDefaultDueDate } from '@firmstead/domain/accounting/invoices';
+import { useSystemAccountTitle } from '../../components/accounting/accounts/useSystemAccountTitle';
 import InvoiceLinesEditor, {
     EMPTY_INVOICE_LINE,
 } from '../../components/accounting/invoices/InvoiceLinesEditor';
@@ -25,6 +26,7 @@ const InvoiceFormScreen = ({ route }) => {
     const { today } = useSession();
     const isOffline = useIsOffline();
     const canIssue = usePermission('invoices.post');
+    const incomeAccountTitle = useSystemAccountTitle('income');
     const form = useDraftFormScreen({
         resourceName: 'invoices',
         emptyValues: {
@@ -72,7 +74,7 @@ const InvoiceFormScreen = ({ route }) => {
                                 <RecordSelectField
                                     name="incomeAccountId"
                                     label="Income account"
-                                    placeholder="Income"
+                                    placeholder={incomeAccountTitle}
                                     resourceName="accounts"
                                     query={INCOME_ACCOUNTS}
                                     isClearable

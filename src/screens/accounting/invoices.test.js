@@ -5,6 +5,7 @@ import {
     createDraftInvoice,
     createPayment,
     createTaxedInvoice,
+    getAccountIds,
 } from '../../../test/support/accounting';
 import { readSharedFile } from '../../../test/support/attachments';
 import { createTestOrganization } from '../../../test/support/clients';
@@ -46,6 +47,16 @@ test('a write-off defaults to the whole balance', async () => {
     await pressButtons('Write off');
 
     expect(await screen.findByLabelText('Balance: 0.00')).toBeOnTheScreen();
+});
+
+test('the payment form shows the current name of the default deposit account', async () => {
+    await admin.patch(`/accounts/${(await getAccountIds(admin)).Cash}`, { name: 'Till' });
+    await createTaxedInvoice(admin, { customerId });
+    await openInvoice();
+
+    await pressButtons('Record payment');
+
+    expect(await screen.findByText('1000 · Till')).toBeOnTheScreen();
 });
 
 test('reversing a payment restores the balance', async () => {

@@ -2,6 +2,7 @@ import { paymentResource } from '@firmstead/domain/accounting/payments';
 import RecordSelectField from '../../records/RecordSelectField';
 import FieldRow from '../../ui/FieldRow';
 import SelectInputField from '../../ui/SelectInputField';
+import { useSystemAccountTitle } from '../accounts/useSystemAccountTitle';
 import SettlementFormDialog from './SettlementFormDialog';
 
 const METHOD_OPTIONS = ['Bank transfer', 'Cash', 'Cheque', 'Card', 'Mobile wallet', 'Other'].map(
@@ -9,31 +10,34 @@ const METHOD_OPTIONS = ['Bank transfer', 'Cash', 'Cheque', 'Card', 'Mobile walle
 );
 const CASH_ACCOUNTS = { isCash: true, archived: false };
 
-const PaymentFormDialog = ({ invoice, onClose }) => (
-    <SettlementFormDialog
-        invoice={invoice}
-        resource={paymentResource}
-        initialValues={{
-            amount: invoice.balance || null,
-            method: METHOD_OPTIONS[0].value,
-            depositAccountId: null,
-        }}
-        title={`Payment for ${invoice.number}`}
-        submitLabel="Record payment"
-        confirmation="Payment recorded"
-        onClose={onClose}
-    >
-        <FieldRow>
-            <SelectInputField name="method" label="Method" options={METHOD_OPTIONS} />
-            <RecordSelectField
-                name="depositAccountId"
-                label="Paid into"
-                placeholder="Cash"
-                resourceName="accounts"
-                query={CASH_ACCOUNTS}
-            />
-        </FieldRow>
-    </SettlementFormDialog>
-);
+const PaymentFormDialog = ({ invoice, onClose }) => {
+    const cashAccountTitle = useSystemAccountTitle('cash');
+    return (
+        <SettlementFormDialog
+            invoice={invoice}
+            resource={paymentResource}
+            initialValues={{
+                amount: invoice.balance || null,
+                method: METHOD_OPTIONS[0].value,
+                depositAccountId: null,
+            }}
+            title={`Payment for ${invoice.number}`}
+            submitLabel="Record payment"
+            confirmation="Payment recorded"
+            onClose={onClose}
+        >
+            <FieldRow>
+                <SelectInputField name="method" label="Method" options={METHOD_OPTIONS} />
+                <RecordSelectField
+                    name="depositAccountId"
+                    label="Paid into"
+                    placeholder={cashAccountTitle}
+                    resourceName="accounts"
+                    query={CASH_ACCOUNTS}
+                />
+            </FieldRow>
+        </SettlementFormDialog>
+    );
+};
 
 export default PaymentFormDialog;
