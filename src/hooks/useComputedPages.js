@@ -9,8 +9,9 @@ import { useComputedResponse } from './useComputedResponse';
 import { useSingleFlight } from './useSingleFlight';
 
 /**
- * useComputedResponse for a response that pages with `rowsField` and `nextCursor`. It adds the `rows` of
- * every loaded page, `isComplete` and `loadNextPage`. Only the first page is stored for offline use.
+ * useComputedResponse for a response that pages with `rowsField` and `nextCursor`. It adds the
+ * `rows` of every loaded page, `loadNextPage`, and `fetchAllRows`, which resolves to the rows of
+ * every page without rendering them. Only the first page is stored for offline use.
  */
 export const useComputedPages = (path, query, rowsField = 'rows') => {
     const dispatch = useDispatch();
@@ -25,16 +26,23 @@ export const useComputedPages = (path, query, rowsField = 'rows') => {
     const rows = pages.flatMap((page) => page[rowsField]);
     const cursor = pages.at(-1)?.nextCursor;
 
-    const appendPage = async () => {
-        const url = buildUrl(path, { ...query, cursor });
-        const { data } = await dispatch(sendRequest({ method: 'GET', url }));
-        setLoadedPages([...pages, data]);
+    const fetchPage = async (pageCursor) => {
+        const url = buildUrl(path, { ...query, cursor: pageCursor });
+        return (await dispatch(sendRequest({ method: 'GET', url }))).data;
     };
+    const appendPage = async () => setLoadedPages([...pages, await fetchPage(cursor)]);
     const loadNextPage = (visibleCount) => {
         if (cursor && visibleCount >= rows.length) {
             runTask(() => appendPage().catch(ignoreRequestError));
         }
     };
+    const fetchAllRows = async () => {
+        const allPages = [...pages];
+        while (allPages.at(-1).nextCursor) {
+            allPages.push(await fetchPage(allPages.at(-1).nextCursor));
+        }
+        return allPages.flatMap((page) => page[rowsField]);
+    };
 
-    return { ...response, rows, isComplete: cursor === null, loadNextPage };
+    return { ...response, rows, loadNextPage, fetchAllRows };
 };

@@ -1,33 +1,33 @@
-// A toolbar menu that shares a table as CSV or PDF. `buildTable()` returns the table that
-// documents/tableDocument.js describes.
-import { convertTableToCsvRows, renderTableDocument } from '../../documents/tableDocument';
+// A toolbar menu that shares a table as CSV or PDF. `buildTable()` returns or resolves to the table
+// that documents/tableDocument.js describes.
 import { useFileExport } from '../../hooks/useFileExport';
-import { useSession } from '../../hooks/useSession';
 import OverflowMenu from '../ui/OverflowMenu';
 
-const getFileTitle = ({ title, subtitle }) => [title, subtitle].filter(Boolean).join(', ');
-
 const ExportMenu = ({ buildTable, disabledReason }) => {
-    const { organization } = useSession();
-    const { shareCsv, sharePdf, isExporting } = useFileExport();
-
-    const shareTableAsCsv = () => {
-        const table = buildTable();
-        shareCsv({ title: getFileTitle(table), rows: convertTableToCsvRows(table) });
-    };
-    const shareTableAsPdf = () => {
-        const table = buildTable();
-        sharePdf({ title: getFileTitle(table), html: renderTableDocument(table, organization) });
-    };
-
+    const { shareTableAsCsv, shareTableAsPdf, isExporting } = useFileExport();
     const items = [
-        { label: 'Share as PDF', icon: 'file-pdf-box', onPress: shareTableAsPdf },
-        { label: 'Share as CSV', icon: 'file-delimited-outline', onPress: shareTableAsCsv },
-    ].map((item) => ({
-        ...item,
-        disabledReason: isExporting ? 'Preparing the file' : disabledReason,
-    }));
-    return <OverflowMenu icon="export-variant" label="Export" items={items} />;
+        {
+            label: 'Share as PDF',
+            icon: 'file-pdf-box',
+            disabledReason,
+            onPress: () => shareTableAsPdf(buildTable),
+        },
+        {
+            label: 'Share as CSV',
+            icon: 'file-delimited-outline',
+            disabledReason,
+            onPress: () => shareTableAsCsv(buildTable),
+        },
+    ];
+    return (
+        <OverflowMenu
+            icon="export-variant"
+            label="Export"
+            isLabelled
+            isBusy={isExporting}
+            items={items}
+        />
+    );
 };
 
 export default ExportMenu;

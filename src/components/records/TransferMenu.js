@@ -1,9 +1,9 @@
-// A list's Import and Export menu. An export holds every record that matches `query`.
-import { ActivityIndicator, StyleSheet } from 'react-native';
-
+// A list's Import and Export buttons, which share one menu on a compact window.
+// An export holds every record that matches `query`.
 import { useExportMenuItems, useImportMenuItem } from '../../hooks/useTransferMenuItems';
-import { colors, sizes } from '../../theme/tokens';
+import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import OverflowMenu from '../ui/OverflowMenu';
+import ToolbarAction from '../ui/ToolbarAction';
 
 // Tables without a list of their own, under the list that offers them. They export whole.
 const RELATED_TABLE_NAMES = {
@@ -15,31 +15,24 @@ const RELATED_TABLE_NAMES = {
 };
 
 const TransferMenu = ({ resourceName, query }) => {
+    const { isCompact } = useWindowSizeClass();
     const importItem = useImportMenuItem(resourceName);
     const { buildExportItem, isExporting } = useExportMenuItems();
-    if (isExporting) {
-        return (
-            <ActivityIndicator
-                aria-label="Preparing the file"
-                color={colors.accent}
-                style={styles.indicator}
-            />
-        );
-    }
-    const items = [
-        importItem,
+    const exportItems = [
         buildExportItem(resourceName, query),
         ...(RELATED_TABLE_NAMES[resourceName] ?? []).map((tableName) => buildExportItem(tableName)),
     ];
-    return importItem ? (
-        <OverflowMenu icon="swap-vertical" label="Import or export" items={items} />
-    ) : (
-        <OverflowMenu icon="export-variant" label="Export" items={items} />
+    const menuProps =
+        isCompact && importItem
+            ? { label: 'Import or export', items: [importItem, ...exportItems] }
+            : { label: 'Export', icon: 'export-variant', isLabelled: true, items: exportItems };
+
+    return (
+        <>
+            {!isCompact && importItem && <ToolbarAction {...importItem} label="Import" />}
+            <OverflowMenu isBusy={isExporting} {...menuProps} />
+        </>
     );
 };
-
-const styles = StyleSheet.create({
-    indicator: { width: sizes.touchTarget },
-});
 
 export default TransferMenu;

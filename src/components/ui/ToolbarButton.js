@@ -1,15 +1,16 @@
 // An icon-only button. `isSelected` makes it a toggle.
-import { Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 
 import { colors, sizes } from '../../theme/tokens';
 import VectorIcon from './VectorIcon';
 
-const ToolbarButton = ({ icon, label, color, isSelected, isDisabled, onPress }) => (
+const ToolbarButton = ({ icon, label, color, isSelected, isDisabled, isBusy, onPress }) => (
     <Pressable
         role="button"
         aria-label={label}
         aria-selected={isSelected}
-        disabled={isDisabled}
+        aria-busy={isBusy}
+        disabled={Boolean(isDisabled || isBusy)}
         onPress={() => onPress()}
         style={({ pressed }) => [
             styles.button,
@@ -18,7 +19,11 @@ const ToolbarButton = ({ icon, label, color, isSelected, isDisabled, onPress }) 
             isDisabled && styles.disabled,
         ]}
     >
-        <VectorIcon name={icon} size={22} color={isSelected ? colors.accent : color} />
+        {isBusy ? (
+            <ActivityIndicator color={colors.accent} />
+        ) : (
+            <VectorIcon name={icon} size={22} color={isSelected ? colors.accent : color} />
+        )}
     </Pressable>
 );
 

@@ -36,24 +36,23 @@ const AccountLedgerScreen = ({ route }) => {
         limit: MAX_PAGE_SIZE,
     });
 
-    const movements = ledger.rows.map(convertLedgerRowToMovement);
     const accountTitle = account ? getAccountTitle(account) : 'Account';
     const title = includeSubaccounts ? `${accountTitle} and sub-accounts` : accountTitle;
 
-    const buildTable = () => ({
-        title,
-        subtitle: formatReportSubtitle(period, organization.currency),
-        ...buildRunningBalanceTable(ledger.data, [...movements].reverse(), LEDGER_SIDE_TITLES),
-    });
-    const incompleteReason = ledger.data
-        ? 'Scroll to the end first, or choose a shorter period'
-        : 'Nothing to share yet';
+    const buildTable = async () => {
+        const movements = (await ledger.fetchAllRows()).map(convertLedgerRowToMovement).reverse();
+        return {
+            title,
+            subtitle: formatReportSubtitle(period, organization.currency),
+            ...buildRunningBalanceTable(ledger.data, movements, LEDGER_SIDE_TITLES),
+        };
+    };
     const actions = (
         <>
             <ToolbarButton {...historyItem} />
             <ExportMenu
                 buildTable={buildTable}
-                disabledReason={!ledger.isComplete && incompleteReason}
+                disabledReason={!ledger.data && 'Nothing to share yet'}
             />
             {canEdit && account && (
                 <ToolbarAction
@@ -69,7 +68,7 @@ const AccountLedgerScreen = ({ route }) => {
         <ScreenLayout title={title} actions={actions}>
             <RunningBalancePane
                 report={ledger}
-                movements={movements}
+                movements={ledger.rows.map(convertLedgerRowToMovement)}
                 sideTitles={LEDGER_SIDE_TITLES}
                 period={period}
                 onPeriodChange={setPeriod}

@@ -33,8 +33,7 @@ const openEmployees = async (client = admin) => {
 const chooseEmployeeFile = async (lines) => {
     const device = await openEmployees();
     await setPickedDocument(device, { name: 'Staff.csv', content: lines.join('\n') });
-    await pressMenuItem('Import employees', 'Import or export');
-    await pressButtons('Choose file');
+    await pressButtons('Import', 'Choose file');
 };
 
 test('imports a file once its date order is answered', async () => {
