@@ -64,7 +64,7 @@ describe('requests', () => {
         expect(await listItems(admin, '/customers')).toEqual([]);
     });
 
-    test('returns 422 and stores nothing when one row is invalid', async () => {
+    test('returns 422 with the row and column of an invalid cell', async () => {
         const response = await postImport(admin, 'customers', [
             ...CUSTOMER_LINES,
             'Cobb,not-an-address',
@@ -75,6 +75,11 @@ describe('requests', () => {
             importedCount: 0,
             errors: [{ row: 4, column: 'E-mail' }],
         });
+    });
+
+    test('stores nothing when one row is invalid', async () => {
+        await postImport(admin, 'customers', [...CUSTOMER_LINES, 'Cobb,not-an-address']);
+
         expect(await listItems(admin, '/customers')).toEqual([]);
     });
 

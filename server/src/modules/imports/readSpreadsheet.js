@@ -15,7 +15,6 @@ import {
 } from '@firmstead/domain/imports/importOptions';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const SAMPLE_BYTES = 128 * 1024;
 const MAX_INFLATED_BYTES = 150 * 1024 * 1024;
 // The exact limit applies later, once titles and totals are left out.
 const MAX_SHEET_ROW_COUNT = MAX_IMPORT_ROW_COUNT + 1_000;
@@ -77,14 +76,8 @@ const chooseDelimiter = (text, fields) => {
     return candidates[headingCounts.indexOf(Math.max(...headingCounts))];
 };
 
-// chardet takes seconds on a whole large file, and its ASCII start says nothing of the encoding.
-const takeEncodingSample = (content) => {
-    const startIndex = Math.max(0, content.findIndex((byte) => byte > 0x7f) - SAMPLE_BYTES / 2);
-    return content.subarray(startIndex, startIndex + SAMPLE_BYTES);
-};
-
 const readCsv = (content, fields) => {
-    const decodedText = iconv.decode(content, chardet.detect(takeEncodingSample(content)));
+    const decodedText = iconv.decode(content, chardet.detect(content));
     const text = decodedText.replace(/\r\n?/g, '\n');
     const rows = [];
     let rowIndex = 0;

@@ -34,6 +34,15 @@ test.each([
     ]);
 });
 
+test.each(['utf-8', 'windows-1252'])(
+    'decodes one accented name after 5,000 ASCII rows in %s',
+    async (encoding) => {
+        const text = `Name,Job title\r\n${'Ann Lee,Senior site engineer\r\n'.repeat(5000)}José,Clerk`;
+
+        expect((await readCells(iconv.encode(text, encoding))).at(-1)).toEqual(['José', 'Clerk']);
+    },
+);
+
 test('omits a row that only draws a line', async () => {
     expect(await readCells('Name\n-----\nAnn')).toEqual([['Name'], ['Ann']]);
 });
