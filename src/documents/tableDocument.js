@@ -42,7 +42,7 @@ const renderCell = ({ cells, depth = 0 }, column) => {
     return html`<td class="${getColumnClass(column)}" style="${style}">${text}</td>`;
 };
 
-const renderRow = (row, columns) =>
+const renderBodyRow = (row, columns) =>
     html`<tr class="${row.kind}">
         ${columns.map((column) => renderCell(row, column))}
     </tr>`;
@@ -58,7 +58,7 @@ export const renderTable = ({ columns, rows }) =>
                     </tr>
                 </thead>
                 <tbody>
-                    ${rows.map((row) => renderRow(row, pageColumns))}
+                    ${rows.map((row) => renderBodyRow(row, pageColumns))}
                 </tbody>
             </table>`,
     );

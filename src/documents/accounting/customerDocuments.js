@@ -8,7 +8,7 @@ import { formatNumber } from '../../utils/numberFormat';
 import { html } from '../html';
 import { renderPage, renderPartyDetails } from '../pageLayout';
 import { renderTable } from '../tableDocument';
-import { formatPeriod } from './periodFormat';
+import { describePeriod } from './periodFormat';
 import { buildAmountColumn } from './reportLines';
 import {
     buildRunningBalanceTable,
@@ -142,7 +142,7 @@ export const renderStatementDocument = (statement, organization) =>
     renderCustomerPage({
         issuer: organization,
         title: 'Statement',
-        subtitle: formatPeriod(statement),
+        subtitle: describePeriod(statement),
         recipientLabel: 'Account of',
         recipient: statement.customer,
         facts: [

@@ -2,11 +2,12 @@
 import { MIN_DATE } from '@firmstead/domain/limits';
 import { formatDate } from '../../utils/dateFormat';
 
-export const formatPeriod = ({ from, to }) =>
+export const describePeriod = ({ from, to }) =>
     from && from !== MIN_DATE
         ? `${formatDate(from)} to ${formatDate(to)}`
         : `As of ${formatDate(to)}`;
 
 export const formatPeriodMonth = ({ from }) => formatDate(from, 'MMM yyyy');
 
-export const formatReportSubtitle = (period, currency) => `${formatPeriod(period)}, in ${currency}`;
+export const formatReportSubtitle = (period, currency) =>
+    `${describePeriod(period)}, in ${currency}`;

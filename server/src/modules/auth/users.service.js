@@ -28,7 +28,7 @@ export const confirmIdentity = async (context, input) => {
             {
                 currentPassword: currentPassword
                     ? 'That isn’t your current password.'
-                    : 'Enter your current password, or sign in again with an e-mailed link.',
+                    : 'Your e-mailed link has expired. Sign out, then ask for a new one.',
             },
         );
     }

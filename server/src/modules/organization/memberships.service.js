@@ -19,7 +19,7 @@ export const assertAdminRemains = async (context, fieldName) => {
     }
 };
 
-export const updateMember = async (context, membership, changes) => {
+export const updateMembership = async (context, membership, changes) => {
     if (membership.status === 'removed') {
         throw new RuleViolationError(
             'membership_removed',
@@ -35,7 +35,7 @@ export const updateMember = async (context, membership, changes) => {
 };
 
 /** Removes a member, or revokes an invitation. */
-export const removeMember = async (context, membership) => {
+export const revokeMembership = async (context, membership) => {
     await membershipRepository.updateRecord(context, membership, {
         status: 'removed',
         employeeId: null,

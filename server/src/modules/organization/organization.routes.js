@@ -3,7 +3,7 @@ import { organizationResource } from '@firmstead/domain/organization/organizatio
 import { SIGNED_IN } from '../../http/access.js';
 import { inviteMember, renewInvitation, sendInvitationMail } from './invitations.service.js';
 import { membershipRepository } from './memberships.repository.js';
-import { removeMember, updateMember } from './memberships.service.js';
+import { revokeMembership, updateMembership } from './memberships.service.js';
 import {
     createOrganization,
     getOrganization,
@@ -92,13 +92,13 @@ export const organizationRoutes = [
         permission: 'memberships.update',
         schema: membershipResource.updateSchema,
         load: membershipRepository.getRecord,
-        handle: updateMember,
+        handle: updateMembership,
     },
     {
         method: 'DELETE',
         path: '/memberships/:id',
         permission: 'memberships.delete',
         load: membershipRepository.getRecord,
-        handle: removeMember,
+        handle: revokeMembership,
     },
 ];

@@ -9,7 +9,7 @@ import {
     findOwnMemberships,
     membershipRepository,
 } from './memberships.repository.js';
-import { removeMember } from './memberships.service.js';
+import { revokeMembership } from './memberships.service.js';
 import { deleteOrganization, lockOrganization } from './organizations.repository.js';
 import { runAudited } from './writeTransactions.js';
 
@@ -66,7 +66,7 @@ export const acceptInvitation = async (context, membership) => {
 /** Leaves an organization, or declines its invitation. */
 export const leaveOrganization = (context, membership) =>
     runAudited(addOrganizationToContext(context, membership.organization), (auditedContext) =>
-        removeMember(auditedContext, membership),
+        revokeMembership(auditedContext, membership),
     );
 
 const isOnlyMember = async (context, { id, organization }) => {
