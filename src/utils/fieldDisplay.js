@@ -11,8 +11,11 @@ import { formatNumber } from './numberFormat';
 const FIELD_LABELS = {
     at: 'When',
     attachmentId: 'File',
+    cashFlowCategory: 'Cash flow section',
+    depositAccountId: 'Paid into',
     desc: 'Description',
     email: 'E-mail',
+    fiscalStartMonth: 'Fiscal year starts in',
     importedCount: 'Records',
     isCash: 'Cash or bank account',
     qty: 'Quantity',
@@ -68,6 +71,9 @@ const FIELD_FORMATTERS = {
 
 export const getFieldLabel = (fieldName) =>
     FIELD_LABELS[fieldName] ?? convertToSentenceCase(fieldName.replace(/Id$/, ''));
+
+/** Whether a new record's summary lists the field that has `value`. */
+export const isValueSet = (value) => ![undefined, null, false].includes(value);
 
 const formatText = (fieldName, text, { timeZone, findRecordTitle }) => {
     if (fieldName.endsWith('Id')) {

@@ -23,18 +23,21 @@ const LineEditorLayout = ({
     onRemove,
 }) => {
     const { isCompact } = useWindowSizeClass();
+    const removeButton = onRemove && (
+        <ToolbarButton icon="close" label={removeLabel} onPress={onRemove} />
+    );
     const numberStyle = isCompact ? styles.flexible : styles.numberField;
+
     return (
-        <View style={[styles.line, !isCompact && styles.row]}>
-            <View style={isCompact ? styles.compactMainField : styles.flexible}>{mainField}</View>
+        <View style={[styles.line, isCompact ? styles.compactLine : styles.row]}>
+            <View style={[styles.mainField, !isCompact && styles.flexible]}>
+                <View style={styles.flexible}>{mainField}</View>
+                {isCompact && removeButton}
+            </View>
             <View style={styles.row}>
                 <View style={numberStyle}>{firstNumberField}</View>
                 <View style={numberStyle}>{secondNumberField}</View>
-                <View style={styles.removeButton}>
-                    {onRemove && (
-                        <ToolbarButton icon="close" label={removeLabel} onPress={onRemove} />
-                    )}
-                </View>
+                {!isCompact && <View style={styles.removeButton}>{removeButton}</View>}
             </View>
         </View>
     );
@@ -49,7 +52,8 @@ const styles = StyleSheet.create({
     },
     row: { flexDirection: 'row', gap: spacing.md },
     flexible: { flex: 1 },
-    compactMainField: { paddingRight: spacing.md },
+    compactLine: { paddingRight: spacing.lg },
+    mainField: { flexDirection: 'row' },
     numberField: { width: NUMBER_FIELD_WIDTH },
     removeButton: { width: sizes.touchTarget },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { colors, spacing } from '../../theme/tokens';
-import { getFieldLabel } from '../../utils/fieldDisplay';
+import { getFieldLabel, isValueSet } from '../../utils/fieldDisplay';
 import AppText from '../ui/AppText';
 import InitialsAvatar from '../ui/InitialsAvatar';
 import RowContainer from '../ui/RowContainer';
@@ -29,7 +29,7 @@ const describeChanges = ({ oldValues, newValues, titles }, formatField) =>
 const describeValues = ({ oldValues, newValues, titles }, formatField) => {
     const values = { ...oldValues, ...newValues };
     return listFieldNames(values)
-        .filter((name) => values[name] !== null && values[name] !== false)
+        .filter((name) => isValueSet(values[name]))
         .map((name) => `${getFieldLabel(name)}: ${formatField(name, values[name], titles)}`)
         .join(' · ');
 };

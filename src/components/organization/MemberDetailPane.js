@@ -50,7 +50,8 @@ const MemberDetailPane = ({ record: member, loadState, onClose }) => {
             confirmLabel: removeLabel,
             isDestructive: true,
             onConfirm: async () => {
-                await runCommand({ method: 'DELETE', url, confirmation: `${name} removed` });
+                const confirmation = isInvitation ? 'Invitation revoked' : `${name} removed`;
+                await runCommand({ method: 'DELETE', url, confirmation });
                 onClose();
             },
         });

@@ -7,7 +7,7 @@ import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
 import { formatPastInstant } from '../../utils/dateFormat';
 import { describeRequestError } from '../../utils/errorMessages';
-import { getFieldLabel } from '../../utils/fieldDisplay';
+import { getFieldLabel, isValueSet } from '../../utils/fieldDisplay';
 import ActionButton from '../ui/ActionButton';
 import AppText from '../ui/AppText';
 import StatusIndicator from '../ui/StatusIndicator';
@@ -22,7 +22,7 @@ const describeWrite = ({ method, resourceName, title }) => {
 
 const listEnteredFields = ({ method, body = {} }) =>
     Object.entries(body).filter(
-        ([name, value]) => name !== 'id' && (value !== null || method === 'PATCH'),
+        ([name, value]) => name !== 'id' && (method === 'PATCH' || isValueSet(value)),
     );
 
 const QueuedWriteRow = ({ write }) => {

@@ -40,7 +40,7 @@ const SyncBanner = () => {
                 <Banner
                     isFullWidth
                     title="This device is out of storage."
-                    message="Free some to keep saving changes."
+                    message="Free some space to keep saving changes."
                     actionLabel="Retry"
                     onAction={resumeSync}
                 />

@@ -23,7 +23,7 @@ const VIEWS = [
     { value: 'archived', label: 'Archived', query: { archived: true } },
 ];
 
-const renderRow = (row) =>
+const renderTreeRow = (row) =>
     row.heading ? (
         <TableHeader columns={[{ title: row.heading }]} />
     ) : (
@@ -70,7 +70,7 @@ const AccountTreeScreen = ({ navigation, route }) => {
                 <LoadBoundary loadState={list}>
                     <VirtualList
                         rows={buildAccountTreeRows(list.records)}
-                        renderRow={renderRow}
+                        renderRow={renderTreeRow}
                         loadState={list}
                         getItemType={(row) => (row.heading ? 'heading' : 'account')}
                         ListEmptyComponent={

@@ -1,6 +1,7 @@
 import { UNPAID_INVOICE_STATUSES } from '@firmstead/domain/accounting/invoices';
 import { addCalendarDays } from '@firmstead/domain/dates';
 import { formatAmount } from '@firmstead/domain/money';
+import { AMOUNT_COLUMN } from '../../components/accounting/amountColumn';
 import InvoiceDetailPane from '../../components/accounting/invoices/InvoiceDetailPane';
 import {
     CREDIT_NOTE_TYPE,
@@ -17,9 +18,8 @@ import { formatDate, formatShortDate } from '../../utils/dateFormat';
 import { formatNonZeroAmount } from '../../utils/numberFormat';
 
 const BALANCE_COLUMN = {
+    ...AMOUNT_COLUMN,
     title: 'Balance',
-    width: 130,
-    isNumeric: true,
     renderCell: ({ balance }) => formatNonZeroAmount(balance),
 };
 
@@ -50,9 +50,8 @@ const buildColumns = (today) => [
         renderCell: (invoice) => <StatusIndicator {...getInvoiceStatus(invoice, today)} />,
     },
     {
+        ...AMOUNT_COLUMN,
         title: 'Total',
-        width: 130,
-        isNumeric: true,
         sortField: 'total',
         renderCell: ({ total }) => formatAmount(total),
     },
@@ -77,7 +76,7 @@ const SettlementListsMenu = () => {
             onPress: () => openRoute('CreditNotes'),
         },
     ];
-    return <OverflowMenu icon="cash-multiple" label="Payments and credit notes" items={items} />;
+    return <OverflowMenu icon="cash-multiple" label="Payments" isLabelled items={items} />;
 };
 
 const InvoiceListScreen = () => {

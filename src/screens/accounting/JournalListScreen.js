@@ -1,4 +1,5 @@
 import { formatAmount } from '@firmstead/domain/money';
+import { AMOUNT_COLUMN } from '../../components/accounting/amountColumn';
 import JournalDetailPane from '../../components/accounting/journal/JournalDetailPane';
 import { getEntryStatus } from '../../components/accounting/statuses';
 import RecordBrowser from '../../components/records/RecordBrowser';
@@ -20,12 +21,7 @@ const COLUMNS = [
         width: 88,
         renderCell: (entry) => <StatusIndicator {...getEntryStatus(entry)} />,
     },
-    {
-        title: 'Amount',
-        width: 130,
-        isNumeric: true,
-        renderCell: ({ total }) => formatAmount(total),
-    },
+    { ...AMOUNT_COLUMN, title: 'Amount', renderCell: ({ total }) => formatAmount(total) },
 ];
 
 const getRowProps = (entry) => ({

@@ -32,6 +32,7 @@ const OrganizationPickerScreen = ({ navigation }) => {
     const invitations = memberships.filter(({ status }) => status === 'invited');
     const activeMemberships = memberships.filter(({ status }) => status === 'active');
 
+    const openCreateForm = () => navigation.navigate('OrganizationCreate');
     const confirmDecline = (invitation) =>
         confirmAction({
             title: `Decline the invitation to ${invitation.organization.name}?`,
@@ -105,6 +106,8 @@ const OrganizationPickerScreen = ({ navigation }) => {
                         <EmptyListMessage
                             icon="domain"
                             message={`Create your firm, or ask its admin to invite ${user.email}.`}
+                            actionLabel="Create a firm"
+                            onAction={openCreateForm}
                         />
                     )}
                 </LoadBoundary>
@@ -115,7 +118,7 @@ const OrganizationPickerScreen = ({ navigation }) => {
                     {
                         label: 'Create a firm',
                         icon: 'plus',
-                        onPress: () => navigation.navigate('OrganizationCreate'),
+                        onPress: openCreateForm,
                     },
                 ]}
             />

@@ -46,7 +46,7 @@ const BudgetEditor = (props) => {
         budgets.forEach(({ accountId, monthly }) => fillRow(accountId, monthly));
 
     // The key stops the list from recycling a focused input into another account's row.
-    const renderRow = (row) =>
+    const renderBudgetRow = (row) =>
         row.heading ? (
             <FrozenColumnRow frozenCell={<GridCell text={row.heading} variant="strong" />} />
         ) : (
@@ -61,7 +61,7 @@ const BudgetEditor = (props) => {
                 <FrozenColumnList
                     columns={columns}
                     rows={rows}
-                    renderRow={renderRow}
+                    renderRow={renderBudgetRow}
                     loadState={props.year.loadState}
                     footer={<BudgetTotalRow accounts={accounts} months={months} />}
                 />

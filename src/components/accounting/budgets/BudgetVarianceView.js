@@ -47,7 +47,7 @@ const BudgetVarianceView = ({ fiscalYear, renderControls, ...layoutProps }) => {
         <FieldRow>
             <SelectInput
                 label="Month"
-                isLabelHidden={isCompact}
+                isLabelHidden
                 options={months.map((month) => ({
                     value: month.to,
                     label: formatPeriodMonth(month),
@@ -57,7 +57,7 @@ const BudgetVarianceView = ({ fiscalYear, renderControls, ...layoutProps }) => {
             />
             <SelectInput
                 label="Show"
-                isLabelHidden={isCompact}
+                isLabelHidden
                 options={RANGE_OPTIONS}
                 value={range}
                 onChange={setRange}

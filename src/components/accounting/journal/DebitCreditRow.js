@@ -5,21 +5,12 @@ import { formatNonZeroAmount } from '../../../utils/numberFormat';
 import ListRow from '../../ui/ListRow';
 import TableHeader from '../../ui/TableHeader';
 import TableRow from '../../ui/TableRow';
+import { AMOUNT_COLUMN } from '../amountColumn';
 
 const COLUMNS = [
     { title: 'Account', renderCell: ({ title }) => title },
-    {
-        title: 'Debit',
-        width: 150,
-        isNumeric: true,
-        renderCell: ({ debit }) => formatNonZeroAmount(debit),
-    },
-    {
-        title: 'Credit',
-        width: 150,
-        isNumeric: true,
-        renderCell: ({ credit }) => formatNonZeroAmount(credit),
-    },
+    { ...AMOUNT_COLUMN, title: 'Debit', renderCell: ({ debit }) => formatNonZeroAmount(debit) },
+    { ...AMOUNT_COLUMN, title: 'Credit', renderCell: ({ credit }) => formatNonZeroAmount(credit) },
 ];
 
 const formatSides = (debit, credit) =>

@@ -27,7 +27,7 @@ const JournalDetailPane = ({ record: entry, loadState, onClose }) => {
     const isEditable = canPost && entry.status === 'draft';
     const isReversible = canPost && entry.status === 'posted' && !entry.invoiceId;
     const disabledReason = isOffline
-        ? 'Posting needs a connection.'
+        ? `${isReversible ? 'Reversing' : 'Posting'} needs a connection.`
         : findPostingError(entry.lines);
 
     const openReversal = () =>

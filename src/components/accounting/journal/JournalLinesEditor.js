@@ -21,7 +21,13 @@ const COLUMNS = buildLineEditorColumns('Account', 'Debit', 'Credit');
 const ColumnTotal = ({ totalName }) => {
     const totals = calculateEntryTotals(useEnteredJournalLines());
     return (
-        <AppText variant="strong" isNumeric style={styles.total}>
+        <AppText
+            variant="strong"
+            isNumeric
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.total}
+        >
             {formatAmount(totals[totalName])}
         </AppText>
     );

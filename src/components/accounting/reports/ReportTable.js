@@ -48,16 +48,16 @@ const ReportTable = ({ table, loadState }) => {
     );
     const { rows } = table;
     const isResultPinned = rows.length > MAX_UNPINNED_ROW_COUNT;
-    const renderRow = (row) => <ReportRow row={row} columns={columns} density={density} />;
+    const renderReportRow = (row) => <ReportRow row={row} columns={columns} density={density} />;
 
     return (
         <FrozenColumnList
             columns={columns}
             rows={isResultPinned ? rows.slice(0, -1) : rows}
-            renderRow={renderRow}
+            renderRow={renderReportRow}
             keyExtractor={(_, index) => String(index)}
             loadState={loadState}
-            footer={isResultPinned && renderRow(rows.at(-1))}
+            footer={isResultPinned && renderReportRow(rows.at(-1))}
         />
     );
 };

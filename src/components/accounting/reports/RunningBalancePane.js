@@ -15,23 +15,28 @@ import MetricPanel from '../../ui/MetricPanel';
 import TableHeader from '../../ui/TableHeader';
 import TableRow from '../../ui/TableRow';
 import VirtualList from '../../ui/VirtualList';
+import { AMOUNT_COLUMN } from '../amountColumn';
 import ControlStack from './ControlStack';
 import PeriodControls from './PeriodControls';
 
-const buildNumericColumn = (title, renderCell) => ({
-    title,
-    renderCell,
-    isNumeric: true,
-    width: 124,
-});
+// Three full amount columns leave little width for the details, so smaller amounts get narrower ones.
+const NARROW_AMOUNT_COLUMN = { ...AMOUNT_COLUMN, width: 124 };
+const MAX_NARROW_AMOUNT = 9_999_999_999;
 
-const buildColumns = ([debitTitle, creditTitle]) => [
+const hasLargeAmount = ({ debit, credit, balance }) =>
+    Math.max(debit, credit, Math.abs(balance)) > MAX_NARROW_AMOUNT;
+
+const buildColumns = ([debitTitle, creditTitle], amountColumn) => [
     { title: 'Date', width: 100, renderCell: ({ date }) => formatDate(date) },
     { title: 'Reference', width: 92, renderCell: ({ reference }) => reference },
     { title: 'Details', renderCell: ({ description }) => description },
-    buildNumericColumn(debitTitle, ({ debit }) => formatNonZeroAmount(debit)),
-    buildNumericColumn(creditTitle, ({ credit }) => formatNonZeroAmount(credit)),
-    buildNumericColumn('Balance', ({ balance }) => formatAmount(balance)),
+    { ...amountColumn, title: debitTitle, renderCell: ({ debit }) => formatNonZeroAmount(debit) },
+    {
+        ...amountColumn,
+        title: creditTitle,
+        renderCell: ({ credit }) => formatNonZeroAmount(credit),
+    },
+    { ...amountColumn, title: 'Balance', renderCell: ({ balance }) => formatAmount(balance) },
 ];
 
 const buildMetrics = ({ openingBalance, closingBalance }) => [
@@ -64,9 +69,10 @@ const MovementListRow = ({ movement, onPress }) => (
 const RunningBalancePane = ({ report, movements, sideTitles, period, onPeriodChange }) => {
     const { isCompact, isExpanded } = useWindowSizeClass();
     const { getRecordLink } = useRecordNavigation();
-    const columns = buildColumns(sideTitles);
+    const amountColumn = movements.some(hasLargeAmount) ? AMOUNT_COLUMN : NARROW_AMOUNT_COLUMN;
+    const columns = buildColumns(sideTitles, amountColumn);
 
-    const renderRow = (movement) => {
+    const renderMovement = (movement) => {
         const onPress = getRecordLink(movement.resourceName, movement.recordId);
         return isExpanded ? (
             <TableRow columns={columns} row={movement} onPress={onPress} />
@@ -89,7 +95,7 @@ const RunningBalancePane = ({ report, movements, sideTitles, period, onPeriodCha
                 {isExpanded && movements.length > 0 && <TableHeader columns={columns} />}
                 <VirtualList
                     rows={movements}
-                    renderRow={renderRow}
+                    renderRow={renderMovement}
                     loadState={report}
                     ListEmptyComponent={
                         <EmptyListMessage message="Nothing was posted in this period. Try a longer one." />

@@ -3,6 +3,7 @@ import { formatAmount } from '@firmstead/domain/money';
 import { formatDate } from '../../../utils/dateFormat';
 import RecordBrowser from '../../records/RecordBrowser';
 import StatusIndicator from '../../ui/StatusIndicator';
+import { AMOUNT_COLUMN } from '../amountColumn';
 
 const buildColumns = ({ getLabel, getStatus }) => [
     { title: 'Customer', renderCell: ({ customerName }) => customerName },
@@ -15,12 +16,7 @@ const buildColumns = ({ getLabel, getStatus }) => [
             return status ? <StatusIndicator {...status} /> : getLabel(settlement);
         },
     },
-    {
-        title: 'Amount',
-        width: 130,
-        isNumeric: true,
-        renderCell: ({ amount }) => formatAmount(amount),
-    },
+    { ...AMOUNT_COLUMN, title: 'Amount', renderCell: ({ amount }) => formatAmount(amount) },
 ];
 
 const SettlementBrowser = ({ settlementType, DetailPane }) => (
