@@ -6,7 +6,7 @@ import { convertThousands } from './seedLedger.js';
 
 // Thousands of taka, for the last and the current fiscal year.
 const YEARLY_BUDGETS = {
-    Income: [42_000, 48_000],
+    Income: [50_400, 63_000],
     'Building materials': [9_900, 10_500],
     'Fuel and site power': [720, 720],
     Subcontractors: [3_600, 3_300],

@@ -13,6 +13,7 @@ import { findLeaveTypes } from '../../server/src/modules/hr/leaveTypes.repositor
 
 const NOTICE_DAYS = 10;
 const HORIZON_DAYS = 28;
+const MAX_PENDING_DAYS = 4;
 
 const HOLIDAY_NAMES_BY_DAY = {
     '02-21': 'Language Martyrs’ Day',
@@ -74,6 +75,13 @@ const pickDecision = (random) =>
               },
           ]);
 
+const pickRequestDate = ({ today, random }, start) => {
+    const noticeDate = addCalendarDays(start, -NOTICE_DAYS);
+    return noticeDate <= today
+        ? noticeDate
+        : addCalendarDays(today, -random.getInteger(1, MAX_PENDING_DAYS));
+};
+
 const seedRequest = async (context, { today, random }, { employee, start }) => {
     const kind = start > today ? ANNUAL_LEAVE : random.pickItem(PAST_LEAVE_KINDS);
     const leaveData = await loadLeaveData(context, employee);
@@ -104,7 +112,7 @@ export const seedLeave = async (demo) => {
         let start = addCalendarDays(today, HORIZON_DAYS - random.getInteger(0, 60));
         while (start >= firstDate) {
             const request = { employee, start };
-            await runAsRole(approverRole, addCalendarDays(start, -NOTICE_DAYS), (context) =>
+            await runAsRole(approverRole, pickRequestDate(demo, start), (context) =>
                 seedRequest(context, demo, request),
             );
             start = addCalendarDays(start, -random.getInteger(45, 110));

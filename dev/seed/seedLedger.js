@@ -25,6 +25,7 @@ const WORK_DESCRIPTIONS = [
     'Floor finishes',
 ];
 
+const DAILY_GROWTH_THOUSANDS = 0.8;
 const ADVANCE_AMOUNT = 20_000_000;
 
 // Each applies to the oldest invoice within maxAgeDays of today. Every other invoice is paid.
@@ -101,7 +102,7 @@ const buildPayroll = ({ employees }, date) => {
 };
 
 const buildInvoice = ({ customers, random, startDate }, date) => {
-    const growth = Math.round(countDaysBetween(startDate, date) / 3);
+    const growth = Math.round(countDaysBetween(startDate, date) * DAILY_GROWTH_THOUSANDS);
     return {
         customerId: random.pickItem(customers).id,
         taxRate: 15,
