@@ -8,7 +8,8 @@ import { getStartingValue, hasTarget } from './goals.js';
 
 const ZERO = new Fraction(0);
 const ONE = new Fraction(1);
-const AT_RISK_MARGIN = new Fraction(15, 100);
+export const AT_RISK_MARGIN_POINTS = 15;
+const AT_RISK_MARGIN = new Fraction(AT_RISK_MARGIN_POINTS, 100);
 
 // Bounds the denominator of a sum of many key results. Rounding up keeps a tie on its threshold.
 const KEY_RESULT_DECIMAL_PLACES = 30;

@@ -18,7 +18,7 @@ import HintRow from '../ui/HintRow';
 import ListSection from '../ui/ListSection';
 import MetricPanel from '../ui/MetricPanel';
 import TextLink from '../ui/TextLink';
-import { formatShare, GOAL_STATUSES } from './goalDisplay';
+import { explainGoalStatus, formatShare, GOAL_STATUSES } from './goalDisplay';
 import GoalProgress from './GoalProgress';
 import GoalRow from './GoalRow';
 import GoalTreeRow from './GoalTreeRow';
@@ -32,7 +32,7 @@ const buildMetrics = (goal) =>
     [
         goal.direction === 'decrease' && ['Started at', goal.baseline],
         ['Current', goal.current],
-        ['Due by today', roundForDisplay(calculateExpectedValue(goal))],
+        ['Expected today', roundForDisplay(calculateExpectedValue(goal))],
         ['Target', goal.target],
     ]
         .filter(Boolean)
@@ -83,7 +83,7 @@ const GoalDetailPane = ({ record, loadState, onClose }) => {
             footer={<FooterBar actions={[canEdit && hasTarget(goal) && updateAction]} />}
         >
             {hasTarget(goal) && <MetricPanel metrics={buildMetrics(goal)} />}
-            <ListSection>
+            <ListSection footnote={explainGoalStatus(goal)}>
                 <GoalProgress
                     goal={goal}
                     caption={`${formatShare(goal.progress)} done, with ${formatShare(goal.elapsedShare)} of the time gone`}

@@ -1,4 +1,5 @@
 // Evaluated goals in the user's words.
+import { AT_RISK_MARGIN_POINTS } from '@firmstead/domain/epm/goalProgress';
 import { hasTarget } from '@firmstead/domain/epm/goals';
 import { formatNumber } from '../../utils/numberFormat';
 
@@ -8,6 +9,17 @@ export const GOAL_STATUSES = {
     off_track: { label: 'Off track', tone: 'danger' },
     done: { label: 'Done', tone: 'info' },
 };
+
+const MARKER_TEXT = 'The mark shows where progress should be today.';
+
+const EXPLANATIONS_BY_STATUS = {
+    on_track: `${MARKER_TEXT} This goal has reached it, so it’s on track.`,
+    at_risk: `${MARKER_TEXT} This goal is behind by ${AT_RISK_MARGIN_POINTS} points or less, so it’s at risk.`,
+    off_track: `${MARKER_TEXT} This goal is behind by more than ${AT_RISK_MARGIN_POINTS} points, so it’s off track.`,
+};
+
+/** Returns undefined for a done goal, whose progress bar has no marker. */
+export const explainGoalStatus = (goal) => EXPLANATIONS_BY_STATUS[goal.status];
 
 export const formatGoalValue = (value, unit) =>
     [formatNumber(value), unit].filter(Boolean).join(' ');

@@ -115,6 +115,14 @@ test('an employee’s stored objective changes status with the date while offlin
     expect(await screen.findByLabelText('Status: At risk')).toBeOnTheScreen();
 });
 
+test('an employee’s goal explains its status', async () => {
+    await launchApp(member);
+
+    await pressButtons('Grow');
+
+    expect(await screen.findByText(/has reached it, so it’s on track/)).toBeOnTheScreen();
+});
+
 test('a review shows the employee’s goals', async () => {
     await createReview({ admin, member });
     await launchApp(admin);
