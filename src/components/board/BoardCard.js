@@ -1,7 +1,9 @@
-// A card that opens on a press and lifts on a long press. Without `onChooseStage` it cannot move.
+// A card that opens on a press and lifts on a long press. The props are StageBoard's.
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { colors, spacing } from '../../theme/tokens';
 import ToolbarButton from '../ui/ToolbarButton';
@@ -15,9 +17,10 @@ const MAX_PRESS_MS = LONG_PRESS_MS - 50;
 // Pressable skips onPress once it has called onLongPress, so a drop does not open the card.
 const suppressPress = () => {};
 
-const BoardCard = ({ drag, record, columnIndex, onOpen, onChooseStage, children }) => {
+const BoardCard = ({ resourceName, record, columnIndex, drag, moves, CardContent }) => {
+    const { getRecordLink } = useRecordNavigation();
     const { isCompact } = useWindowSizeClass();
-    const isMovable = Boolean(onChooseStage);
+    const isMovable = moves.canMove(record);
     const isDragged = drag.draggedRecord?.id === record.id;
     const gesture = useCardGesture({ drag, record, columnIndex, isEnabled: isMovable });
 
@@ -34,11 +37,13 @@ const BoardCard = ({ drag, record, columnIndex, onOpen, onChooseStage, children 
                         pressed && styles.pressed,
                         isDragged && styles.placeholder,
                     ]}
-                    onAccessibilityAction={() => onChooseStage(record)}
+                    onAccessibilityAction={() => moves.chooseStage(record)}
                     onLongPress={suppressPress}
-                    onPress={() => onOpen()}
+                    onPress={getRecordLink(resourceName, record.id)}
                 >
-                    <View style={isDragged && styles.hidden}>{children}</View>
+                    <View style={isDragged && styles.hidden}>
+                        <CardContent record={record} />
+                    </View>
                 </Pressable>
             </GestureDetector>
             {isCompact && isMovable && !isDragged && (
@@ -46,7 +51,7 @@ const BoardCard = ({ drag, record, columnIndex, onOpen, onChooseStage, children 
                     <ToolbarButton
                         icon="swap-horizontal"
                         label={MOVE_ACTION.label}
-                        onPress={() => onChooseStage(record)}
+                        onPress={() => moves.chooseStage(record)}
                     />
                 </View>
             )}
@@ -66,4 +71,5 @@ const styles = StyleSheet.create({
     moveButton: { bottom: 0, position: 'absolute', right: 0 },
 });
 
-export default BoardCard;
+// Memoized, so that a keystroke in the search box renders only the cards that it changes.
+export default memo(BoardCard);

@@ -7,7 +7,6 @@
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import BoardCard from './BoardCard';
 import BoardColumn from './BoardColumn';
 import { BOARD_PADDING, COLUMN_GAP } from './boardGeometry';
@@ -15,21 +14,19 @@ import DraggedCard from './DraggedCard';
 import { useBoardDrag } from './useBoardDrag';
 
 const StageBoard = ({ resourceName, query, stages, getTotal, formatTotal, moves, CardContent }) => {
-    const { getRecordLink } = useRecordNavigation();
-    const drag = useBoardDrag(stages, moves.moveRecord);
+    const { drag, boardRef, handleLayout, handleScroll } = useBoardDrag(stages, moves.moveRecord);
 
     const renderColumn = (stage, columnIndex) => {
         const total = getTotal(stage.value);
         const renderCard = (record) => (
             <BoardCard
-                drag={drag}
+                resourceName={resourceName}
                 record={record}
                 columnIndex={columnIndex}
-                onOpen={getRecordLink(resourceName, record.id)}
-                onChooseStage={moves.canMove(record) ? moves.chooseStage : undefined}
-            >
-                <CardContent record={record} />
-            </BoardCard>
+                drag={drag}
+                moves={moves}
+                CardContent={CardContent}
+            />
         );
         return (
             <BoardColumn
@@ -47,14 +44,14 @@ const StageBoard = ({ resourceName, query, stages, getTotal, formatTotal, moves,
     };
 
     return (
-        <View ref={drag.boardRef} style={styles.board} onLayout={drag.handleLayout}>
+        <View ref={boardRef} style={styles.board} onLayout={handleLayout}>
             <Animated.ScrollView
                 ref={drag.scrollViewRef}
                 horizontal
                 alwaysBounceHorizontal={false}
                 contentContainerStyle={styles.columns}
                 keyboardShouldPersistTaps="handled"
-                onScroll={drag.handleScroll}
+                onScroll={handleScroll}
             >
                 {stages.map(renderColumn)}
             </Animated.ScrollView>

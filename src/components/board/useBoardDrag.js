@@ -1,6 +1,6 @@
 // The state of a board's drag. Positions are shared values relative to the board's top left corner,
 // so React renders only when a card is lifted or dropped.
-import { useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
     useAnimatedRef,
@@ -44,34 +44,48 @@ export const useBoardDrag = (stages, onMove) => {
         boardRef.current.measureInWindow((_x, y) => boardTop.set(y));
     };
 
-    const startDrag = (record) => {
+    const startDrag = useCallback((record) => {
         draggedRecordRef.current = record;
         setDraggedRecord(record);
-    };
+    }, []);
 
     /** A null `columnIndex` cancels the drag. */
-    const endDrag = (columnIndex) => {
-        const record = draggedRecordRef.current;
-        draggedRecordRef.current = null;
-        setDraggedRecord(null);
-        pointer.set(null);
-        if (record && columnIndex !== null && stages[columnIndex].value !== record.stage) {
-            onMove(record, stages[columnIndex].value);
-        }
-    };
+    const endDrag = useCallback(
+        (columnIndex) => {
+            const record = draggedRecordRef.current;
+            draggedRecordRef.current = null;
+            setDraggedRecord(null);
+            pointer.set(null);
+            if (record && columnIndex !== null && stages[columnIndex].value !== record.stage) {
+                onMove(record, stages[columnIndex].value);
+            }
+        },
+        [onMove, pointer, stages],
+    );
 
-    return {
-        geometry,
-        draggedRecord,
-        boardRef,
-        scrollViewRef,
-        boardTop,
-        scrollX,
-        pointer,
-        targetIndex,
-        handleLayout,
-        handleScroll,
-        startDrag,
-        endDrag,
-    };
+    const drag = useMemo(
+        () => ({
+            geometry,
+            draggedRecord,
+            scrollViewRef,
+            boardTop,
+            scrollX,
+            pointer,
+            targetIndex,
+            startDrag,
+            endDrag,
+        }),
+        [
+            geometry,
+            draggedRecord,
+            scrollViewRef,
+            boardTop,
+            scrollX,
+            pointer,
+            targetIndex,
+            startDrag,
+            endDrag,
+        ],
+    );
+    return { drag, boardRef, handleLayout, handleScroll };
 };

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isDealOverdue } from '@firmstead/domain/crm/deals';
@@ -40,4 +39,4 @@ const styles = StyleSheet.create({
     value: { marginTop: spacing.sm },
 });
 
-export default memo(DealCardContent);
+export default DealCardContent;

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getLocalDate } from '@firmstead/domain/timeZones';
@@ -35,4 +34,4 @@ const styles = StyleSheet.create({
     details: { alignItems: 'flex-start', gap: 2, marginTop: spacing.sm },
 });
 
-export default memo(CandidateCardContent);
+export default CandidateCardContent;

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import sql from 'sql-template-tag';
@@ -90,6 +90,25 @@ describe('customers', () => {
         expect(screen.getByText(invoice.number)).toBeOnTheScreen();
     });
 
+    test('reaching the end of the timeline loads its next page', async () => {
+        await api.database.queryRows(sql`
+            INSERT INTO interactions (org_id, id, customer_id, type, at, summary, user_id, created_at)
+            SELECT ${admin.organization.id}, gen_random_uuid(), ${customerId}, 'call',
+                current_date - day_count, '<p>Called</p>', ${sales.user.id}, current_date
+            FROM generate_series(1, 60) AS day_count`);
+        const { link } = await launchCrm('Lakeview');
+        const listTimelineUrls = () =>
+            link.requests
+                .map(({ originalUrl }) => originalUrl)
+                .filter((url) => url.startsWith('/interactions') && url.includes(customerId));
+        await screen.findAllByText('Called');
+
+        await waitFor(() => {
+            fireEvent(screen.getAllByText('Called')[0], 'endReached');
+            expect(listTimelineUrls()).toContainEqual(expect.stringContaining('cursor='));
+        });
+    });
+
     test('the editor receives sanitized HTML, whatever is stored', async () => {
         const { id } = await createInteraction(sales, { customerId });
         const html = '<p onclick="a()"><a href="javascript:a()">Hi</a><script>a()</script></p>';
@@ -120,17 +139,26 @@ describe('customers', () => {
 });
 
 describe('deals', () => {
-    test('a board of 1,000 deals totals all of them and mounts only the visible cards', async () => {
-        await api.database.queryRows(sql`
-            INSERT INTO deals (org_id, id, customer_id, title, value, stage, stage_changed_at, created_at)
-            SELECT ${admin.organization.id}, gen_random_uuid(), ${customerId}, 'Roof', 500, 'lead',
-                current_date, current_date
-            FROM generate_series(1, 1000)`);
+    describe('a board of 1,000 deals', () => {
+        beforeEach(() =>
+            api.database.queryRows(sql`
+                INSERT INTO deals (org_id, id, customer_id, title, value, stage, stage_changed_at, created_at)
+                SELECT ${admin.organization.id}, gen_random_uuid(), ${customerId}, 'Roof', 500, 'lead',
+                    current_date, current_date
+                FROM generate_series(1, 1000)`),
+        );
 
-        await launchCrm('Deals');
+        test('totals all of them', async () => {
+            await launchCrm('Deals');
 
-        expect(await findHeading('Lead, 1,000, BDT 5,000')).toBeOnTheScreen();
-        expect((await screen.findAllByTestId('board-card')).length).toBeLessThan(30);
+            expect(await findHeading('Lead, 1,000, BDT 5,000')).toBeOnTheScreen();
+        });
+
+        test('mounts only the visible cards', async () => {
+            await launchCrm('Deals');
+
+            expect((await screen.findAllByTestId('board-card')).length).toBeLessThan(30);
+        });
     });
 
     test('a cancelled drag leaves the deal in its stage', async () => {
