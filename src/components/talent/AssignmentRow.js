@@ -1,4 +1,4 @@
-// An employee's assignment within a course. With `onComplete`, an incomplete one has a button.
+// An assignment under `title`. With `onComplete`, an incomplete one has a button.
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { colors } from '../../theme/tokens';
@@ -7,12 +7,12 @@ import ActionRow from '../ui/ActionRow';
 import ToolbarButton from '../ui/ToolbarButton';
 import { describeAssignmentDate, getAssignmentStatus } from './trainingDisplay';
 
-const AssignmentRow = ({ assignment, onComplete }) => {
+const AssignmentRow = ({ title, assignment, onComplete }) => {
     const session = useSession();
     const { getRecordLink } = useRecordNavigation();
     return (
         <ActionRow
-            title={assignment.employeeName}
+            title={title}
             subtitle={describeAssignmentDate(assignment, session)}
             status={getAssignmentStatus(assignment, session.today)}
             trailing={<SyncBadge record={assignment} />}

@@ -43,6 +43,7 @@ const CourseDetailPane = ({ record: course, onClose }) => {
             rows={[...incompleteAssignments, ...completedAssignments]}
             renderRow={(assignment) => (
                 <AssignmentRow
+                    title={assignment.employeeName}
                     assignment={assignment}
                     onComplete={canComplete && toggleCompletion}
                 />

@@ -1,3 +1,4 @@
+import { hasRolePermission } from '@firmstead/domain/permissions';
 import EmployeeFormDialog from '../../components/hr/EmployeeFormDialog';
 import HolidayFormDialog from '../../components/hr/HolidayFormDialog';
 import LeaveAdjustmentFormDialog from '../../components/hr/LeaveAdjustmentFormDialog';
@@ -17,13 +18,14 @@ import TimesheetScreen from '../../screens/hr/TimesheetScreen';
 export const hrModule = {
     label: 'HR',
     icon: 'account-group-outline',
+    isListed: (membership) => hasRolePermission(membership, 'employees.readProfile'),
     sections: [
         {
             name: 'Employees',
             label: 'Employees',
             icon: 'account-group-outline',
             component: EmployeeListScreen,
-            permission: 'employees.readProfile',
+            permission: 'employees.read',
         },
         {
             name: 'Attendance',

@@ -2,11 +2,13 @@ import AssignmentFormDialog from '../../components/talent/AssignmentFormDialog';
 import CandidateFormDialog from '../../components/talent/CandidateFormDialog';
 import CourseFormDialog from '../../components/talent/CourseFormDialog';
 import OpeningFormDialog from '../../components/talent/OpeningFormDialog';
+import EmployeeListScreen from '../../screens/hr/EmployeeListScreen';
 import AssignmentListScreen from '../../screens/talent/AssignmentListScreen';
 import CandidateBoardScreen from '../../screens/talent/CandidateBoardScreen';
 import CandidateListScreen from '../../screens/talent/CandidateListScreen';
 import CourseListScreen from '../../screens/talent/CourseListScreen';
 import OpeningListScreen from '../../screens/talent/OpeningListScreen';
+import { hrModule } from './hr';
 
 export const talentModule = {
     label: 'Talent',
@@ -32,6 +34,14 @@ export const talentModule = {
             icon: 'school-outline',
             component: CourseListScreen,
             permission: 'courses.read',
+        },
+        {
+            name: 'Directory',
+            label: 'Employees',
+            icon: 'account-group-outline',
+            component: EmployeeListScreen,
+            permission: 'employees.read',
+            isListed: (membership) => !hrModule.isListed(membership),
         },
     ],
     screens: [

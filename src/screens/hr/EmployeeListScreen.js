@@ -5,6 +5,7 @@ import EmployeeDetailPane from '../../components/hr/EmployeeDetailPane';
 import { getEmployeeStatus } from '../../components/hr/statuses';
 import NameCell from '../../components/records/NameCell';
 import RecordBrowser from '../../components/records/RecordBrowser';
+import DirectoryEntryPane from '../../components/talent/DirectoryEntryPane';
 import InitialsAvatar from '../../components/ui/InitialsAvatar';
 import SelectInput from '../../components/ui/SelectInput';
 import StatusIndicator from '../../components/ui/StatusIndicator';
@@ -25,7 +26,14 @@ const NO_SALARY_VIEW = {
     query: { status: ['active'], hasSalary: false },
 };
 
-const buildColumns = (today) => [
+const HIRE_DATE_COLUMN = {
+    title: 'Hired',
+    width: 108,
+    sortField: 'hireDate',
+    renderCell: ({ hireDate }) => formatDate(hireDate),
+};
+
+const buildColumns = (today, canReadProfile) => [
     {
         title: 'Name',
         flex: 1.6,
@@ -39,12 +47,7 @@ const buildColumns = (today) => [
         renderCell: ({ jobTitle }) => jobTitle,
     },
     { title: 'Department', sortField: 'department', renderCell: ({ department }) => department },
-    {
-        title: 'Hired',
-        width: 108,
-        sortField: 'hireDate',
-        renderCell: ({ hireDate }) => formatDate(hireDate),
-    },
+    ...(canReadProfile ? [HIRE_DATE_COLUMN] : []),
     {
         title: 'Status',
         width: 108,
@@ -61,6 +64,7 @@ const useDepartmentOptions = () => {
 
 const EmployeeListScreen = () => {
     const { today } = useSession();
+    const canReadProfile = usePermission('employees.readProfile');
     const canReadSalary = usePermission('employees.readSalary');
     const departmentOptions = useDepartmentOptions();
     const [department, setDepartment] = useState(null);
@@ -94,9 +98,9 @@ const EmployeeListScreen = () => {
             views={canReadSalary ? [...STATUS_VIEWS, NO_SALARY_VIEW] : STATUS_VIEWS}
             query={{ department: department ?? undefined }}
             filterControls={departmentFilter}
-            columns={buildColumns(today)}
+            columns={buildColumns(today, canReadProfile)}
             getRowProps={getRowProps}
-            DetailPane={EmployeeDetailPane}
+            DetailPane={canReadProfile ? EmployeeDetailPane : DirectoryEntryPane}
         />
     );
 };

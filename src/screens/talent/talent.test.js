@@ -84,3 +84,30 @@ test('an employee sees their overdue training under My work', async () => {
     expect(await screen.findByText('First aid')).toBeOnTheScreen();
     expect(screen.getByLabelText('Status: Overdue')).toBeOnTheScreen();
 });
+
+describe('the talent role', () => {
+    const launchAsTalent = async () => launchApp(await createTestMember(admin, { role: 'talent' }));
+
+    test('opens the directory entry of a hired candidate', async () => {
+        await createCandidate(admin, { name: 'Tania Haque', stage: 'hired' });
+        await launchAsTalent();
+
+        await pressButtons('Talent', 'Candidates', /Tania Haque/, /Employee record/);
+
+        expect(await screen.findByText('Surveyor · Projects')).toBeOnTheScreen();
+    });
+
+    test('assigns a course from a directory entry', async () => {
+        await createCourse(admin);
+        const employee = await createTestEmployee(admin, { name: 'Maya Noor' });
+        await launchAsTalent();
+        await pressButtons('Talent', 'Employees', /Maya Noor/);
+
+        await pressLink('Assign course');
+        await pressButtons('Course', 'First aid', 'Save');
+        await screen.findByText('Assignment saved');
+
+        const { items } = await readBody(admin.get('/assignments'));
+        expect(items).toMatchObject([{ employeeId: employee.id, courseTitle: 'First aid' }]);
+    });
+});
