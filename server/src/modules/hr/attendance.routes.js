@@ -1,7 +1,7 @@
 import { attendanceResource } from '@firmstead/domain/hr/attendance';
 import { timesheetQuerySchema } from '@firmstead/domain/hr/timesheet';
 import { attendanceRepository, listShifts } from './attendance.repository.js';
-import { createShift, getTimesheet, updateShift } from './attendance.service.js';
+import { createShift, getTimesheet, updateShift } from './shifts.service.js';
 
 export const attendanceRoutes = [
     {

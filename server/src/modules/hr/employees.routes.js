@@ -1,6 +1,6 @@
 import { employeeResource } from '@firmstead/domain/hr/employees';
 import { employeeRepository } from './employees.repository.js';
-import { createEmployee, updateEmployee } from './employees.service.js';
+import { createEmployee, updateEmployeeRecord } from './employees.service.js';
 
 export const employeeRoutes = [
     {
@@ -30,7 +30,7 @@ export const employeeRoutes = [
         permission: 'employees.update',
         schema: employeeResource.updateSchema,
         load: employeeRepository.getRecord,
-        handle: updateEmployee,
+        handle: updateEmployeeRecord,
     },
     {
         method: 'DELETE',

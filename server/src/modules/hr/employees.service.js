@@ -43,7 +43,7 @@ export const createEmployee = async (context, input) => {
     return redactEmployee(employee, context.membership);
 };
 
-export const updateEmployee = async (context, employee, input) => {
+export const updateEmployeeRecord = async (context, employee, input) => {
     const values = normalizePhoneField(input, context.organization.country);
     const changes = getChangedFields(employee, values);
     assertValidEmploymentDates({ ...employee, ...changes });

@@ -23,7 +23,7 @@ beforeEach(async () => {
     ({ admin, member } = fixture);
 });
 
-const updateEmployee = (client, employee, changes) =>
+const patchEmployee = (client, employee, changes) =>
     client.patch(`/employees/${employee.id}`, changes);
 
 describe('saving an employee', () => {
@@ -41,13 +41,13 @@ describe('saving an employee', () => {
     });
 
     test('returns 422 for a phone with no E.164 form', async () => {
-        const response = await updateEmployee(admin, member.employee, { phone: '12' });
+        const response = await patchEmployee(admin, member.employee, { phone: '12' });
 
         expect(describeOutcome(response)).toBe('422 invalid_phone');
     });
 
     test('returns 422 when managerId is the employee', async () => {
-        const response = await updateEmployee(admin, member.employee, {
+        const response = await patchEmployee(admin, member.employee, {
             managerId: member.employee.id,
         });
 
@@ -58,7 +58,7 @@ describe('saving an employee', () => {
         const report = await createTestEmployee(admin, { managerId: member.employee.id });
         const indirectReport = await createTestEmployee(admin, { managerId: report.id });
 
-        const response = await updateEmployee(admin, member.employee, {
+        const response = await patchEmployee(admin, member.employee, {
             managerId: indirectReport.id,
         });
 
@@ -83,7 +83,9 @@ test('returns 422 when deleting an employee with attendance', async () => {
 
 describe('termination', () => {
     test('returns 422 when endDate precedes hireDate', async () => {
-        const response = await updateEmployee(admin, member.employee, { endDate: '2019-12-31' });
+        const response = await patchEmployee(admin, member.employee, {
+            endDate: '2019-12-31',
+        });
 
         expect(describeOutcome(response)).toBe('422 end_before_hire');
     });
@@ -95,13 +97,13 @@ describe('termination', () => {
     ])('on %s leaves the leave of 11 to 13 January as %j', async (endDate, expectedFields) => {
         await createApprovedLeave(fixture, { start: '2027-01-11', end: '2027-01-13' });
 
-        await readBody(updateEmployee(admin, member.employee, { endDate }));
+        await readBody(patchEmployee(admin, member.employee, { endDate }));
 
         expect(await listItems(admin, '/leave-requests')).toMatchObject([expectedFields]);
     });
 
     test('keeps the employee in the timesheets of past periods only', async () => {
-        await readBody(updateEmployee(admin, member.employee, { endDate: '2026-12-15' }));
+        await readBody(patchEmployee(admin, member.employee, { endDate: '2026-12-15' }));
 
         const december = await readBody(
             admin.get('/timesheet', { from: '2026-12-01', to: '2026-12-31' }),
@@ -118,7 +120,7 @@ describe('termination', () => {
         const otherAdmin = await createLinkedMember(admin, { role: 'admin' });
         const hrManager = await createTestMember(admin, { role: 'hr' });
 
-        const response = await updateEmployee(hrManager, otherAdmin.employee, {
+        const response = await patchEmployee(hrManager, otherAdmin.employee, {
             endDate: '2027-01-31',
         });
 
@@ -131,7 +133,7 @@ describe('termination', () => {
             admin.patch(`/memberships/${admin.membership.id}`, { employeeId: employee.id }),
         );
 
-        const response = await updateEmployee(admin, employee, { endDate: '2027-01-31' });
+        const response = await patchEmployee(admin, employee, { endDate: '2027-01-31' });
 
         expect(describeOutcome(response)).toBe('422 last_admin');
     });

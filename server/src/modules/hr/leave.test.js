@@ -28,20 +28,29 @@ beforeEach(async () => {
 
 const createHoliday = (date) => readBody(admin.post('/holidays', { name: 'Founding day', date }));
 
-describe('a request', () => {
-    test('that exceeds the balance gets 422 and creates no record', async () => {
-        const response = await requestLeave(member, fixture.annualLeave, {
+describe('a request that exceeds the balance', () => {
+    let response;
+
+    beforeEach(async () => {
+        response = await requestLeave(member, fixture.annualLeave, {
             start: '2027-02-01',
             end: '2027-03-01',
         });
+    });
 
+    test('gets 422 with its days and the balance', () => {
         expect(response.status).toBe(422);
         expect(response.body.error.fieldErrors).toEqual({
             end: 'That’s 21 working days, but the balance is 20 days.',
         });
-        expect(await listItems(admin, '/leave-requests')).toEqual([]);
     });
 
+    test('creates no record', async () => {
+        expect(await listItems(admin, '/leave-requests')).toEqual([]);
+    });
+});
+
+describe('a request', () => {
     test.each([
         ['2027-01-13', '2027-01-11', '422 leave_end_before_start'],
         ['2027-01-09', '2027-01-10', '422 leave_without_working_days'],

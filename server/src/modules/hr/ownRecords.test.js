@@ -126,8 +126,11 @@ describe.each(['employee', 'executive'])('a linked member with role %s gets 403'
 describe('employee fields', () => {
     const readOwnerProfile = (client) => readBody(client.get(getRecordPath('employees')));
 
-    test('HR and the employee read the salary', async () => {
+    test('HR reads the salary', async () => {
         expect((await readOwnerProfile(clients.hr)).salary).toBe(6_200_000);
+    });
+
+    test('an employee reads their own salary', async () => {
         expect((await readOwnerProfile(owner)).salary).toBe(6_200_000);
     });
 

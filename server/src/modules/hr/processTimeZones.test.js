@@ -124,20 +124,26 @@ describe.each([
         });
     });
 
-    test.each([
+    describe.each([
         ['2027-01-15T23:59:00+06:00', 'active', 200],
         ['2027-01-16T00:00:00+06:00', 'terminated', 403],
-    ])(
-        'at %s an employee with endDate 2027-01-15 is %s, and their request gets %i',
-        async (now, expectedStatus, expectedHttpStatus) => {
-            const { admin, member } = await createHrFixture(api);
-            const path = `/employees/${member.employee.id}`;
-            await readBody(admin.patch(path, { endDate: '2027-01-15' }));
+    ])('at %s an employee with endDate 2027-01-15', (now, expectedStatus, expectedHttpStatus) => {
+        let fixture;
+        let path;
 
+        beforeEach(async () => {
+            fixture = await createHrFixture(api);
+            path = `/employees/${fixture.member.employee.id}`;
+            await readBody(fixture.admin.patch(path, { endDate: '2027-01-15' }));
             api.setNow(now);
+        });
 
-            expect((await admin.get(path)).body.status).toBe(expectedStatus);
-            expect((await member.get(path)).status).toBe(expectedHttpStatus);
-        },
-    );
+        test(`has status ${expectedStatus}`, async () => {
+            expect((await fixture.admin.get(path)).body.status).toBe(expectedStatus);
+        });
+
+        test(`gets ${expectedHttpStatus} for their own record`, async () => {
+            expect((await fixture.member.get(path)).status).toBe(expectedHttpStatus);
+        });
+    });
 });

@@ -85,17 +85,23 @@ describe('a cycle', () => {
 });
 
 describe('a draft', () => {
-    test.each(['employee', 'executive', 'hr'])(
-        'is hidden from its employee with role %s',
-        async (role) => {
-            const subject = await createLinkedMember(admin, { role });
+    describe.each(['employee', 'executive', 'hr'])('whose employee has role %s', (role) => {
+        let subject;
+        let review;
 
-            const review = await createReview({ admin, member: subject });
+        beforeEach(async () => {
+            subject = await createLinkedMember(admin, { role });
+            review = await createReview({ admin, member: subject });
+        });
 
+        test('is not listed for them', async () => {
             expect(await listItems(subject, '/reviews')).toEqual([]);
+        });
+
+        test('returns 403 to them', async () => {
             expect((await subject.get(`/reviews/${review.id}`)).status).toBe(403);
-        },
-    );
+        });
+    });
 
     test.each([
         [{ Safety: 0 }, '422 validation_failed'],

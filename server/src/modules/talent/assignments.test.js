@@ -17,7 +17,7 @@ const COMPLETED_AT = '2027-01-05T04:00:00.000Z';
 const api = setUpTestApi();
 let admin;
 
-const assignAgain = ({ courseId, employeeId }) =>
+const repeatAssignment = ({ courseId, employeeId }) =>
     admin.post('/assignments', { courseId, employeeId });
 
 beforeEach(async () => {
@@ -26,7 +26,7 @@ beforeEach(async () => {
 });
 
 test('returns 422 when the employee has an incomplete assignment of the course', async () => {
-    const response = await assignAgain(await createAssignment(admin));
+    const response = await repeatAssignment(await createAssignment(admin));
 
     expect(response.body.error.code).toBe('course_already_assigned');
 });
@@ -34,12 +34,12 @@ test('returns 422 when the employee has an incomplete assignment of the course',
 test('assigns a completed course again', async () => {
     const assignment = await createAssignment(admin, { completedAt: COMPLETED_AT });
 
-    expect((await assignAgain(assignment)).status).toBe(201);
+    expect((await repeatAssignment(assignment)).status).toBe(201);
 });
 
 test('returns 422 when reopening an assignment of a course that was assigned again', async () => {
     const assignment = await createAssignment(admin, { completedAt: COMPLETED_AT });
-    await readBody(assignAgain(assignment));
+    await readBody(repeatAssignment(assignment));
 
     const response = await admin.patch(`/assignments/${assignment.id}`, { completedAt: null });
 
