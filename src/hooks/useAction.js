@@ -1,23 +1,11 @@
-import { useState } from 'react';
-
-import { ignoreRequestError } from '../services/RequestError';
-import { describeRequestError } from '../utils/errorMessages';
+import { useConcurrentAction } from './useConcurrentAction';
 import { useSingleFlight } from './useSingleFlight';
 
 /** Runs a button's task once at a time. A failed request becomes `errorMessage`, to show inline. */
 export const useAction = () => {
     const [runTask, isRunning] = useSingleFlight();
-    const [errorMessage, setErrorMessage] = useState(null);
+    const { runAction: runRequest, errorMessage } = useConcurrentAction();
 
-    const runAction = (task) =>
-        runTask(async () => {
-            setErrorMessage(null);
-            try {
-                await task();
-            } catch (error) {
-                ignoreRequestError(error);
-                setErrorMessage(describeRequestError(error));
-            }
-        });
+    const runAction = (task) => runTask(() => runRequest(task));
     return { runAction, isRunning, errorMessage };
 };

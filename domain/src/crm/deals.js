@@ -9,8 +9,10 @@ import {
 import { filterByBoolean, filterByEnum, filterById } from '../filters.js';
 import { getStageChangedAt } from '../stages.js';
 
-export const OPEN_DEAL_STAGES = ['lead', 'qualified', 'proposal'];
+const OPEN_DEAL_STAGES = ['lead', 'qualified', 'proposal'];
 const DEAL_STAGES = [...OPEN_DEAL_STAGES, 'won', 'lost'];
+
+export const OPEN_DEALS_QUERY = { stage: OPEN_DEAL_STAGES };
 
 /** The list query for won deals that have no invoice, or only void ones. */
 export const UNINVOICED_DEALS_QUERY = { stage: ['won'], hasInvoice: false };

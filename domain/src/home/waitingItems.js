@@ -11,6 +11,7 @@ import { UNPAID_INVOICE_STATUSES } from '../accounting/invoices.js';
 import { UNFILED_OBLIGATION_STATUSES } from '../accounting/obligations.js';
 import { UNINVOICED_DEALS_QUERY } from '../crm/deals.js';
 import { addCalendarDays } from '../dates.js';
+import { EMPLOYEES_WITHOUT_SALARY_QUERY } from '../hr/employees.js';
 import { hasRolePermission } from '../permissions.js';
 import { buildDueAssignmentsQuery } from '../talent/training.js';
 
@@ -72,7 +73,7 @@ export const WAITING_ITEMS = [
     {
         name: 'hiresWithoutSalary',
         resourceName: 'employees',
-        buildQuery: () => ({ status: ['active'], hasSalary: false }),
+        buildQuery: () => EMPLOYEES_WITHOUT_SALARY_QUERY,
         permission: 'employees.readSalary',
         routeName: 'Employees',
         view: 'no-salary',

@@ -21,6 +21,10 @@ const FIELD_PERMISSIONS = {
     phone: 'employees.readProfile',
 };
 
+export const ACTIVE_EMPLOYEES_QUERY = { status: ['active'] };
+
+export const EMPLOYEES_WITHOUT_SALARY_QUERY = { ...ACTIVE_EMPLOYEES_QUERY, hasSalary: false };
+
 /** Whether the member may read `fieldName` of every employee. */
 export const canReadEmployeeField = (membership, fieldName) =>
     hasRolePermission(membership, FIELD_PERMISSIONS[fieldName] ?? 'employees.read');

@@ -14,10 +14,14 @@ import DraggedCard from './DraggedCard';
 import { useBoardDrag } from './useBoardDrag';
 
 const StageBoard = ({ resourceName, query, stages, getTotal, formatTotal, moves, CardContent }) => {
-    const { drag, boardRef, handleLayout, handleScroll } = useBoardDrag(stages, moves.moveRecord);
+    const captions = stages.map(({ value }) => formatTotal?.(getTotal(value)) ?? '');
+    const { drag, boardRef, handleLayout, handleScroll } = useBoardDrag({
+        stages,
+        captionLength: Math.max(...captions.map(({ length }) => length)),
+        onMove: moves.moveRecord,
+    });
 
     const renderColumn = (stage, columnIndex) => {
-        const total = getTotal(stage.value);
         const renderCard = (record) => (
             <BoardCard
                 resourceName={resourceName}
@@ -35,8 +39,8 @@ const StageBoard = ({ resourceName, query, stages, getTotal, formatTotal, moves,
                 query={query}
                 stage={stage}
                 columnIndex={columnIndex}
-                count={total.count}
-                caption={formatTotal?.(total)}
+                count={getTotal(stage.value).count}
+                caption={captions[columnIndex]}
                 drag={drag}
                 renderCard={renderCard}
             />

@@ -6,15 +6,22 @@ export const CARD_INSET = 8;
 
 const MIN_FITTED_COLUMN_WIDTH = 130;
 const SCROLLING_COLUMN_WIDTH = 240;
+const CAPTION_CHARACTER_WIDTH = 9.5;
 const EDGE_WIDTH = 56;
 const MAX_SCROLL_POINTS_PER_MS = 0.8;
 
-/** Fits every column into `boardWidth` if they stay readable; otherwise the board scrolls. */
-export const calculateBoardGeometry = (boardWidth, columnCount) => {
+/**
+ * Fits every column into `boardWidth` if they stay readable; otherwise the board scrolls.
+ * `captionLength` is that of the longest column total, which no card's amount exceeds.
+ */
+export const calculateBoardGeometry = (boardWidth, columnCount, captionLength = 0) => {
+    const minColumnWidth = Math.max(
+        MIN_FITTED_COLUMN_WIDTH,
+        captionLength * CAPTION_CHARACTER_WIDTH,
+    );
     const spacingWidth = 2 * BOARD_PADDING + (columnCount - 1) * COLUMN_GAP;
     const fittedWidth = Math.floor((boardWidth - spacingWidth) / columnCount);
-    const columnWidth =
-        fittedWidth >= MIN_FITTED_COLUMN_WIDTH ? fittedWidth : SCROLLING_COLUMN_WIDTH;
+    const columnWidth = fittedWidth >= minColumnWidth ? fittedWidth : SCROLLING_COLUMN_WIDTH;
     const maxScrollX = Math.max(spacingWidth + columnCount * columnWidth - boardWidth, 0);
     return { boardWidth, columnCount, columnWidth, maxScrollX };
 };

@@ -25,3 +25,9 @@ test.each([
         expectedScrollX,
     );
 });
+
+test('the board scrolls when a column total is too long for a fitted column', () => {
+    const { maxScrollX } = calculateBoardGeometry(948, 5, 'IDR 98,765,432,109.55'.length);
+
+    expect(maxScrollX).toBeGreaterThan(0);
+});

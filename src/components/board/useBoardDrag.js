@@ -11,7 +11,7 @@ import {
 
 import { calculateBoardGeometry, findColumnIndex } from './boardGeometry';
 
-export const useBoardDrag = (stages, onMove) => {
+export const useBoardDrag = ({ stages, captionLength, onMove }) => {
     const { width: windowWidth } = useWindowDimensions();
     const [boardWidth, setBoardWidth] = useState(windowWidth);
     const [draggedRecord, setDraggedRecord] = useState(null);
@@ -24,8 +24,8 @@ export const useBoardDrag = (stages, onMove) => {
     // { handlerTag, x, y, offsetX, offsetY } during a drag. The offsets are within the card.
     const pointer = useSharedValue(null);
     const geometry = useMemo(
-        () => calculateBoardGeometry(boardWidth, stages.length),
-        [boardWidth, stages.length],
+        () => calculateBoardGeometry(boardWidth, stages.length, captionLength),
+        [boardWidth, stages.length, captionLength],
     );
 
     const targetIndex = useDerivedValue(() =>

@@ -1,10 +1,7 @@
-import { useState } from 'react';
-
 import { getResource } from '@firmstead/domain/resources';
 import { useOpenDialog } from '../../context/DialogContext';
+import { useConcurrentAction } from '../../hooks/useConcurrentAction';
 import { usePermission } from '../../hooks/usePermission';
-import { ignoreRequestError } from '../../services/RequestError';
-import { describeRequestError } from '../../utils/errorMessages';
 import SelectDialog from '../ui/SelectDialog';
 
 /**
@@ -14,18 +11,9 @@ import SelectDialog from '../ui/SelectDialog';
 export const useStageMoves = ({ resourceName, stages, saveStage, isMovable = () => true }) => {
     const openDialog = useOpenDialog();
     const canUpdate = usePermission(`${resourceName}.update`);
-    const [errorMessage, setErrorMessage] = useState(null);
+    const { runAction, errorMessage } = useConcurrentAction();
 
-    // useAction would ignore a card that is dropped while an earlier move is being sent.
-    const moveRecord = async (record, stage) => {
-        setErrorMessage(null);
-        try {
-            await saveStage(record, stage);
-        } catch (error) {
-            ignoreRequestError(error);
-            setErrorMessage(describeRequestError(error));
-        }
-    };
+    const moveRecord = (record, stage) => runAction(() => saveStage(record, stage));
 
     const chooseStage = (record) =>
         openDialog(SelectDialog, {

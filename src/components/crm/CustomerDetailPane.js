@@ -10,6 +10,7 @@ import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { formatDate } from '../../utils/dateFormat';
+import { joinDetails } from '../../utils/textFormat';
 import RecordListDetailLayout from '../records/RecordListDetailLayout';
 import Banner from '../ui/Banner';
 import EmptyListMessage from '../ui/EmptyListMessage';
@@ -29,7 +30,7 @@ const describeCustomer = ({ industry, createdAt, address, taxNumber }, timeZone)
         [address?.replace(/\n+/g, ', '), taxNumber],
     ];
     return lines
-        .map((parts) => parts.filter(Boolean).join(' · '))
+        .map((parts) => joinDetails(parts))
         .join('\n')
         .trim();
 };

@@ -42,7 +42,8 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
             onPress: () => moves.chooseStage(deal),
         },
         canInvoice && {
-            label: 'Create invoice',
+            label: deal.hasInvoice ? 'Invoice again' : 'Create invoice',
+            variant: deal.hasInvoice ? 'secondary' : 'primary',
             onPress: () => openDialog(DealInvoiceDialog, { deal }),
         },
     ];

@@ -4,6 +4,7 @@ import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { formatShortDate } from '../../utils/dateFormat';
+import { joinDetails } from '../../utils/textFormat';
 import SyncBadge from '../sync/SyncBadge';
 import ListRow from '../ui/ListRow';
 import { describeDealDate, getDealStatus } from './dealDisplay';
@@ -20,7 +21,7 @@ const DealRow = ({ record: deal }) => {
         <ListRow
             icon={deal.stage === 'won' ? 'trophy-outline' : 'handshake-outline'}
             title={deal.title}
-            subtitle={dateTexts.filter(Boolean).join(' · ')}
+            subtitle={joinDetails(dateTexts)}
             value={formatAmount(deal.value)}
             status={getDealStatus(deal)}
             trailing={<SyncBadge record={deal} />}

@@ -5,6 +5,7 @@ import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
 import { formatShortDate, formatTime } from '../../utils/dateFormat';
+import { joinDetails } from '../../utils/textFormat';
 import RecordMenu from '../records/RecordMenu';
 import RichText from '../rich-text/RichText';
 import SyncBadge from '../sync/SyncBadge';
@@ -29,9 +30,7 @@ const InteractionRow = ({ record: interaction }) => {
             <View style={styles.body}>
                 <View style={styles.titleLine}>
                     <AppText variant="emphasis">{INTERACTION_TYPE_LABELS[type]}</AppText>
-                    <AppText variant="caption">
-                        {[timeText, userName].filter(Boolean).join(' · ')}
-                    </AppText>
+                    <AppText variant="caption">{joinDetails([timeText, userName])}</AppText>
                     <SyncBadge record={interaction} />
                 </View>
                 <RichText html={summary} variant="secondary" />

@@ -2,6 +2,7 @@ import { formatAmount } from '@firmstead/domain/money';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { formatShortDate } from '../../utils/dateFormat';
+import { joinDetails } from '../../utils/textFormat';
 import { getInvoiceStatus } from '../accounting/statuses';
 import SyncBadge from '../sync/SyncBadge';
 import ListRow from '../ui/ListRow';
@@ -18,7 +19,7 @@ const InvoiceRow = ({ record: invoice, onPress }) => {
         <ListRow
             icon="file-document-outline"
             title={invoice.number ?? 'Draft invoice'}
-            subtitle={dateTexts.filter(Boolean).join(' · ')}
+            subtitle={joinDetails(dateTexts)}
             value={formatAmount(invoice.total)}
             status={getInvoiceStatus(invoice, today)}
             trailing={<SyncBadge record={invoice} />}

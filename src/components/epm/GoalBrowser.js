@@ -1,6 +1,5 @@
 // The goal tree, beside the selected goal. With `ownerId` it lists only that employee's goals.
 // The route's `view` param is 'all' or a status.
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { goalResource } from '@firmstead/domain/epm/goals';
@@ -9,6 +8,7 @@ import { flattenTree } from '@firmstead/domain/trees';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useRecordSelection } from '../../hooks/useRecordSelection';
+import { useRouteView } from '../../hooks/useRouteView';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import ListControls from '../records/ListControls';
 import RecordPanes from '../records/RecordPanes';
@@ -34,8 +34,6 @@ const VIEWS = [
 ];
 
 const GoalBrowser = ({ title, ownerId, emptyHint }) => {
-    const navigation = useNavigation();
-    const { params } = useRoute();
     const { isCompact } = useWindowSizeClass();
     const selection = useRecordSelection();
     const { openRecordForm } = useRecordNavigation();
@@ -44,7 +42,7 @@ const GoalBrowser = ({ title, ownerId, emptyHint }) => {
     const [search, setSearch] = useState('');
 
     const { selectedId, isDetailOnly, selectRecord } = selection;
-    const view = VIEWS.find(({ value }) => value === params?.view) ?? VIEWS[0];
+    const [view, selectView] = useRouteView(VIEWS);
     const matches = filterRecords(goalResource, goals, { ownerId, status: view.status, search });
     const isNarrow = isCompact || Boolean(selectedId);
     const addGoal = () =>
@@ -74,11 +72,11 @@ const GoalBrowser = ({ title, ownerId, emptyHint }) => {
             onSearchChange={setSearch}
             views={VIEWS}
             view={view.value}
-            onViewChange={(value) => navigation.setParams({ view: value })}
+            onViewChange={selectView}
             isNarrow={isNarrow}
         />
     );
-    const renderRow = (goal) => (
+    const renderGoal = (goal) => (
         <GoalTreeRow
             goal={goal}
             isWide={!isNarrow}
@@ -115,7 +113,7 @@ const GoalBrowser = ({ title, ownerId, emptyHint }) => {
                     <LoadBoundary loadState={loadState}>
                         <VirtualList
                             rows={flattenTree(matches)}
-                            renderRow={renderRow}
+                            renderRow={renderGoal}
                             loadState={loadState}
                             ListEmptyComponent={emptyMessage}
                         />

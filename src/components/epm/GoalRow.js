@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
 import { formatShortDate } from '../../utils/dateFormat';
+import { joinDetails } from '../../utils/textFormat';
 import SyncBadge from '../sync/SyncBadge';
 import AppText from '../ui/AppText';
 import RowContainer from '../ui/RowContainer';
@@ -40,7 +41,7 @@ const GoalRow = ({ goal, isWide, style, ...containerProps }) => {
                     </View>
                     {isWide ? (
                         <AppText variant="secondary">
-                            {[goal.ownerName, dueText].filter(Boolean).join(' · ')}
+                            {joinDetails([goal.ownerName, dueText])}
                         </AppText>
                     ) : (
                         <GoalProgress goal={goal} caption={caption} />

@@ -22,7 +22,7 @@ const EXPLANATIONS_BY_STATUS = {
 export const explainGoalStatus = (goal) => EXPLANATIONS_BY_STATUS[goal.status];
 
 export const formatGoalValue = (value, unit) =>
-    [formatNumber(value), unit].filter(Boolean).join(' ');
+    [formatNumber(value), unit].filter(Boolean).join(unit === '%' ? '' : ' ');
 
 /** Only a complete `share` shows as 100%. */
 export const formatShare = (share) =>

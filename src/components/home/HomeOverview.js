@@ -28,6 +28,19 @@ import WaitingSection from './WaitingSection';
 // Home is this screen, and Settings is in the toolbar or the sidebar.
 const UNLISTED_ROUTE_NAMES = ['Home', 'Settings'];
 
+const isMyWork = ({ sections }) => sections[0].name === 'TimeClock';
+
+/** Puts the modules of the member's role before My work. */
+const listHomeModules = (modules) => {
+    const listedModules = modules.filter(
+        ({ sections }) => !UNLISTED_ROUTE_NAMES.includes(sections[0].name),
+    );
+    return [
+        ...listedModules.filter((module) => !isMyWork(module)),
+        ...listedModules.filter(isMyWork),
+    ];
+};
+
 const getSalutation = (localTime) => {
     if (localTime < '12:00') {
         return 'Good morning';
@@ -65,15 +78,9 @@ const HomeOverview = () => {
     const secondColumn = (
         <>
             {hasShortcuts &&
-                modules
-                    .filter(({ sections }) => !UNLISTED_ROUTE_NAMES.includes(sections[0].name))
-                    .map((module) => (
-                        <ModuleSection
-                            key={module.label}
-                            module={module}
-                            waitingItems={waitingItems}
-                        />
-                    ))}
+                listHomeModules(modules).map((module) => (
+                    <ModuleSection key={module.label} module={module} waitingItems={waitingItems} />
+                ))}
             {canReadAccounts && <ChartOfAccountsSection />}
         </>
     );

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useComputedResponse } from '../../hooks/useComputedResponse';
 import { useSession } from '../../hooks/useSession';
-import { formatDays } from '../hr/hrFormat';
+import { formatDayCount } from '../hr/hrFormat';
 import AppText from '../ui/AppText';
 import CountBadge from '../ui/CountBadge';
 import ListRow from '../ui/ListRow';
@@ -17,7 +17,9 @@ const RemainingLeave = () => {
     const balance =
         balances.find(({ typeName }) => typeName === MAIN_LEAVE_TYPE_NAME) ?? balances[0];
     return (
-        balance && <AppText variant="secondary">{formatDays(balance.remainingDays)} left</AppText>
+        balance && (
+            <AppText variant="secondary">{formatDayCount(balance.remainingDays)} left</AppText>
+        )
     );
 };
 

@@ -1,6 +1,7 @@
 // The resources that Home searches. `getRowProps(record, today)` gives a match's ListRow.
 import { formatAmount } from '@firmstead/domain/money';
 import { hasRolePermission } from '@firmstead/domain/permissions';
+import { joinDetails } from '../../utils/textFormat';
 import { getInvoiceStatus } from '../accounting/statuses';
 import { getDealStatus } from '../crm/dealDisplay';
 import { getCandidateStatus } from '../talent/recruitingDisplay';
@@ -9,7 +10,7 @@ import InitialsAvatar from '../ui/InitialsAvatar';
 const buildNameRowProps = (name, ...details) => ({
     leading: <InitialsAvatar name={name} />,
     title: name,
-    subtitle: details.filter(Boolean).join(' · '),
+    subtitle: joinDetails(details),
 });
 
 export const SEARCH_SOURCES = {

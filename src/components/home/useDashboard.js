@@ -1,5 +1,6 @@
+import { OPEN_DEALS_QUERY } from '@firmstead/domain/crm/deals';
 import { countGoalsOnTrack } from '@firmstead/domain/epm/goalProgress';
-import { ACTIVE_EMPLOYEES_QUERY, OPEN_DEALS_QUERY } from '@firmstead/domain/home/tileQueries';
+import { ACTIVE_EMPLOYEES_QUERY } from '@firmstead/domain/hr/employees';
 import { pickFields } from '@firmstead/domain/objects';
 import { useComputedResponse } from '../../hooks/useComputedResponse';
 import { usePendingTotals } from '../../hooks/usePendingTotals';

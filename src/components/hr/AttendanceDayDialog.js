@@ -13,7 +13,7 @@ import DialogLayout from '../ui/DialogLayout';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import ToolbarButton from '../ui/ToolbarButton';
-import { formatDateRange, formatDuration, formatShiftTimes } from './hrFormat';
+import { formatDateRange, formatElapsedTime, formatShiftTimes } from './hrFormat';
 import { DEFAULT_SHIFT_TIMES } from './ShiftFormDialog';
 import { getShiftsStatus } from './statuses';
 
@@ -27,7 +27,7 @@ const ShiftRow = ({ shift, onCorrect, onClose }) => {
         historyItem.onPress();
     };
     const details = [
-        shift.clockOut && formatDuration(sumWorkedMinutes([shift])),
+        shift.clockOut && formatElapsedTime(sumWorkedMinutes([shift])),
         shift.receivedLateAt &&
             `Sent late: received ${formatPastInstant(shift.receivedLateAt, { timeZone, today })}`,
         shift.correctionReason && `Corrected: ${shift.correctionReason}`,

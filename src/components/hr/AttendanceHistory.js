@@ -8,19 +8,19 @@ import { useOpenDialog } from '../../context/DialogContext';
 import { useSession } from '../../hooks/useSession';
 import { formatDate } from '../../utils/dateFormat';
 import DateStepper from '../ui/DateStepper';
-import EmptyListMessage from '../ui/EmptyListMessage';
+import HintRow from '../ui/HintRow';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import LoadBoundary from '../ui/LoadBoundary';
 import MetricPanel from '../ui/MetricPanel';
 import AttendanceDayDialog from './AttendanceDayDialog';
 import AttendanceDaySummary from './AttendanceDaySummary';
-import { formatDuration, formatHours, UNKNOWN_COUNT_TEXT } from './hrFormat';
+import { formatElapsedTime, formatHourTotal, UNKNOWN_COUNT_TEXT } from './hrFormat';
 import { useAttendanceRows } from './useAttendanceRows';
 
 const getDaySubtitle = ({ shifts, leaveRequest }) => {
     const workedMinutes = sumWorkedMinutes(shifts);
-    return workedMinutes > 0 ? formatDuration(workedMinutes) : leaveRequest?.typeName;
+    return workedMinutes > 0 ? formatElapsedTime(workedMinutes) : leaveRequest?.typeName;
 };
 
 const AttendanceHistory = ({ employee }) => {
@@ -42,7 +42,7 @@ const AttendanceHistory = ({ employee }) => {
     const metrics = [
         {
             label: 'Hours',
-            value: formatHours(sumWorkedMinutes(days.flatMap(({ shifts }) => shifts))),
+            value: formatHourTotal(sumWorkedMinutes(days.flatMap(({ shifts }) => shifts))),
         },
         { label: 'Present', value: presentCount },
         { label: 'On leave', value: onLeaveCount },
@@ -74,12 +74,7 @@ const AttendanceHistory = ({ employee }) => {
                             onPress={() => openDialog(AttendanceDayDialog, { employee, day })}
                         />
                     ))}
-                    {days.length === 0 && (
-                        <EmptyListMessage
-                            icon="clock-outline"
-                            message="No attendance in this month."
-                        />
-                    )}
+                    {days.length === 0 && <HintRow text="No attendance in this month." />}
                 </ListSection>
             </LoadBoundary>
         </>

@@ -16,7 +16,7 @@ import GridCell from '../ui/GridCell';
 import LoadBoundary from '../ui/LoadBoundary';
 import AttendanceDayDialog from './AttendanceDayDialog';
 import AttendanceDaySummary from './AttendanceDaySummary';
-import { formatHours, formatShiftTimes } from './hrFormat';
+import { formatHourTotal, formatShiftTimes } from './hrFormat';
 import { getDayStatus } from './statuses';
 
 const DAY_COLUMN_WIDTH = 100;
@@ -67,7 +67,7 @@ const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
         title: formatDate(date, 'EEE d'),
         width: DAY_COLUMN_WIDTH,
     }));
-    const renderRow = ({ employee, days, workedMinutes }) => (
+    const renderEmployeeDays = ({ employee, days, workedMinutes }) => (
         <FrozenColumnRow
             frozenCell={
                 <EmployeeCell
@@ -80,7 +80,10 @@ const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
                 ...days
                     .filter(({ date }) => dates.includes(date))
                     .map((day) => <DayCell employee={employee} day={day} timeZone={timeZone} />),
-                <GridCell text={workedMinutes > 0 ? formatHours(workedMinutes) : ''} isNumeric />,
+                <GridCell
+                    text={workedMinutes > 0 ? formatHourTotal(workedMinutes) : ''}
+                    isNumeric
+                />,
             ]}
         />
     );
@@ -93,7 +96,7 @@ const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
                 <FrozenColumnList
                     columns={[{ title: 'Employee' }, ...dayColumns, HOURS_COLUMN]}
                     rows={rows}
-                    renderRow={renderRow}
+                    renderRow={renderEmployeeDays}
                     loadState={loadState}
                 />
             )}

@@ -3,6 +3,7 @@ import { indexByField } from '@firmstead/domain/objects';
 import { useCompleteRecordList, useStoredRecords } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
+import HintRow from '../ui/HintRow';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import LoadBoundary from '../ui/LoadBoundary';
@@ -47,7 +48,7 @@ const ConcurrentLeaveSection = ({ request }) => {
                     />
                 ))}
                 {shownRequests.length === 0 && (
-                    <ListRow title="Nobody else is away on these days" />
+                    <HintRow text="Nobody else is away on these days." />
                 )}
             </ListSection>
         </LoadBoundary>

@@ -9,6 +9,7 @@ import { useRecordWrites } from '../../hooks/useRecordWrites';
 import { useSession } from '../../hooks/useSession';
 import { showWriteConfirmation } from '../../utils/confirmations';
 import { convertLabelsToOptions } from '../../utils/options';
+import { joinDetails } from '../../utils/textFormat';
 import RecordDetailLayout from '../records/RecordDetailLayout';
 import SegmentedControl from '../ui/SegmentedControl';
 import AttendanceHistory from './AttendanceHistory';
@@ -66,7 +67,7 @@ const EmployeeDetailPane = ({ record: employee, loadState, onClose }) => {
             resourceName="employees"
             record={employee}
             loadState={loadState}
-            subtitle={[employee.jobTitle, employee.department].filter(Boolean).join(' · ')}
+            subtitle={joinDetails([employee.jobTitle, employee.department])}
             status={getEmployeeStatus(employee, today)}
             onEdit={canEdit && (() => openRecordForm('employees', { record: employee }))}
             menuItems={[canEdit && employmentItem, deleteItem]}

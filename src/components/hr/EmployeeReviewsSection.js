@@ -1,7 +1,7 @@
 // One employee's reviews that match `query`, newest first.
 import { useCompleteRecordList } from '../../hooks/useRecordList';
 import SyncBadge from '../sync/SyncBadge';
-import EmptyListMessage from '../ui/EmptyListMessage';
+import HintRow from '../ui/HintRow';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import LoadBoundary from '../ui/LoadBoundary';
@@ -23,9 +23,7 @@ const EmployeeReviewsSection = ({ query, emptyHint, onSelect }) => {
                         onPress={() => onSelect(review)}
                     />
                 ))}
-                {reviews.length === 0 && (
-                    <EmptyListMessage icon="star-outline" message={emptyHint} />
-                )}
+                {reviews.length === 0 && <HintRow text={emptyHint} />}
             </ListSection>
         </LoadBoundary>
     );

@@ -1,8 +1,9 @@
 // What is left of each leave type in `year`, or for a type without a cap, what has been taken.
 import { calculateLeaveBalances } from '@firmstead/domain/hr/leaveBalances';
 import { formatNumber } from '../../utils/numberFormat';
+import { joinDetails } from '../../utils/textFormat';
 import MetricPanel from '../ui/MetricPanel';
-import { formatDays } from './hrFormat';
+import { formatDayCount } from './hrFormat';
 
 const buildMetric = ({ typeName, remainingDays, approvedDays, pendingDays }) => {
     const captions = [
@@ -13,8 +14,8 @@ const buildMetric = ({ typeName, remainingDays, approvedDays, pendingDays }) => 
     ];
     return {
         label: typeName,
-        value: formatDays(remainingDays ?? approvedDays),
-        caption: captions.filter(Boolean).join(' · '),
+        value: formatDayCount(remainingDays ?? approvedDays),
+        caption: joinDetails(captions),
         tone: remainingDays < 0 && 'danger',
     };
 };

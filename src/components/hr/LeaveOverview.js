@@ -8,35 +8,15 @@ import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import SyncBadge from '../sync/SyncBadge';
 import DateStepper from '../ui/DateStepper';
+import HintRow from '../ui/HintRow';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import LoadBoundary from '../ui/LoadBoundary';
-import DeletableRow from './DeletableRow';
-import { formatDateRange, formatDays } from './hrFormat';
+import { formatDateRange, formatDayCount } from './hrFormat';
+import LeaveAdjustmentsSection from './LeaveAdjustmentsSection';
 import LeaveBalancePanel from './LeaveBalancePanel';
 import { getLeaveStatus } from './statuses';
 import { useLeaveData } from './useLeaveData';
-
-const AdjustmentsSection = ({ adjustments, onAdd }) => (
-    <ListSection title="Adjustments" actionLabel="Adjust balance" onAction={onAdd}>
-        {adjustments.map((adjustment) => (
-            <DeletableRow
-                key={adjustment.id}
-                resourceName="leave-adjustments"
-                record={adjustment}
-                title={adjustment.reason}
-                subtitle={adjustment.typeName}
-                value={`${adjustment.days > 0 ? '+' : ''}${formatDays(adjustment.days)}`}
-            />
-        ))}
-        {adjustments.length === 0 && (
-            <ListRow
-                title="No adjustments"
-                subtitle="Use one for carry-over or an opening balance."
-            />
-        )}
-    </ListSection>
-);
 
 const LeaveOverview = ({ employeeId, isEditable, onSelect }) => {
     const { today } = useSession();
@@ -75,16 +55,19 @@ const LeaveOverview = ({ employeeId, isEditable, onSelect }) => {
                         key={request.id}
                         title={formatDateRange(request, today)}
                         subtitle={request.typeName}
-                        value={formatDays(getLeaveDates(request, leaveData.calendar).length)}
+                        value={formatDayCount(getLeaveDates(request, leaveData.calendar).length)}
                         status={getLeaveStatus(request)}
                         trailing={<SyncBadge record={request} />}
                         onPress={() => onSelect(request)}
                     />
                 ))}
-                {requests.length === 0 && <ListRow title={`No leave requested in ${year}`} />}
+                {requests.length === 0 && <HintRow text={`No leave requested in ${year}.`} />}
             </ListSection>
             {(isEditable || adjustments.length > 0) && (
-                <AdjustmentsSection adjustments={adjustments} onAdd={isEditable && adjustBalance} />
+                <LeaveAdjustmentsSection
+                    adjustments={adjustments}
+                    onAdd={isEditable && adjustBalance}
+                />
             )}
         </LoadBoundary>
     );

@@ -18,7 +18,7 @@ import LoadBoundary from '../ui/LoadBoundary';
 import MetricPanel from '../ui/MetricPanel';
 import TextLink from '../ui/TextLink';
 import ConcurrentLeaveSection from './ConcurrentLeaveSection';
-import { formatDateRange, formatDays } from './hrFormat';
+import { formatDateRange, formatDayCount } from './hrFormat';
 import LeaveRequestFooter from './LeaveRequestFooter';
 import { getLeaveStatus } from './statuses';
 import { useLeaveData } from './useLeaveData';
@@ -33,7 +33,7 @@ const LeaveRequestMetrics = ({ request }) => {
             .filter(({ typeId }) => typeId === request.typeId)
             .map(({ remainingDays }) => ({
                 label: `Balance, ${year}`,
-                value: remainingDays === null ? 'No limit' : formatDays(remainingDays),
+                value: remainingDays === null ? 'No limit' : formatDayCount(remainingDays),
                 caption: request.status === 'pending' && 'Before this request',
             })),
     );

@@ -1,4 +1,5 @@
 // The leave form needs an employee's balances, so a manager who names nobody chooses one first.
+import { ACTIVE_EMPLOYEES_QUERY } from '@firmstead/domain/hr/employees';
 import { useOpenDialog } from '../../context/DialogContext';
 import RecordSelectDialog from '../records/RecordSelectDialog';
 import LeaveRequestFormDialog from './LeaveRequestFormDialog';
@@ -14,7 +15,7 @@ const LeaveRequestDialog = (props) => {
         <RecordSelectDialog
             title="Whose leave is it?"
             resourceName="employees"
-            query={{ status: ['active'] }}
+            query={ACTIVE_EMPLOYEES_QUERY}
             onSelect={(employeeId) =>
                 openDialog(LeaveRequestFormDialog, { initialValues: { employeeId }, onSaved })
             }

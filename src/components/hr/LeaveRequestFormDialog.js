@@ -6,10 +6,10 @@ import { useRecordForm } from '../../hooks/useRecordForm';
 import { useStoredRecords } from '../../hooks/useRecordList';
 import { useSession } from '../../hooks/useSession';
 import { showWriteConfirmation } from '../../utils/confirmations';
-import RecordSelectField from '../records/RecordSelectField';
 import FormDialog from '../ui/FormDialog';
 import TextInputField from '../ui/TextInputField';
 import LeaveDateFields from './LeaveDateFields';
+import LeaveTypeField from './LeaveTypeField';
 import { useLeaveCheck } from './useLeaveCheck';
 
 const LeaveRequestFormDialog = ({ onSaved, onClose, ...formOptions }) => {
@@ -39,7 +39,7 @@ const LeaveRequestFormDialog = ({ onSaved, onClose, ...formOptions }) => {
             isSubmitDisabled={Boolean(check.errorMessage)}
             onClose={onClose}
         >
-            <RecordSelectField name="typeId" label="Type" resourceName="leave-types" />
+            <LeaveTypeField request={request} />
             <LeaveDateFields check={check} />
             <TextInputField name="note" label="Note" multiline />
         </FormDialog>

@@ -11,12 +11,12 @@ import FieldRow from '../ui/FieldRow';
 import TextInputField from '../ui/TextInputField';
 import TimeInputField from '../ui/TimeInputField';
 import EmployeeSelectField from './EmployeeSelectField';
-import { formatDuration } from './hrFormat';
+import { formatElapsedTime } from './hrFormat';
 
 export const DEFAULT_SHIFT_TIMES = { clockInTime: '09:00', clockOutTime: '17:00' };
 
 const describeDuration = ({ clockIn, clockOut }, timeZone) => {
-    const duration = formatDuration(calculateElapsedMinutes(clockIn, clockOut));
+    const duration = formatElapsedTime(calculateElapsedMinutes(clockIn, clockOut));
     const isOvernight = getLocalDate(clockOut, timeZone) !== getLocalDate(clockIn, timeZone);
     return isOvernight ? `${duration}, ends the next day` : duration;
 };

@@ -14,14 +14,14 @@ const SCORE_LABELS = {
 };
 
 /** Gives "36:05". */
-export const formatHours = (minutes) =>
+export const formatHourTotal = (minutes) =>
     `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
 /** Gives "44 min" or "1 h 44 min". */
-export const formatDuration = (minutes) =>
+export const formatElapsedTime = (minutes) =>
     minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
 
-export const formatDays = (days) =>
+export const formatDayCount = (days) =>
     `${formatNumber(days)} ${Math.abs(days) === 1 ? 'day' : 'days'}`;
 
 /** Gives "8:02–17:10", or "8:02–" without a clock-out. */

@@ -1,4 +1,4 @@
-import { formatDateRange, formatHours } from './hrFormat';
+import { formatDateRange, formatHourTotal } from './hrFormat';
 
 test.each([
     ['2027-01-11', '2027-01-11', '11 Jan'],
@@ -11,5 +11,5 @@ test.each([
 });
 
 test('formats 2165 minutes as 36:05 hours', () => {
-    expect(formatHours(2165)).toBe('36:05');
+    expect(formatHourTotal(2165)).toBe('36:05');
 });

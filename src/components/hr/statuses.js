@@ -9,7 +9,7 @@ const RECEIVED_LATE_STATUS = { label: 'Sent late', tone: 'warning' };
 const ON_SITE_STATUSES = {
     yes: { label: 'On site', tone: 'success' },
     no: { label: 'Off site', tone: 'info' },
-    unknown: { label: 'Unknown', tone: 'neutral' },
+    unknown: { label: 'Site unknown', tone: 'neutral' },
 };
 
 // "Pending" alone is the sync badge's word.
@@ -35,13 +35,13 @@ export const getEmployeeStatus = ({ status, endDate }, today) => {
         : { label: 'Active', tone: 'success' };
 };
 
-/** For one day's `shifts`, earliest first. A missed clock-out outranks the place of the first. */
+/** For one day's `shifts`, earliest first. A missed clock-out outranks the first `onSite`. */
 export const getShiftsStatus = (shifts, now) =>
     shifts.some((shift) => isClockOutMissed(shift, now))
         ? MISSED_CLOCK_OUT_STATUS
         : ON_SITE_STATUSES[shifts[0].onSite];
 
-/** In a manager's view, a time that arrived late also outranks the place. */
+/** In a manager's view, a time that arrived late also outranks `onSite`. */
 const getPresentDayStatus = (shifts, now) => {
     const status = getShiftsStatus(shifts, now);
     const hasLateShift = shifts.some(({ receivedLateAt }) => receivedLateAt);

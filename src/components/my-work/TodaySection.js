@@ -7,7 +7,7 @@ import {
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useSession } from '../../hooks/useSession';
 import { formatPastInstant, formatShortDate } from '../../utils/dateFormat';
-import { formatDuration } from '../hr/hrFormat';
+import { formatElapsedTime } from '../hr/hrFormat';
 import { getShiftsStatus } from '../hr/statuses';
 import SyncBadge from '../sync/SyncBadge';
 import ListRow from '../ui/ListRow';
@@ -20,7 +20,7 @@ const describeToday = ({ shifts, openShift, now }, session) => {
         return {
             shift: openShift,
             title: `Clocked in ${formatPastInstant(openShift.clockIn, session)}`,
-            subtitle: `${formatDuration(calculateElapsedMinutes(openShift.clockIn, now))} so far`,
+            subtitle: `${formatElapsedTime(calculateElapsedMinutes(openShift.clockIn, now))} so far`,
         };
     }
     const endedShifts = shifts.filter(
@@ -30,7 +30,7 @@ const describeToday = ({ shifts, openShift, now }, session) => {
         return {
             shift: endedShifts[0],
             title: `Clocked out ${formatPastInstant(endedShifts[0].clockOut, session)}`,
-            subtitle: `${formatDuration(sumWorkedMinutes(endedShifts))} worked`,
+            subtitle: `${formatElapsedTime(sumWorkedMinutes(endedShifts))} worked`,
         };
     }
     return { title: 'Not clocked in yet' };

@@ -1,4 +1,5 @@
 // Tells a member without an employee record whom to ask. An admin links or adds their own.
+import { ACTIVE_EMPLOYEES_QUERY } from '@firmstead/domain/hr/employees';
 import { useOpenDialog } from '../../context/DialogContext';
 import { useAction } from '../../hooks/useAction';
 import { useCommand } from '../../hooks/useCommand';
@@ -50,7 +51,7 @@ const UnlinkedMemberMessage = () => {
         openDialog(RecordSelectDialog, {
             title: 'Your employee record',
             resourceName: 'employees',
-            query: { status: ['active'] },
+            query: ACTIVE_EMPLOYEES_QUERY,
             onSelect: linkEmployee,
         });
 

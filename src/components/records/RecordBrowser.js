@@ -16,6 +16,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecordList } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useRecordSelection } from '../../hooks/useRecordSelection';
+import { useRouteView } from '../../hooks/useRouteView';
 import { useImportMenuItem } from '../../hooks/useTransferMenuItems';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import Banner from '../ui/Banner';
@@ -57,7 +58,7 @@ const RecordBrowser = ({
     const [search, setSearch] = useState('');
     const [sort, setSort] = useState(initialSort ?? resource.defaultSort);
 
-    const view = views.find(({ value }) => value === params?.view) ?? views[0];
+    const [view, selectView] = useRouteView(views);
     const subset = params?.subset;
     const listQuery = { ...(subset ?? view).query, ...query, search, sort };
     const list = useRecordList(resourceName, listQuery);
@@ -89,7 +90,7 @@ const RecordBrowser = ({
             onSearchChange={setSearch}
             views={views}
             view={view.value}
-            onViewChange={(value) => navigation.setParams({ view: value, subset: undefined })}
+            onViewChange={selectView}
             isNarrow={isNarrow}
         >
             {filterControls}

@@ -18,12 +18,12 @@ const RecordSelectDialog = ({
     const list = useRecordList(resourceName, { ...query, search });
     const canCreate = usePermission(`${resourceName}.create`);
     const { openRecordForm } = useRecordNavigation();
-    const { getTitle } = getResource(resourceName);
+    const { getTitle, searchFields } = getResource(resourceName);
 
     const addRecord = () => {
         dialogProps.onClose();
         openRecordForm(resourceName, {
-            initialValues: { name: search },
+            initialValues: { [searchFields[0]]: search },
             onSaved: (record) => dialogProps.onSelect(record.id),
         });
     };

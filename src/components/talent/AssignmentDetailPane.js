@@ -1,3 +1,4 @@
+import { useAction } from '../../hooks/useAction';
 import { useDeleteMenuItem } from '../../hooks/useDeleteMenuItem';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
@@ -14,12 +15,13 @@ const AssignmentDetailPane = ({ record: assignment, loadState, onClose }) => {
     const { openRecordForm } = useRecordNavigation();
     const canEdit = usePermission('assignments.update');
     const deleteItem = useDeleteMenuItem('assignments', assignment, onClose);
-    const { toggleCompletion, isRunning, errorMessage } = useAssignmentCompletion();
+    const toggleCompletion = useAssignmentCompletion();
+    const { runAction, isRunning, errorMessage } = useAction();
     const completionAction = canEdit && {
         label: assignment.completedAt ? 'Mark as to do' : 'Mark complete',
         variant: assignment.completedAt ? 'secondary' : 'primary',
         isBusy: isRunning,
-        onPress: () => toggleCompletion(assignment),
+        onPress: () => runAction(() => toggleCompletion(assignment)),
     };
 
     return (

@@ -1,4 +1,5 @@
 import { useOpenDialog } from '../../context/DialogContext';
+import { useConcurrentAction } from '../../hooks/useConcurrentAction';
 import { useDeleteMenuItem } from '../../hooks/useDeleteMenuItem';
 import { usePermission } from '../../hooks/usePermission';
 import { useCompleteRecordList } from '../../hooks/useRecordList';
@@ -20,13 +21,16 @@ const CourseDetailPane = ({ record: course, onClose }) => {
     const canEdit = usePermission('courses.update');
     const canAssign = usePermission('assignments.create');
     const canComplete = usePermission('assignments.update');
-    const { toggleCompletion, errorMessage } = useAssignmentCompletion();
+    const toggleCompletion = useAssignmentCompletion();
+    const { runAction, errorMessage } = useConcurrentAction();
     const deleteItem = useDeleteMenuItem('courses', course, onClose);
     const assignments = useCompleteRecordList('assignments', { courseId: course.id });
 
     const completedAssignments = assignments.records.filter(({ completedAt }) => completedAt);
     const incompleteAssignments = assignments.records.filter(({ completedAt }) => !completedAt);
     const assignedCount = assignments.records.length;
+    const completeAssignment = (assignment) => runAction(() => toggleCompletion(assignment));
+
     const assignAction = canAssign && {
         label: 'Assign to employees',
         onPress: () => openDialog(CourseAssignmentDialog, { course }),
@@ -45,7 +49,7 @@ const CourseDetailPane = ({ record: course, onClose }) => {
                 <AssignmentRow
                     title={assignment.employeeName}
                     assignment={assignment}
-                    onComplete={canComplete && toggleCompletion}
+                    onComplete={canComplete && completeAssignment}
                 />
             )}
             getGroupTitle={getGroupTitle}

@@ -2,6 +2,7 @@
 import { useCompleteRecordList } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
+import { joinDetails } from '../../utils/textFormat';
 import { getEmployeeStatus } from '../hr/statuses';
 import RecordDetailLayout from '../records/RecordDetailLayout';
 import HintRow from '../ui/HintRow';
@@ -22,7 +23,7 @@ const DirectoryEntryPane = ({ record: employee, loadState }) => {
             resourceName="employees"
             record={employee}
             loadState={loadState}
-            subtitle={[employee.jobTitle, employee.department].filter(Boolean).join(' · ')}
+            subtitle={joinDetails([employee.jobTitle, employee.department])}
             status={getEmployeeStatus(employee, today)}
         >
             <LoadBoundary loadState={assignments}>

@@ -2,8 +2,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ACTIVE_EMPLOYEES_QUERY } from '@firmstead/domain/hr/employees';
 import { useCompleteRecordList } from '../../hooks/useRecordList';
 import { colors, panelStyle, spacing } from '../../theme/tokens';
+import { joinDetails } from '../../utils/textFormat';
 import AppText from '../ui/AppText';
 import DialogLayout from '../ui/DialogLayout';
 import EmptyListMessage from '../ui/EmptyListMessage';
@@ -17,7 +19,7 @@ import VirtualList from '../ui/VirtualList';
 const EmployeeChecklistDialog = ({ initialIds, excludedIds, onSelect, onClose }) => {
     const [search, setSearch] = useState('');
     const [selectedIds, setSelectedIds] = useState(initialIds);
-    const list = useCompleteRecordList('employees', { status: ['active'], search });
+    const list = useCompleteRecordList('employees', { ...ACTIVE_EMPLOYEES_QUERY, search });
     const employees = list.records.filter(({ id }) => !excludedIds.has(id));
 
     const selectAll = () =>
@@ -39,7 +41,7 @@ const EmployeeChecklistDialog = ({ initialIds, excludedIds, onSelect, onClose })
                     />
                 }
                 title={name}
-                subtitle={[jobTitle, department].filter(Boolean).join(' · ')}
+                subtitle={joinDetails([jobTitle, department])}
                 hasChevron={false}
                 isSelected={isSelected}
                 onPress={() =>

@@ -1,19 +1,15 @@
 import { useDevice } from '../../context/DeviceContext';
-import { useAction } from '../../hooks/useAction';
 import { useRecordWrites } from '../../hooks/useRecordWrites';
 import { showWriteConfirmation } from '../../utils/confirmations';
 
-/** Returns { toggleCompletion, isRunning, errorMessage }. */
+/** Returns `toggleCompletion(assignment)`, which may throw a RequestError. */
 export const useAssignmentCompletion = () => {
     const { clock } = useDevice();
     const { updateRecord } = useRecordWrites('assignments');
-    const { runAction, ...actionState } = useAction();
 
-    const toggleCompletion = (assignment) =>
-        runAction(async () => {
-            const completedAt = assignment.completedAt ? null : clock.getNow().toISOString();
-            const result = await updateRecord(assignment, { completedAt });
-            showWriteConfirmation(completedAt ? 'Marked complete' : 'Marked as to do', result);
-        });
-    return { toggleCompletion, ...actionState };
+    return async (assignment) => {
+        const completedAt = assignment.completedAt ? null : clock.getNow().toISOString();
+        const result = await updateRecord(assignment, { completedAt });
+        showWriteConfirmation(completedAt ? 'Marked complete' : 'Marked as to do', result);
+    };
 };

@@ -1,6 +1,6 @@
 import {
     isDealOverdue,
-    OPEN_DEAL_STAGES,
+    OPEN_DEALS_QUERY,
     UNINVOICED_DEALS_QUERY,
 } from '@firmstead/domain/crm/deals';
 import { formatAmount } from '@firmstead/domain/money';
@@ -13,12 +13,12 @@ import { useSession } from '../../hooks/useSession';
 
 const VIEWS = [
     { value: 'all', label: 'All' },
-    { value: 'open', label: 'Open', query: { stage: OPEN_DEAL_STAGES } },
+    { value: 'open', label: 'Open', query: OPEN_DEALS_QUERY },
     { value: 'uninvoiced', label: 'To invoice', query: UNINVOICED_DEALS_QUERY },
 ];
 
 const buildColumns = (session) => [
-    { title: 'Deal', sortField: 'title', renderCell: ({ title }) => title },
+    { title: 'Deal', flex: 1.2, sortField: 'title', renderCell: ({ title }) => title },
     { title: 'Customer', renderCell: ({ customerName }) => customerName },
     {
         title: 'Stage',
@@ -35,7 +35,7 @@ const buildColumns = (session) => [
     },
     {
         title: 'Value',
-        width: 120,
+        width: 144,
         isNumeric: true,
         sortField: 'value',
         renderCell: ({ value }) => formatAmount(value),

@@ -38,7 +38,7 @@ const PeriodStepper = ({ date, range: { from, to }, onChange }) => {
     const openDialog = useOpenDialog();
     const isWeek = from !== to;
 
-    const pickDate = () =>
+    const openDatePicker = () =>
         openDialog(DateTimePickerDialog, {
             title: 'Go to date',
             mode: 'date',
@@ -55,7 +55,7 @@ const PeriodStepper = ({ date, range: { from, to }, onChange }) => {
             }
             unitName={isWeek ? 'week' : 'day'}
             onStep={(step) => onChange(addCalendarDays(date, isWeek ? step * 7 : step))}
-            onPress={pickDate}
+            onPress={openDatePicker}
         />
     );
 };

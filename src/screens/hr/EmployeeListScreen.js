@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import {
+    ACTIVE_EMPLOYEES_QUERY,
+    EMPLOYEES_WITHOUT_SALARY_QUERY,
+} from '@firmstead/domain/hr/employees';
 import EmployeeDetailPane from '../../components/hr/EmployeeDetailPane';
 import { getEmployeeStatus } from '../../components/hr/statuses';
 import NameCell from '../../components/records/NameCell';
@@ -15,7 +19,7 @@ import { useSession } from '../../hooks/useSession';
 import { formatDate } from '../../utils/dateFormat';
 
 const STATUS_VIEWS = [
-    { value: 'active', label: 'Active', query: { status: ['active'] } },
+    { value: 'active', label: 'Active', query: ACTIVE_EMPLOYEES_QUERY },
     { value: 'terminated', label: 'Terminated', query: { status: ['terminated'] } },
     { value: 'all', label: 'All' },
 ];
@@ -23,7 +27,7 @@ const STATUS_VIEWS = [
 const NO_SALARY_VIEW = {
     value: 'no-salary',
     label: 'No salary',
-    query: { status: ['active'], hasSalary: false },
+    query: EMPLOYEES_WITHOUT_SALARY_QUERY,
 };
 
 const HIRE_DATE_COLUMN = {

@@ -1,6 +1,6 @@
 // Everyone's leave requests: those waiting for a decision, coming leave, and decided ones.
 import { getLeaveDates } from '@firmstead/domain/hr/leaveBalances';
-import { formatDateRange, formatDays } from '../../components/hr/hrFormat';
+import { formatDateRange, formatDayCount } from '../../components/hr/hrFormat';
 import LeaveRequestDetailPane from '../../components/hr/LeaveRequestDetailPane';
 import { getLeaveStatus } from '../../components/hr/statuses';
 import { useWorkCalendar } from '../../components/hr/useWorkCalendar';
@@ -55,7 +55,7 @@ const LeaveListScreen = () => {
     const getRowProps = (request) => ({
         title: request.employeeName,
         subtitle: `${request.typeName} · ${formatDateRange(request, today)}`,
-        value: formatDays(getLeaveDates(request, calendar).length),
+        value: formatDayCount(getLeaveDates(request, calendar).length),
         status: getLeaveStatus(request),
     });
 

@@ -2,12 +2,14 @@
 import { useState } from 'react';
 
 import { getCalendarYear, ISO_WEEKDAYS } from '@firmstead/domain/hr/workCalendar';
-import DeletableRow from '../../components/hr/DeletableRow';
-import { formatDays, formatWeekday } from '../../components/hr/hrFormat';
+import { formatDayCount, formatWeekday } from '../../components/hr/hrFormat';
 import WorkWeekDialog from '../../components/hr/WorkWeekDialog';
+import RecordMenu from '../../components/records/RecordMenu';
 import TransferMenu from '../../components/records/TransferMenu';
 import SyncBadge from '../../components/sync/SyncBadge';
+import ActionRow from '../../components/ui/ActionRow';
 import DateStepper from '../../components/ui/DateStepper';
+import HintRow from '../../components/ui/HintRow';
 import ListRow from '../../components/ui/ListRow';
 import ListSection from '../../components/ui/ListSection';
 import LoadBoundary from '../../components/ui/LoadBoundary';
@@ -50,16 +52,17 @@ const PolicySection = ({ resourceName, title, addLabel, emptyHint, records, getV
             onAction={canEdit && (() => openRecordForm(resourceName))}
         >
             {records.map((record) => (
-                <DeletableRow
+                <ActionRow
                     key={record.id}
-                    resourceName={resourceName}
-                    record={record}
                     title={record.name}
                     value={getValue(record)}
+                    trailing={<SyncBadge record={record} />}
                     onPress={canEdit && (() => openRecordForm(resourceName, { record }))}
-                />
+                >
+                    <RecordMenu resourceName={resourceName} record={record} />
+                </ActionRow>
             ))}
-            {records.length === 0 && <ListRow title="None yet" subtitle={emptyHint} />}
+            {records.length === 0 && <HintRow text={emptyHint} />}
         </ListSection>
     );
 };
@@ -80,10 +83,12 @@ const LeavePolicyScreen = () => {
                         resourceName="leave-types"
                         title="Leave types"
                         addLabel="Add leave type"
-                        emptyHint="People need a leave type to request leave."
+                        emptyHint="Add a leave type so that people can request leave."
                         records={types.records}
                         getValue={({ annualDays }) =>
-                            annualDays === null ? 'No limit' : `${formatDays(annualDays)} a year`
+                            annualDays === null
+                                ? 'No limit'
+                                : `${formatDayCount(annualDays)} a year`
                         }
                     />
                     <DateStepper
@@ -95,7 +100,7 @@ const LeavePolicyScreen = () => {
                         resourceName="holidays"
                         title="Holidays"
                         addLabel="Add holiday"
-                        emptyHint="A holiday doesn’t count as leave or as absence."
+                        emptyHint="Add holidays so that they don’t count as leave or absence."
                         records={holidays.records.filter(
                             ({ date }) => getCalendarYear(date) === year,
                         )}

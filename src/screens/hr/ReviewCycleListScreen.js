@@ -3,6 +3,7 @@ import { formatCycleProgress } from '../../components/hr/hrFormat';
 import ReviewCycleDetailPane from '../../components/hr/ReviewCycleDetailPane';
 import RecordBrowser from '../../components/records/RecordBrowser';
 import { formatDate } from '../../utils/dateFormat';
+import { joinDetails } from '../../utils/textFormat';
 
 const COLUMNS = [
     { title: 'Cycle', flex: 1.5, sortField: 'name', renderCell: ({ name }) => name },
@@ -12,9 +13,10 @@ const COLUMNS = [
 
 const getRowProps = (cycle) => ({
     title: cycle.name,
-    subtitle: [formatCycleProgress(cycle), cycle.dueDate && `due ${formatDate(cycle.dueDate)}`]
-        .filter(Boolean)
-        .join(' · '),
+    subtitle: joinDetails([
+        formatCycleProgress(cycle),
+        cycle.dueDate && `due ${formatDate(cycle.dueDate)}`,
+    ]),
 });
 
 const ReviewCycleListScreen = () => (

@@ -6,7 +6,7 @@ import { addCalendarMonths, getMonthEnd, getMonthStart } from '@firmstead/domain
 import { buildTimesheetTable } from '@firmstead/domain/hr/timesheet';
 import { sumField } from '@firmstead/domain/objects';
 import { formatCount } from '@firmstead/domain/text';
-import { formatDateRange, formatDays, formatHours } from '../../components/hr/hrFormat';
+import { formatDateRange, formatDayCount, formatHourTotal } from '../../components/hr/hrFormat';
 import NameCell from '../../components/records/NameCell';
 import RecordTable from '../../components/records/RecordTable';
 import Banner from '../../components/ui/Banner';
@@ -38,13 +38,13 @@ const COLUMNS = [
     buildNumberColumn('Days present', (row) => row.presentDays),
     buildNumberColumn('Leave days', (row) => row.leaveDays),
     buildNumberColumn('No clock-out', (row) => row.missedClockOutCount || ''),
-    buildNumberColumn('Hours', (row) => formatHours(row.workedMinutes)),
+    buildNumberColumn('Hours', (row) => formatHourTotal(row.workedMinutes)),
 ];
 
 const getRowProps = ({ name, presentDays, leaveDays, workedMinutes }) => ({
     title: name,
-    subtitle: `${formatDays(presentDays)} present · ${leaveDays} on leave`,
-    value: formatHours(workedMinutes),
+    subtitle: `${formatDayCount(presentDays)} present · ${leaveDays} on leave`,
+    value: formatHourTotal(workedMinutes),
 });
 
 const getMonthPeriod = (date) => ({ from: getMonthStart(date), to: getMonthEnd(date) });
@@ -79,13 +79,23 @@ const TimesheetScreen = () => {
                         label="From"
                         isLabelHidden
                         value={period.from}
-                        onChange={(from) => setPeriod({ ...period, from })}
+                        onChange={(from) =>
+                            setPeriod({
+                                from,
+                                to: from > period.to ? getMonthEnd(from) : period.to,
+                            })
+                        }
                     />
                     <DateInput
                         label="To"
                         isLabelHidden
                         value={period.to}
-                        onChange={(to) => setPeriod({ ...period, to })}
+                        onChange={(to) =>
+                            setPeriod({
+                                from: to < period.from ? getMonthStart(to) : period.from,
+                                to,
+                            })
+                        }
                     />
                 </FieldRow>
             </View>

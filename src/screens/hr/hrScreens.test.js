@@ -102,6 +102,15 @@ describe('attendance', () => {
         expect(screen.getByLabelText(/Monday 4 January, 9:00–17:00/)).toBeOnTheScreen();
     });
 
+    test('a timesheet start after its end moves the end to that month’s last day', async () => {
+        await launchApp(admin);
+        await pressButtons('HR', 'Attendance', 'Timesheet');
+
+        await pickDateOrTime('From', '2027-02-15');
+
+        expect(await screen.findByText('15–28 Feb')).toBeOnTheScreen();
+    });
+
     test('the timesheet exports decimal hours and a column per leave type', async () => {
         await createShift(fixture.member, {
             clockIn: '2027-01-04T08:00:00+06:00',
@@ -136,21 +145,38 @@ describe('leave', () => {
         );
     });
 
-    test('a rejection needs a reason', async () => {
-        await createPendingLeave(fixture);
+    describe('a rejection', () => {
+        beforeEach(async () => {
+            await createPendingLeave(fixture);
+            await launchApp(admin);
+            await pressButtons('HR', 'Leave', /Arif Hasan/, 'Reject');
+            await screen.findByText('Reject this request?');
+        });
+
+        test('needs a reason', async () => {
+            await pressButtons('Reject');
+
+            expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+        });
+
+        test('saves its reason', async () => {
+            await fillFields({ Reason: 'Handover week' });
+            await pressButtons('Reject');
+
+            await screen.findByText('Leave rejected');
+            expect(await listItems(admin, '/leave-requests')).toMatchObject([
+                { rejectionReason: 'Handover week' },
+            ]);
+        });
+    });
+
+    test('the form shows the balance of the chosen type', async () => {
+        await createApprovedLeave(fixture);
         await launchApp(admin);
 
-        await pressButtons('HR', 'Leave', /Arif Hasan/, 'Reject');
-        await screen.findByText('Reject this request?');
-        await pressButtons('Reject');
-        await screen.findByText('Fill this in.');
-        await fillFields({ Reason: 'Handover week' });
-        await pressButtons('Reject');
+        await pressButtons('HR', 'Leave', 'Record leave', 'Arif Hasan', 'Type', 'Annual leave');
 
-        await screen.findByText('Leave rejected');
-        expect(await listItems(admin, '/leave-requests')).toMatchObject([
-            { rejectionReason: 'Handover week' },
-        ]);
+        expect(await screen.findByText('17 days left in 2027')).toBeOnTheScreen();
     });
 
     test('a manager records and approves leave for an employee without a login', async () => {

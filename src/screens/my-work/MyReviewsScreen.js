@@ -5,6 +5,7 @@ import LinkedEmployeeBoundary from '../../components/my-work/LinkedEmployeeBound
 import OwnRecordsLayout from '../../components/my-work/OwnRecordsLayout';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import { useRecordSelection } from '../../hooks/useRecordSelection';
+import { useRouteView } from '../../hooks/useRouteView';
 
 const TITLE = 'My reviews';
 
@@ -23,9 +24,9 @@ const VIEWS = [
     },
 ];
 
-const MyReviewsScreen = ({ navigation, route }) => {
+const MyReviewsScreen = () => {
     const { selectRecord } = useRecordSelection();
-    const view = VIEWS.find(({ value }) => value === route.params?.view) ?? VIEWS[0];
+    const [view, selectView] = useRouteView(VIEWS);
 
     return (
         <LinkedEmployeeBoundary title={TITLE}>
@@ -36,11 +37,7 @@ const MyReviewsScreen = ({ navigation, route }) => {
                     resourceName="reviews"
                     DetailPane={ReviewDetailPane}
                 >
-                    <SegmentedControl
-                        options={VIEWS}
-                        value={view.value}
-                        onChange={(value) => navigation.setParams({ view: value })}
-                    />
+                    <SegmentedControl options={VIEWS} value={view.value} onChange={selectView} />
                     <EmployeeReviewsSection
                         query={{ employeeId, status: view.status }}
                         emptyHint={view.emptyHint}

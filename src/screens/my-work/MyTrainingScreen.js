@@ -1,5 +1,4 @@
 // The member's own assignments. The route's `view` param chooses which are shown.
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import LinkedEmployeeBoundary from '../../components/my-work/LinkedEmployeeBoundary';
@@ -11,33 +10,34 @@ import {
     getAssignmentStatus,
 } from '../../components/talent/trainingDisplay';
 import EmptyListMessage from '../../components/ui/EmptyListMessage';
+import FooterBar from '../../components/ui/FooterBar';
 import ListPane from '../../components/ui/ListPane';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import SegmentedControl from '../../components/ui/SegmentedControl';
 import { useRecordList } from '../../hooks/useRecordList';
+import { useRouteView } from '../../hooks/useRouteView';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import { joinDetails } from '../../utils/textFormat';
 
 const TITLE = 'My training';
 
 const OwnAssignmentList = ({ employeeId }) => {
     const session = useSession();
-    const navigation = useNavigation();
-    const { params } = useRoute();
     const { isCompact } = useWindowSizeClass();
     const views = buildAssignmentViews(session.today);
-    const view = views.find(({ value }) => value === params?.view) ?? views[0];
+    const [view, selectView] = useRouteView(views);
     const list = useRecordList('assignments', { ...view.query, employeeId, sort: 'due' });
+
+    const hasIncompleteCourses = list.records.some(({ completedAt }) => !completedAt);
 
     const getRowProps = (assignment) => ({
         icon: 'school-outline',
         title: assignment.courseTitle,
-        subtitle: [
+        subtitle: joinDetails([
             describeAssignmentDate(assignment, session),
             formatCourseHours(assignment.courseHours),
-        ]
-            .filter(Boolean)
-            .join(' · '),
+        ]),
         status: getAssignmentStatus(assignment, session.today),
     });
     const emptyHint = view.query.isCompleted
@@ -47,7 +47,7 @@ const OwnAssignmentList = ({ employeeId }) => {
         <SegmentedControl
             options={views}
             value={view.value}
-            onChange={(value) => navigation.setParams({ view: value })}
+            onChange={selectView}
             style={!isCompact && styles.wideViews}
         />
     );
@@ -62,6 +62,12 @@ const OwnAssignmentList = ({ employeeId }) => {
                     emptyMessage={<EmptyListMessage icon="school-outline" message={emptyHint} />}
                 />
             </ListPane>
+            {hasIncompleteCourses && (
+                <FooterBar
+                    hint="Once you finish a course, your talent lead marks it complete."
+                    actions={[]}
+                />
+            )}
         </ScreenLayout>
     );
 };

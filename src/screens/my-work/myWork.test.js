@@ -24,11 +24,6 @@ beforeEach(async () => {
     await resizeWindow(WINDOW_SIZES.phone);
 });
 
-const waitForServerRecords = (path, expectedRecords) =>
-    waitFor(async () =>
-        expect(await listItems(fixture.admin, path)).toMatchObject(expectedRecords),
-    );
-
 describe('the time clock', () => {
     const POSITION = { latitude: 23.811234, longitude: 90.413456, accuracyM: 8, isMocked: false };
     const COORDINATE_PATTERN = /(?<![\d:])(23\.811|90\.413)|latitude|longitude/;
@@ -113,22 +108,42 @@ describe('the time clock', () => {
     });
 });
 
-test('an offline leave request is counted from stored holidays, and sent on reconnect', async () => {
-    await fixture.admin.post('/holidays', { name: 'Founding day', date: '2027-01-12' });
-    const device = await launchApp(fixture.member);
-    await pressButtons('Leave');
-    await screen.findByLabelText('Annual leave: 20 days');
-    device.link.disconnect();
+describe('an offline leave request', () => {
+    let device;
 
-    await pressButtons('Request leave');
-    await pickDateOrTime('First day', '2027-01-11');
-    await pickDateOrTime('Last day', '2027-01-13');
-    await screen.findByText('2 working days');
-    await pressButtons('Send request');
+    beforeEach(async () => {
+        await fixture.admin.post('/holidays', { name: 'Founding day', date: '2027-01-12' });
+        device = await launchApp(fixture.member);
+        await pressButtons('Leave');
+        await screen.findByLabelText('Annual leave: 20 days');
+        device.link.disconnect();
+        await pressButtons('Request leave');
+        await pickDateOrTime('First day', '2027-01-11');
+        await pickDateOrTime('Last day', '2027-01-13');
+    });
 
-    expect(await screen.findByText('left of 20 · 2 requested')).toBeOnTheScreen();
-    device.link.reconnect();
-    await waitForServerRecords('/leave-requests', [{ status: 'pending', days: 2 }]);
+    test('excludes a stored holiday from its working days', async () => {
+        expect(await screen.findByText('2 working days')).toBeOnTheScreen();
+    });
+
+    test('shows as requested beside the balance', async () => {
+        await pressButtons('Send request');
+
+        expect(await screen.findByText('left of 20 · 2 requested')).toBeOnTheScreen();
+    });
+
+    test('is sent on reconnect', async () => {
+        await pressButtons('Send request');
+        await screen.findByText('Pending');
+
+        device.link.reconnect();
+
+        await waitFor(async () =>
+            expect(await listItems(fixture.admin, '/leave-requests')).toMatchObject([
+                { status: 'pending', days: 2 },
+            ]),
+        );
+    });
 });
 
 test('an employee cancels their pending request', async () => {

@@ -7,6 +7,7 @@ import {
 } from '../../components/talent/recruitingDisplay';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { formatNumber } from '../../utils/numberFormat';
+import { joinDetails } from '../../utils/textFormat';
 
 const VIEWS = OPENING_STATUS_OPTIONS.map(({ value, label }) => ({
     value,
@@ -32,9 +33,7 @@ const getRowProps = ({ title, department, candidateCounts }) => {
     const candidateCount = Object.values(candidateCounts).reduce((sum, count) => sum + count, 0);
     return {
         title,
-        subtitle: [department, formatCount(candidateCount, 'candidate')]
-            .filter(Boolean)
-            .join(' · '),
+        subtitle: joinDetails([department, formatCount(candidateCount, 'candidate')]),
     };
 };
 

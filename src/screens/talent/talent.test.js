@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
     createTestEmployee,
@@ -13,7 +13,13 @@ import {
     setCameraPhoto,
 } from '../../../test/support/talent';
 import { setUpTestApi } from '../../../test/support/testApi';
-import { launchApp, pickDateOrTime, pressButtons, pressLink } from '../../../test/support/testApp';
+import {
+    fillFields,
+    launchApp,
+    pickDateOrTime,
+    pressButtons,
+    pressLink,
+} from '../../../test/support/testApp';
 
 const api = setUpTestApi();
 let admin;
@@ -73,6 +79,29 @@ test("completing an assignment updates the course's progress", async () => {
     await pressButtons('Talent', 'Training', /First aid/, 'Mark Arif Hasan complete');
 
     expect(await screen.findByRole('progressbar', { value: { now: 100 } })).toBeOnTheScreen();
+});
+
+test('completes a second assignment while the first is being sent', async () => {
+    const { courseId } = await createAssignment(admin);
+    const colleague = await createTestEmployee(admin, { name: 'Maya Noor' });
+    await createAssignment(admin, { courseId, employeeId: colleague.id });
+    await launchApp(admin);
+    await pressButtons('Talent', 'Training', /First aid/);
+
+    const buttons = await screen.findAllByRole('button', { name: /^Mark .+ complete$/ });
+    buttons.forEach((button) => fireEvent.press(button));
+
+    expect(await screen.findByRole('progressbar', { value: { now: 100 } })).toBeOnTheScreen();
+});
+
+test('an opening added from the candidate form takes its title from the search', async () => {
+    await launchApp(admin);
+    await pressButtons('Talent', 'Candidates', 'Add candidate', 'Opening');
+
+    await fillFields({ Search: 'Welder' });
+    await pressButtons('Add opening');
+
+    expect(await screen.findByLabelText('Job title')).toHaveDisplayValue('Welder');
 });
 
 test('an employee sees their overdue training under My work', async () => {

@@ -1,6 +1,7 @@
 // Home's KPI tiles. A member gets only the tiles whose records their role may read.
+import { OPEN_DEALS_QUERY } from '@firmstead/domain/crm/deals';
 import { countGoalsOnTrack, evaluateGoals } from '@firmstead/domain/epm/goalProgress';
-import { ACTIVE_EMPLOYEES_QUERY, OPEN_DEALS_QUERY } from '@firmstead/domain/home/tileQueries';
+import { ACTIVE_EMPLOYEES_QUERY } from '@firmstead/domain/hr/employees';
 import { sumField } from '@firmstead/domain/objects';
 import { hasRolePermission } from '@firmstead/domain/permissions';
 import { findCashAccounts } from '../accounting/accounts.repository.js';
