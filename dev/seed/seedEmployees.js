@@ -3,7 +3,7 @@ import { addCalendarDays, addCalendarMonths } from '@firmstead/domain/dates';
 import { MINOR_UNITS_PER_UNIT } from '@firmstead/domain/money';
 import { createEmployee } from '../../server/src/modules/hr/employees.service.js';
 import { findCurrentMemberships } from '../../server/src/modules/organization/memberships.repository.js';
-import { updateMember } from '../../server/src/modules/organization/memberships.service.js';
+import { updateMembership } from '../../server/src/modules/organization/memberships.service.js';
 
 // Each row is [name, jobTitle, salary, months since hire, months since leaving?]. A department's
 // first employee manages the others, and reports to the first employee of the first department.
@@ -84,7 +84,7 @@ export const seedEmployees = (demo) =>
         const employeesByRole = {};
         for (const membership of await findCurrentMemberships(context)) {
             const employee = employees.find(({ name }) => name === membership.userName);
-            await updateMember(context, membership, { employeeId: employee.id });
+            await updateMembership(context, membership, { employeeId: employee.id });
             employeesByRole[membership.role] = employee;
         }
         return { employees, employeesByRole };
