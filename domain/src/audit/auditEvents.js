@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { defineResource } from '../defineResource.js';
 import { dateSchema, idSchema } from '../fields.js';
 import { filterById, filterByValue } from '../filters.js';
-import { RESOURCES } from '../resources.js';
+import { getResource, RESOURCES } from '../resources.js';
 
 export const AUDIT_ACTION_LABELS = {
     create: 'Added',
@@ -46,6 +46,14 @@ export const listVisibleHistoryFields = (resourceName, record, membership) =>
     resourceName === 'reviews' && record.employeeId === membership.employeeId
         ? ['status']
         : Object.keys(record);
+
+/** jsonb does not keep key order, so the resource's own fields come first, as it declares them. */
+export const listEventFieldNames = ({ resource, oldValues, newValues }) => {
+    const values = { ...oldValues, ...newValues };
+    return Object.keys({ ...getResource(resource).fields, ...values }).filter(
+        (name) => name in values,
+    );
+};
 
 /** Returns the ids in fields such as `customerId`, at any depth of `values`. */
 export const listReferencedIds = (values) =>

@@ -1,6 +1,7 @@
 // One audit event: what happened, who did it and when, and the values. `title` names the event.
 import { StyleSheet, View } from 'react-native';
 
+import { listEventFieldNames } from '@firmstead/domain/audit/auditEvents';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { colors, spacing } from '../../theme/tokens';
 import { getFieldLabel, isValueSet } from '../../utils/fieldDisplay';
@@ -13,22 +14,23 @@ import VectorIcon from '../ui/VectorIcon';
 const INTERNAL_FIELD_PATTERN =
     /^(contentType|dueDay|hasNextOccurrence|ownerResource|size|stageChangedAt|userId|workingDates)$|^(buyer|seller)/;
 
-const listFieldNames = (values) =>
-    Object.keys(values).filter((name) => !INTERNAL_FIELD_PATTERN.test(name));
+const listShownFieldNames = (event) =>
+    listEventFieldNames(event).filter((name) => !INTERNAL_FIELD_PATTERN.test(name));
 
-const describeChanges = ({ oldValues, newValues, titles }, formatField) =>
-    listFieldNames(newValues)
+const describeChanges = (event, formatField) =>
+    listShownFieldNames(event)
         .map((name) => {
-            const [oldText, newText] = [oldValues, newValues].map((values) =>
-                formatField(name, values[name], titles),
+            const [oldText, newText] = [event.oldValues, event.newValues].map((values) =>
+                formatField(name, values[name], event.titles),
             );
             return `${getFieldLabel(name)}: ${oldText} → ${newText}`;
         })
         .join('\n');
 
-const describeValues = ({ oldValues, newValues, titles }, formatField) => {
+const describeValues = (event, formatField) => {
+    const { oldValues, newValues, titles } = event;
     const values = { ...oldValues, ...newValues };
-    return listFieldNames(values)
+    return listShownFieldNames(event)
         .filter((name) => isValueSet(values[name]))
         .map((name) => `${getFieldLabel(name)}: ${formatField(name, values[name], titles)}`)
         .join(' · ');
