@@ -1,5 +1,5 @@
-// Parses and validates a file in a child process. The server's event loop stays free, its memory
-// does not grow, and a file that exhausts the heap ends only that process.
+// Parses and validates a file in a child process. The server's event loop stays free, and a file
+// that exhausts the heap ends only that process.
 import { fork } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
