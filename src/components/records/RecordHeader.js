@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     body: { flex: 1, gap: 2 },
     line: { alignItems: 'center', columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
     titleLine: { columnGap: spacing.md },
-    title: { flexShrink: 1 },
+    title: { maxWidth: '100%' },
 });
 
 export default RecordHeader;

@@ -1,5 +1,6 @@
 // The grid of accounts by fiscal month, with the actions that fill and save it.
 import { useCallback, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 
 import { useOpenDialog } from '../../../context/DialogContext';
@@ -13,25 +14,36 @@ import FrozenColumnRow from '../../ui/FrozenColumnRow';
 import GridCell from '../../ui/GridCell';
 import ListPane from '../../ui/ListPane';
 import { buildAccountTreeRows } from '../accounts/accountTreeRows';
+import { isLargeAmount } from '../amountColumn';
 import BudgetAccountRow from './BudgetAccountRow';
 import BudgetCopyDialog from './BudgetCopyDialog';
 import BudgetTotalRow from './BudgetTotalRow';
 import { convertToFormAmounts, getRowFieldName, useBudgetForm } from './useBudgetForm';
 
 const MONTH_COLUMN_WIDTH = 138;
+const WIDE_MONTH_COLUMN_WIDTH = 182;
 
-const buildColumns = (months, fontScale) => [
+const buildColumns = (months, width) => [
     { title: 'Account and year total' },
-    ...months.map((month) => ({
-        ...buildAmountColumn(formatPeriodMonth(month)),
-        width: MONTH_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
-    })),
+    ...months.map((month) => ({ ...buildAmountColumn(formatPeriodMonth(month)), width })),
 ];
+
+const useMonthColumnWidth = (form) => {
+    const { fontScale } = useWindowDimensions();
+    // With `compute`, a keystroke re-renders the grid only when the result changes.
+    const hasLargeAmount = useWatch({
+        control: form.methods.control,
+        name: 'amounts',
+        compute: (amounts) => Object.values(amounts).flat().some(isLargeAmount),
+    });
+    const width = hasLargeAmount ? WIDE_MONTH_COLUMN_WIDTH : MONTH_COLUMN_WIDTH;
+    return width * Math.min(fontScale, MAX_FONT_SCALE);
+};
 
 const BudgetEditor = (props) => {
     const { months, fiscalYear } = props.year;
     const { form, accounts } = useBudgetForm(props);
-    const { fontScale } = useWindowDimensions();
+    const columnWidth = useMonthColumnWidth(form);
     const openDialog = useOpenDialog();
     const { setValue } = form.methods;
 
@@ -53,7 +65,7 @@ const BudgetEditor = (props) => {
             <BudgetAccountRow key={row.id} account={row} months={months} onFill={fillRow} />
         );
     const rows = useMemo(() => buildAccountTreeRows(accounts), [accounts]);
-    const columns = useMemo(() => buildColumns(months, fontScale), [months, fontScale]);
+    const columns = useMemo(() => buildColumns(months, columnWidth), [months, columnWidth]);
 
     return (
         <Form form={form}>

@@ -15,6 +15,11 @@ import InvoiceItemsSection from './InvoiceItemsSection';
 import InvoiceSettlementsSection from './InvoiceSettlementsSection';
 import { useInvoiceMenuItems } from './useInvoiceMenuItems';
 
+const describeDates = ({ status, issueDate, dueDate }) =>
+    status === 'draft'
+        ? `due ${formatDate(dueDate)}`
+        : `issued ${formatDate(issueDate)} · due ${formatDate(dueDate)}`;
+
 const InvoiceDetailPane = ({ record: invoice, loadState, onClose }) => {
     const { organization, today } = useSession();
     const { getRecordLink, openRecordForm } = useRecordNavigation();
@@ -29,10 +34,8 @@ const InvoiceDetailPane = ({ record: invoice, loadState, onClose }) => {
                 label={invoice.customerName}
                 onPress={getRecordLink('customers', invoice.customerId)}
             />
-            {!isDraft && (
-                <AppText variant="secondary">· issued {formatDate(invoice.issueDate)}</AppText>
-            )}
-            <AppText variant="secondary">· due {formatDate(invoice.dueDate)}</AppText>
+            <AppText variant="secondary">·</AppText>
+            <AppText variant="secondary">{describeDates(invoice)}</AppText>
         </>
     );
     const metrics = [

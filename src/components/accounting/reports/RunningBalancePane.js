@@ -15,16 +15,13 @@ import MetricPanel from '../../ui/MetricPanel';
 import TableHeader from '../../ui/TableHeader';
 import TableRow from '../../ui/TableRow';
 import VirtualList from '../../ui/VirtualList';
-import { AMOUNT_COLUMN } from '../amountColumn';
+import { AMOUNT_COLUMN, isLargeAmount } from '../amountColumn';
 import ControlStack from './ControlStack';
 import PeriodControls from './PeriodControls';
 
-// Three full amount columns leave little width for the details, so smaller amounts get narrower ones.
 const NARROW_AMOUNT_COLUMN = { ...AMOUNT_COLUMN, width: 124 };
-const MAX_NARROW_AMOUNT = 9_999_999_999;
 
-const hasLargeAmount = ({ debit, credit, balance }) =>
-    Math.max(debit, credit, Math.abs(balance)) > MAX_NARROW_AMOUNT;
+const hasLargeAmount = ({ debit, credit, balance }) => [debit, credit, balance].some(isLargeAmount);
 
 const buildColumns = ([debitTitle, creditTitle], amountColumn) => [
     { title: 'Date', width: 100, renderCell: ({ date }) => formatDate(date) },
