@@ -1,7 +1,7 @@
 // Calendar dates are 'YYYY-MM-DD' strings. They have no time zone, and compare with < and >.
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -18,9 +18,9 @@ export const addCalendarDays = (date, dayCount) =>
 export const addCalendarMonths = (date, monthCount) =>
     serializeCalendarDate(addMonths(parseCalendarDate(date), monthCount));
 
-/** Returns `endDate` minus `startDate`: consecutive dates give 1. */
+/** Returns `endDate` minus `startDate`: consecutive dates give 1. Date.parse reads a date as UTC. */
 export const countDaysBetween = (startDate, endDate) =>
-    differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+    (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 
 export const getMonthStart = (date) => `${date.slice(0, 7)}-01`;
 

@@ -14,8 +14,10 @@ const AT_RISK_MARGIN = new Fraction(AT_RISK_MARGIN_POINTS, 100);
 // Bounds the denominator of a sum of many key results. Rounding up keeps a tie on its threshold.
 const KEY_RESULT_DECIMAL_PLACES = 30;
 
-// Goal values have at most 4 decimals. Fraction parses text exactly, but approximates a float.
-const convertToFraction = (value) => new Fraction(value.toFixed(4));
+// Goal values have at most 4 decimals. Fraction is exact for two integers, but approximates a float.
+const VALUE_SCALE = 10_000;
+
+const convertToFraction = (value) => new Fraction(Math.round(value * VALUE_SCALE), VALUE_SCALE);
 
 const capAtOne = (fraction) => (fraction.gt(ONE) ? ONE : fraction);
 
