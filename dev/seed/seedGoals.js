@@ -26,7 +26,7 @@ const buildObjectives = ({ invoicedTaka, wonDealCount, trainedCount, traineeCoun
         strategy:
             '<p>Win <b>repeat work</b> from schools and clinics.</p><ul><li>Visit each past customer every quarter</li><li>Quote within five working days</li></ul>',
         keyResults: [
-            ['Work invoiced', 'Bina Sarkar', buildIncrease(invoicedTaka, 63_000_000, 'BDT')],
+            ['Work invoiced', 'Bina Sarkar', buildIncrease(invoicedTaka, 60_000_000, 'BDT')],
             ['Contracts won', 'Tanvir Ahmed', buildIncrease(wonDealCount, 14, 'contracts')],
         ],
     },

@@ -1,5 +1,6 @@
 // A deal's stage and dates in the user's words.
 import { isDealOpen, isDealOverdue } from '@firmstead/domain/crm/deals';
+import { formatAmount } from '@firmstead/domain/money';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { formatShortDate } from '../../utils/dateFormat';
 
@@ -12,6 +13,14 @@ export const DEAL_STAGE_OPTIONS = [
 ];
 
 export const getDealStatus = (deal) => DEAL_STAGE_OPTIONS.find(({ value }) => value === deal.stage);
+
+/** ListRow's props, for a list that spans customers. */
+export const getDealRowProps = (deal) => ({
+    title: deal.title,
+    subtitle: deal.customerName,
+    value: formatAmount(deal.value),
+    status: getDealStatus(deal),
+});
 
 export const describeDealDate = (deal, { today, timeZone }) => {
     if (!isDealOpen(deal)) {

@@ -3,7 +3,7 @@ import { formatAmount } from '@firmstead/domain/money';
 import { hasRolePermission } from '@firmstead/domain/permissions';
 import { joinDetails } from '../../utils/textFormat';
 import { getInvoiceStatus } from '../accounting/statuses';
-import { getDealStatus } from '../crm/dealDisplay';
+import { getDealRowProps } from '../crm/dealDisplay';
 import { getCandidateStatus } from '../talent/recruitingDisplay';
 import InitialsAvatar from '../ui/InitialsAvatar';
 
@@ -34,12 +34,7 @@ export const SEARCH_SOURCES = {
     },
     deals: {
         title: 'Deals',
-        getRowProps: (deal) => ({
-            title: deal.title,
-            subtitle: deal.customerName,
-            value: formatAmount(deal.value),
-            status: getDealStatus(deal),
-        }),
+        getRowProps: getDealRowProps,
     },
     invoices: {
         title: 'Invoices',

@@ -9,7 +9,7 @@ const RECEIVED_LATE_STATUS = { label: 'Sent late', tone: 'warning' };
 const ON_SITE_STATUSES = {
     yes: { label: 'On site', tone: 'success' },
     no: { label: 'Off site', tone: 'info' },
-    unknown: { label: 'Site unknown', tone: 'neutral' },
+    unknown: { label: 'Unknown', tone: 'neutral' },
 };
 
 // "Pending" alone is the sync badge's word.

@@ -5,7 +5,7 @@ import {
 } from '@firmstead/domain/crm/deals';
 import { formatAmount } from '@firmstead/domain/money';
 import DealDetailPane from '../../components/crm/DealDetailPane';
-import { describeDealDate, getDealStatus } from '../../components/crm/dealDisplay';
+import { describeDealDate, getDealRowProps, getDealStatus } from '../../components/crm/dealDisplay';
 import RecordBrowser from '../../components/records/RecordBrowser';
 import AppText from '../../components/ui/AppText';
 import StatusIndicator from '../../components/ui/StatusIndicator';
@@ -42,13 +42,6 @@ const buildColumns = (session) => [
     },
 ];
 
-const getRowProps = (deal) => ({
-    title: deal.title,
-    subtitle: deal.customerName,
-    value: formatAmount(deal.value),
-    status: getDealStatus(deal),
-});
-
 const DealListScreen = () => {
     const session = useSession();
     return (
@@ -59,7 +52,7 @@ const DealListScreen = () => {
             emptyHint="Track the work you hope to win."
             views={VIEWS}
             columns={buildColumns(session)}
-            getRowProps={getRowProps}
+            getRowProps={getDealRowProps}
             DetailPane={DealDetailPane}
         />
     );

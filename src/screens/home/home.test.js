@@ -106,6 +106,15 @@ test('a compact window shows the remaining annual leave', async () => {
     expect(await screen.findByText('20 days left')).toBeOnTheScreen();
 });
 
+test('a compact window lists the role’s module before My work', async () => {
+    await resizeWindow(WINDOW_SIZES.phone);
+    await launchApp(await createTestMember(await createTestOrganization(api), { role: 'sales' }));
+
+    const [firstHeading] = await screen.findAllByRole('heading', { name: /^(CRM|My work)$/ });
+
+    expect(firstHeading).toHaveTextContent('CRM');
+});
+
 test('a first step leaves Home once it is done', async () => {
     await launchApp(await createTestOrganization(api));
 
