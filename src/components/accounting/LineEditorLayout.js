@@ -1,5 +1,5 @@
 // One editable line of an entry or an invoice: `mainField`, two number fields, and Remove.
-// On a compact window the number fields move under `mainField`.
+// On a narrow window the number fields move under `mainField`.
 import { StyleSheet, View } from 'react-native';
 
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
@@ -22,22 +22,22 @@ const LineEditorLayout = ({
     removeLabel,
     onRemove,
 }) => {
-    const { isCompact } = useWindowSizeClass();
+    const { isNarrow } = useWindowSizeClass();
     const removeButton = onRemove && (
         <ToolbarButton icon="close" label={removeLabel} onPress={onRemove} />
     );
-    const numberStyle = isCompact ? styles.flexible : styles.numberField;
+    const numberStyle = isNarrow ? styles.flexible : styles.numberField;
 
     return (
-        <View style={[styles.line, isCompact ? styles.compactLine : styles.row]}>
-            <View style={[styles.mainField, !isCompact && styles.flexible]}>
+        <View style={[styles.line, isNarrow ? styles.narrowLine : styles.row]}>
+            <View style={[styles.mainField, !isNarrow && styles.flexible]}>
                 <View style={styles.flexible}>{mainField}</View>
-                {isCompact && removeButton}
+                {isNarrow && removeButton}
             </View>
             <View style={styles.row}>
                 <View style={numberStyle}>{firstNumberField}</View>
                 <View style={numberStyle}>{secondNumberField}</View>
-                {!isCompact && <View style={styles.removeButton}>{removeButton}</View>}
+                {!isNarrow && <View style={styles.removeButton}>{removeButton}</View>}
             </View>
         </View>
     );
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     },
     row: { flexDirection: 'row', gap: spacing.md },
     flexible: { flex: 1 },
-    compactLine: { paddingRight: spacing.lg },
+    narrowLine: { paddingRight: spacing.lg },
     mainField: { flexDirection: 'row' },
     numberField: { width: NUMBER_FIELD_WIDTH },
     removeButton: { width: sizes.touchTarget },

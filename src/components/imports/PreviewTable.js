@@ -1,4 +1,4 @@
-// The first records as they will be saved: a table, or grouped rows on a compact window.
+// The first records as they will be saved: a table, or grouped rows in a narrow pane.
 import { View } from 'react-native';
 
 import { ACCOUNT_TYPE_LABELS } from '@firmstead/domain/accounting/accounts';
@@ -18,7 +18,7 @@ const buildColumn = (title, field, { formatValue = String, ...layout } = {}) => 
     ...layout,
 });
 
-const AMOUNT = { formatValue: formatAmount, isNumeric: true };
+const AMOUNT = { formatValue: formatAmount, isNumeric: true, minWidth: 144 };
 const DATE = { formatValue: formatDate, width: 100 };
 const PHONE = { formatValue: formatPhone, width: 150 };
 const WIDE = { flex: 2.5 };
@@ -77,14 +77,14 @@ const describeRow = (row, columns) =>
         .join('\n');
 
 const PreviewTable = ({ resourceName, rows }) => {
-    const { isCompact } = useWindowSizeClass();
+    const { isNarrow } = useWindowSizeClass();
     const columns = COLUMNS_BY_RESOURCE[resourceName].filter(({ renderCell }) =>
         rows.some(renderCell),
     );
     const [firstColumn, ...otherColumns] = columns;
     return (
         <ListSection title="How the first rows will be saved">
-            {isCompact ? (
+            {isNarrow ? (
                 rows.map((row, index) => (
                     <ListRow
                         key={index}

@@ -49,7 +49,7 @@ const RecordBrowser = ({
     const resource = getResource(resourceName);
     const navigation = useNavigation();
     const { params } = useRoute();
-    const { isCompact } = useWindowSizeClass();
+    const windowSize = useWindowSizeClass();
     const selection = useRecordSelection();
     const { selectedId, isDetailOnly, canCloseDetail, selectRecord, closeDetail } = selection;
     const { openRecordForm } = useRecordNavigation();
@@ -63,7 +63,7 @@ const RecordBrowser = ({
     const listQuery = { ...(subset ?? view).query, ...query, search, sort };
     const list = useRecordList(resourceName, listQuery);
     const records = list.records.filter(({ id }) => !subset?.excludedIds?.includes(id));
-    const isNarrow = isCompact || Boolean(selectedId);
+    const isNarrow = windowSize.isNarrow || Boolean(selectedId);
     const isFiltered =
         search !== '' ||
         Boolean(subset?.label) ||

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { UNPAID_INVOICE_STATUSES } from '@firmstead/domain/accounting/invoices';
 import { addCalendarDays } from '@firmstead/domain/dates';
 import { formatAmount } from '@firmstead/domain/money';
@@ -13,10 +15,10 @@ import OverflowMenu from '../../components/ui/OverflowMenu';
 import StatusIndicator from '../../components/ui/StatusIndicator';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
-import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { formatDate, formatShortDate } from '../../utils/dateFormat';
 import { formatNonZeroAmount } from '../../utils/numberFormat';
 
+const BALANCE_COLUMN_MIN_WINDOW_WIDTH = 1130;
 const BALANCE_COLUMN = {
     ...AMOUNT_COLUMN,
     title: 'Balance',
@@ -81,7 +83,7 @@ const SettlementListsMenu = () => {
 
 const InvoiceListScreen = () => {
     const { today } = useSession();
-    const { isExpanded } = useWindowSizeClass();
+    const hasBalanceColumn = useWindowDimensions().width >= BALANCE_COLUMN_MIN_WINDOW_WIDTH;
     const getRowProps = (invoice) => ({
         title: invoice.customerName,
         subtitle: describeInvoice(invoice, today),
@@ -97,7 +99,7 @@ const InvoiceListScreen = () => {
             emptyHint="Bill a customer, and the books update themselves."
             toolbarActions={<SettlementListsMenu />}
             views={buildViews(today)}
-            columns={[...buildColumns(today), ...(isExpanded ? [BALANCE_COLUMN] : [])]}
+            columns={[...buildColumns(today), ...(hasBalanceColumn ? [BALANCE_COLUMN] : [])]}
             getRowProps={getRowProps}
             DetailPane={InvoiceDetailPane}
         />

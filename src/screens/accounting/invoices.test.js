@@ -11,7 +11,13 @@ import { readSharedFile } from '../../../test/support/attachments';
 import { createTestOrganization } from '../../../test/support/clients';
 import { listRerenderedInputs } from '../../../test/support/rerenderedInputs';
 import { setUpTestApi } from '../../../test/support/testApi';
-import { fillFields, launchApp, pressButtons, pressMenuItem } from '../../../test/support/testApp';
+import {
+    fillFields,
+    launchApp,
+    pressButtons,
+    pressMenuItem,
+    resizeWindow,
+} from '../../../test/support/testApp';
 
 const api = setUpTestApi();
 let admin;
@@ -94,6 +100,16 @@ test('the statement PDF lists the customer’s invoice', async () => {
         name: 'Statement for Padma Textiles.pdf',
         text: expect.stringContaining('INV-00001'),
     });
+});
+
+test('a 600-point window lists invoices as rows instead of a table', async () => {
+    await createTaxedInvoice(admin, { customerId });
+    await launchApp(admin);
+    await pressButtons('Accounting', 'Invoices');
+
+    await resizeWindow({ width: 600, height: 960 });
+
+    expect(await screen.findByText(/^INV-00001 · due/)).toBeOnTheScreen();
 });
 
 test('a keystroke in a 60-line invoice re-renders one input', async () => {

@@ -46,8 +46,8 @@ const StackedItemRow = ({ line }) => (
 );
 
 const InvoiceItemsSection = ({ invoice }) => {
-    const { isCompact } = useWindowSizeClass();
-    const isTable = !isCompact && invoice.lines.every(fitsNumberColumns);
+    const { isDetailNarrow } = useWindowSizeClass();
+    const isTable = !isDetailNarrow && invoice.lines.every(fitsNumberColumns);
 
     return (
         <ListSection title="Items" footnote={invoice.note}>

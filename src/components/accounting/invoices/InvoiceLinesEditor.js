@@ -37,12 +37,12 @@ const EnteredTotals = () => {
 };
 
 const InvoiceLinesEditor = () => {
-    const { isCompact } = useWindowSizeClass();
+    const { isNarrow } = useWindowSizeClass();
     const { fields, append, remove } = useFieldArray({ name: 'lines' });
 
     return (
         <ListSection title="Items" footnote="Enter a negative price for a discount.">
-            {!isCompact && <TableHeader columns={COLUMNS} />}
+            {!isNarrow && <TableHeader columns={COLUMNS} />}
             {fields.map(({ id }, index) => (
                 <InvoiceLineFields key={id} index={index} onRemove={fields.length > 1 && remove} />
             ))}

@@ -1,4 +1,4 @@
-// An account with its debit and credit: in two columns, or on a compact window as "Dr" and "Cr".
+// An account with its debit and credit: in two columns, or in a narrow pane as "Dr" and "Cr".
 import { formatAmount } from '@firmstead/domain/money';
 import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
 import { formatNonZeroAmount } from '../../../utils/numberFormat';
@@ -19,14 +19,14 @@ const formatSides = (debit, credit) =>
         .join('\n') || formatAmount(0);
 
 export const DebitCreditHeader = () => {
-    const { isCompact } = useWindowSizeClass();
-    return <TableHeader columns={isCompact ? COLUMNS.slice(0, 1) : COLUMNS} />;
+    const { isDetailNarrow } = useWindowSizeClass();
+    return <TableHeader columns={isDetailNarrow ? COLUMNS.slice(0, 1) : COLUMNS} />;
 };
 
 const DebitCreditRow = ({ title, debit, credit, isTotal, onPress }) => {
-    const { isCompact } = useWindowSizeClass();
+    const { isDetailNarrow } = useWindowSizeClass();
     const label = `${title}: debit ${formatAmount(debit)}, credit ${formatAmount(credit)}`;
-    return isCompact ? (
+    return isDetailNarrow ? (
         <ListRow
             label={label}
             title={title}

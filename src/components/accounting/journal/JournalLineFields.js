@@ -9,13 +9,13 @@ import LineEditorLayout from '../LineEditorLayout';
 const ACTIVE_ACCOUNTS = { archived: false };
 
 const JournalLineFields = ({ index, onRemove }) => {
-    const { isCompact } = useWindowSizeClass();
+    const { isNarrow } = useWindowSizeClass();
     const lineNumber = index + 1;
     const renderAmountField = (fieldName, label) => (
         <AmountInputField
             name={`lines.${index}.${fieldName}`}
             label={`${label}, line ${lineNumber}`}
-            placeholder={isCompact ? label : undefined}
+            placeholder={isNarrow ? label : undefined}
             formatValue={formatNonZeroAmount}
             isLabelHidden
         />

@@ -34,12 +34,12 @@ const ColumnTotal = ({ totalName }) => {
 };
 
 const JournalLinesEditor = () => {
-    const { isCompact } = useWindowSizeClass();
+    const { isNarrow } = useWindowSizeClass();
     const { fields, append, remove } = useFieldArray({ name: 'lines' });
 
     return (
         <ListSection title="Lines">
-            {!isCompact && <TableHeader columns={COLUMNS} />}
+            {!isNarrow && <TableHeader columns={COLUMNS} />}
             {fields.map(({ id }, index) => (
                 <JournalLineFields key={id} index={index} onRemove={fields.length > 2 && remove} />
             ))}
