@@ -11,7 +11,6 @@ import { formatNumber } from './numberFormat';
 const FIELD_LABELS = {
     at: 'When',
     attachmentId: 'File',
-    cashFlowCategory: 'Cash flow section',
     depositAccountId: 'Paid into',
     desc: 'Description',
     email: 'E-mail',

@@ -49,7 +49,7 @@ const AccountFields = ({ account }) => {
             {!isCash && (
                 <SelectInputField
                     name="cashFlowCategory"
-                    label="Cash flow section"
+                    label="Cash flow category"
                     placeholder="By type"
                     hint="Investing for fixed assets; financing for loans and equity."
                     options={CATEGORY_OPTIONS}
