@@ -1,10 +1,12 @@
 import { useState } from 'react';
 
-import { ignoreRequestError } from '../services/RequestError';
+import { useDevice } from '../context/DeviceContext';
+import { convertToRequestError } from '../services/RequestError';
 import { describeRequestError } from '../utils/errorMessages';
 
-/** Runs tasks that may overlap, such as one per row. A failed request becomes `errorMessage`. */
+/** Runs tasks that may overlap, such as one per row. A failure becomes `errorMessage`. */
 export const useConcurrentAction = () => {
+    const device = useDevice();
     const [errorMessage, setErrorMessage] = useState(null);
 
     const runAction = async (task) => {
@@ -12,8 +14,7 @@ export const useConcurrentAction = () => {
         try {
             await task();
         } catch (error) {
-            ignoreRequestError(error);
-            setErrorMessage(describeRequestError(error));
+            setErrorMessage(describeRequestError(convertToRequestError(error, device)));
         }
     };
     return { runAction, errorMessage };

@@ -3,7 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useId, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { ignoreRequestError } from '../services/RequestError';
+import { useDevice } from '../context/DeviceContext';
+import { convertToRequestError } from '../services/RequestError';
 import { addStaleLoadTime, removeStaleLoadTime } from '../store/connection.slice';
 import { resumeSync } from '../store/sync.thunks';
 
@@ -12,6 +13,7 @@ import { resumeSync } from '../store/sync.thunks';
  * the data is invalidated. A null `key` loads nothing.
  */
 export const useRead = (key, createThunk, { delayMs = 0 } = {}) => {
+    const device = useDevice();
     const dispatch = useDispatch();
     const isFocused = useIsFocused();
     const dataVersion = useSelector((state) =>
@@ -24,8 +26,7 @@ export const useRead = (key, createThunk, { delayMs = 0 } = {}) => {
         try {
             return { key, result: await dispatch(createThunk()) };
         } catch (error) {
-            ignoreRequestError(error);
-            return { key, error };
+            return { key, error: convertToRequestError(error, device) };
         }
     });
 

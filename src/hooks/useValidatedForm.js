@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { ignoreRequestError } from '../services/RequestError';
+import { useDevice } from '../context/DeviceContext';
+import { convertToRequestError } from '../services/RequestError';
 import { describeRequestError } from '../utils/errorMessages';
 import { useSingleFlight } from './useSingleFlight';
 
@@ -12,6 +13,7 @@ import { useSingleFlight } from './useSingleFlight';
  * An error that belongs to no visible field becomes `errorMessage`.
  */
 export const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
+    const device = useDevice();
     const methods = useForm({ defaultValues, resolver: zodResolver(schema) });
     const [runTask, isSubmitting] = useSingleFlight();
     const [errorMessage, setErrorMessage] = useState(null);
@@ -37,8 +39,7 @@ export const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
             try {
                 await onSubmit(values, intent);
             } catch (error) {
-                ignoreRequestError(error);
-                showRequestError(error);
+                showRequestError(convertToRequestError(error, device));
             }
         };
         return runTask(methods.handleSubmit(submitValues, showErrorWithoutField));

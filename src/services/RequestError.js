@@ -1,3 +1,5 @@
+export const DEVICE_ERROR = 'device_error';
+
 /**
  * A failed request. `status` is undefined when no response arrived; `code` is then 'offline',
  * 'timeout' or the device's reason. Otherwise `code` and `fieldErrors` come from the API's error body.
@@ -23,4 +25,13 @@ export const ignoreRequestError = (error) => {
     if (!(error instanceof RequestError)) {
         throw error;
     }
+};
+
+/** Reports any other error, such as an unreadable file, and gives it the code DEVICE_ERROR. */
+export const convertToRequestError = (error, { crashReporter }) => {
+    if (error instanceof RequestError) {
+        return error;
+    }
+    crashReporter.captureError(error);
+    return new RequestError({ code: DEVICE_ERROR });
 };

@@ -1,6 +1,6 @@
 // Sends one queued write and records its outcome.
 import { pickFields } from '@firmstead/domain/objects';
-import { isTransientError, RequestError } from '../services/RequestError';
+import { convertToRequestError, DEVICE_ERROR, isTransientError } from '../services/RequestError';
 import { createId } from '../utils/ids';
 import { receiveRecords } from './cache.thunks';
 import { setUpload } from './connection.slice';
@@ -10,7 +10,6 @@ import { DEPENDENCY_FAILED, dependsOnWrite, rebaseLaterEdits } from './writeDepe
 import { selectFailedWrites, selectUserWrites, selectWrite, storeWrites } from './writeQueue.slice';
 
 const MAX_SERVER_ERROR_COUNT = 6;
-const DEVICE_ERROR = 'device_error';
 
 const buildRequest = (write, dispatch) => {
     const { method, resourceName, recordId, body, previousValues, file } = write;
@@ -43,15 +42,6 @@ const confirmWrite =
             await device.files.removeStoredFile(write.file);
         }
     };
-
-/** An error of the device itself, such as an unreadable file, must not stop the queue. */
-const convertToRequestError = (error, { crashReporter }) => {
-    if (error instanceof RequestError) {
-        return error;
-    }
-    crashReporter.captureError(error);
-    return new RequestError({ code: DEVICE_ERROR });
-};
 
 // A database outage, like a network error, fails every write alike and so flags none.
 const countsTowardErrorLimit = ({ status, code }) =>

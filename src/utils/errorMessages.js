@@ -8,7 +8,7 @@ const MESSAGES_BY_CODE = {
     idempotency_key_reused:
         'Your earlier attempt went through, so this one wasn’t saved. Check it before you send another.',
     storage_full: 'This device is out of storage, so nothing was saved. Free some and try again.',
-    device_error: 'This device couldn’t send it. Try again.',
+    device_error: 'Something went wrong on this device. Try again.',
     not_a_member: 'You’re no longer a member of this firm.',
 };
 
