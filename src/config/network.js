@@ -7,4 +7,6 @@ export const NETWORK_TIMING = {
     saveTimeoutMs: 5_000,
     minRetryDelayMs: 1_000,
     maxRetryDelayMs: 60_000,
+    // How often an offline app checks whether the API is reachable again.
+    connectionCheckIntervalMs: 10_000,
 };

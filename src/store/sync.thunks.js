@@ -23,6 +23,20 @@ export const resumeSync =
         await dispatch(prefetchLists());
     };
 
+/**
+ * The network adapter misses a short outage, and so reports no reconnect after it. Without this
+ * check, one failed request would disable every command until another request succeeds.
+ */
+const checkConnection =
+    () =>
+    async (dispatch, getState, { http }) => {
+        if (getState().connection.status === 'offline') {
+            await http
+                .sendPublicRequest({ method: 'GET', url: '/health' })
+                .then(() => dispatch(resumeSync()), ignoreRequestError);
+        }
+    };
+
 /** Syncs now, on reconnect and on return to the foreground. Returns the function that stops it. */
 export const startSync =
     () =>
@@ -35,9 +49,14 @@ export const startSync =
                 dispatch(resumeSync());
             }
         });
+        const connectionCheckTimer = setInterval(
+            () => dispatch(checkConnection()),
+            device.config.connectionCheckIntervalMs,
+        );
         dispatch(resumeSync());
 
         return () => {
+            clearInterval(connectionCheckTimer);
             unsubscribeFromNetwork();
             appStateSubscription.remove();
             queueSender.stopSending();

@@ -1,5 +1,5 @@
-import { createIssuedInvoice } from '../../test/support/accounting';
-import { createTestOrganization } from '../../test/support/clients';
+import { createCustomer, createIssuedInvoice } from '../../test/support/accounting';
+import { createTestMember, createTestOrganization } from '../../test/support/clients';
 import { listItems } from '../../test/support/hr';
 import {
     createStoreFixture,
@@ -8,7 +8,10 @@ import {
 } from '../../test/support/storeFixture';
 import { setUpTestApi } from '../../test/support/testApi';
 import { fillStorage } from '../../test/support/testDevice';
+import { waitUntil } from '../../test/support/waitUntil';
+import { ignoreRequestError } from '../services/RequestError';
 import { runCommand } from './commands.thunks';
+import { loadListPage } from './reads.thunks';
 import { createRecord } from './writes.thunks';
 
 const api = setUpTestApi();
@@ -147,4 +150,37 @@ test('a write that the device cannot send is flagged, and the queue moves on', a
 
     expect(tablet.getFailedWrites()).toMatchObject([{ error: { code: 'device_error' } }]);
     expect(await listCustomerNames(admin)).toEqual(['Padma']);
+});
+
+describe('a saved record that is not in the cache', () => {
+    test('is returned by an offline edit', async () => {
+        tablet.link.disconnect();
+        const customer = await createCustomer(admin);
+
+        const { record } = await tablet.editCustomer(customer, { name: 'Jamuna' });
+
+        expect(record).toEqual({ ...customer, name: 'Jamuna' });
+    });
+
+    test('is returned by a create whose response reveals a new role', async () => {
+        const member = await createTestMember(admin, { role: 'sales' });
+        const memberTablet = await createStoreFixture(member);
+        await admin.patch(`/memberships/${member.membership.id}`, { role: 'admin' });
+
+        const { record } = await memberTablet.addCustomer('Padma');
+
+        expect(record).toMatchObject({ id: expect.any(String), name: 'Padma' });
+    });
+});
+
+test('the app is online again after an outage that the network adapter did not report', async () => {
+    const checkingTablet = await createStoreFixture(admin, { connectionCheckIntervalMs: 50 });
+    const getStatus = () => checkingTablet.getState().connection.status;
+    checkingTablet.link.addFault({ kind: 'drop_request' });
+    await checkingTablet.dispatch(loadListPage('customers', {})).catch(ignoreRequestError);
+
+    checkingTablet.link.clearFaults();
+    await waitUntil(() => getStatus() !== 'offline');
+
+    expect(getStatus()).toBe('online');
 });

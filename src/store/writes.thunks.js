@@ -125,27 +125,22 @@ const buildCorrection = (failedCreate, body) => ({
     },
 });
 
+/** A saved record is not in the cache after its eviction, or after a change of role. */
+const addFallbackRecord = (result, fallbackRecord) => ({
+    ...result,
+    record: result.record ?? fallbackRecord,
+});
+
 /** `file` is a result of `device.files.storeFile`, to upload as the request's multipart file. */
 export const createRecord =
     (resourceName, values, { replacedWrite, file } = {}) =>
-    (dispatch, getState, { device }) => {
+    async (dispatch, getState, { device }) => {
         const body = { id: replacedWrite?.recordId ?? createId(device), ...values };
         const title = getResource(resourceName).getTitle(body);
         const correction = replacedWrite && buildCorrection(replacedWrite, body);
-        return dispatch(
-            enqueueWrite(
-                {
-                    method: 'POST',
-                    resourceName,
-                    recordId: body.id,
-                    body,
-                    file,
-                    title,
-                    ...correction,
-                },
-                replacedWrite,
-            ),
-        );
+        const write = { method: 'POST', resourceName, recordId: body.id, body, file, title };
+        const result = await dispatch(enqueueWrite({ ...write, ...correction }, replacedWrite));
+        return addFallbackRecord(result, body);
     };
 
 /** `record` is the version that the user edited. Only the `values` that differ from it are sent. */
@@ -159,14 +154,16 @@ export const updateRecord =
             }
             return { record, isPending: false };
         }
-        const title = getResource(resourceName).getTitle({ ...record, ...body });
-        const previousValues = getPreviousValues(record, body);
-        return dispatch(
-            enqueueWrite(
-                { method: 'PATCH', resourceName, recordId: record.id, body, previousValues, title },
-                replacedWrite,
-            ),
-        );
+        const editedRecord = { ...record, ...body };
+        const write = {
+            method: 'PATCH',
+            resourceName,
+            recordId: record.id,
+            body,
+            previousValues: getPreviousValues(record, body),
+            title: getResource(resourceName).getTitle(editedRecord),
+        };
+        return addFallbackRecord(await dispatch(enqueueWrite(write, replacedWrite)), editedRecord);
     };
 
 export const deleteRecord = (resourceName, record) =>

@@ -5,6 +5,13 @@ import { createFakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createFaultInjector } from '../../dev/faultInjector';
 import { startHttpServer } from '../../dev/startHttpServer';
 
+// On a slow machine, no timer may change the outcome of a test that does not set it.
+const TEST_TIMING = {
+    requestTimeoutMs: 60_000,
+    saveTimeoutMs: 60_000,
+    connectionCheckIntervalMs: 3_600_000,
+};
+
 const servers = [];
 
 afterAll(() => Promise.all(servers.map((server) => server.close())));
@@ -20,8 +27,7 @@ export const createTestDevice = async (api, { getRandomNumber, ...config } = {})
     const server = await startHttpServer([recordRequest, middleware, api.app]);
     servers.push(server);
 
-    // A slow test machine must not turn an online save into a pending one.
-    const device = createFakeDevice({ apiUrl: server.url, saveTimeoutMs: 60_000, ...config });
+    const device = createFakeDevice({ apiUrl: server.url, ...TEST_TIMING, ...config });
     const disconnect = () => {
         addFault({ kind: 'drop_request' });
         device.network.emitStatus(false);
