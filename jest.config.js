@@ -1,4 +1,9 @@
 // `node` runs the domain, the API and the dev tools. `ios` and `android` run the app.
+const { availableParallelism } = require('node:os');
+
+// Each worker holds up to 1.5 GB and a share of PostgreSQL's default 100 connections.
+const MAX_WORKER_COUNT = 4;
+
 const BABEL_PLUGINS = [
     'babel-plugin-transform-import-meta',
     '@babel/plugin-transform-dynamic-import',
@@ -71,6 +76,8 @@ const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/*.test.js';
 module.exports = {
     globalSetup: '<rootDir>/test/support/createTestDatabase.js',
     globalTeardown: '<rootDir>/test/support/dropTestDatabase.js',
+    // Jest's default leaves one core unused, which doubles the run time on 2 cores.
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     testTimeout: 120_000,
     workerIdleMemoryLimit: '1500MB',
     projects: [

@@ -15,6 +15,8 @@ export const replaceDatabaseName = (databaseUrl, databaseName) => {
 
 const getDatabaseName = (databaseUrl) => decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
+const quoteDatabaseName = (databaseUrl) => pg.escapeIdentifier(getDatabaseName(databaseUrl));
+
 const runMaintenanceQuery = async (databaseUrl, text, values) => {
     const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
     await client.connect().catch((error) => {
@@ -30,17 +32,20 @@ const runMaintenanceQuery = async (databaseUrl, text, values) => {
     }
 };
 
-export const createMissingDatabase = async (databaseUrl) => {
-    const name = getDatabaseName(databaseUrl);
+const isDatabasePresent = async (databaseUrl) => {
     const { rowCount } = await runMaintenanceQuery(
         databaseUrl,
         'SELECT FROM pg_database WHERE datname = $1',
-        [name],
+        [getDatabaseName(databaseUrl)],
     );
-    if (rowCount === 0) {
+    return rowCount > 0;
+};
+
+export const createMissingDatabase = async (databaseUrl) => {
+    if (!(await isDatabasePresent(databaseUrl))) {
         await runMaintenanceQuery(
             databaseUrl,
-            `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+            `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE template0 ENCODING 'UTF8'`,
         );
     }
 };
@@ -50,16 +55,26 @@ export const prepareDatabase = async (databaseUrl) => {
     await migrateDatabase(databaseUrl);
 };
 
-export const dropDatabase = (databaseUrl) =>
-    runMaintenanceQuery(
+// Without superuser rights, DROP DATABASE WITH (FORCE) fails while an autovacuum worker is connected.
+export const dropDatabase = async (databaseUrl) => {
+    if (!(await isDatabasePresent(databaseUrl))) {
+        return;
+    }
+    const quotedName = quoteDatabaseName(databaseUrl);
+    await runMaintenanceQuery(databaseUrl, `ALTER DATABASE ${quotedName} ALLOW_CONNECTIONS false`);
+    await runMaintenanceQuery(
         databaseUrl,
-        `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
+        `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+        WHERE datname = $1 AND usename = current_user`,
+        [getDatabaseName(databaseUrl)],
     );
+    await runMaintenanceQuery(databaseUrl, `DROP DATABASE ${quotedName}`);
+};
 
 /** `sourceUrl` must have no open connection. */
 export const copyDatabase = (sourceUrl, targetUrl) =>
     runMaintenanceQuery(
         targetUrl,
-        `CREATE DATABASE ${pg.escapeIdentifier(getDatabaseName(targetUrl))}
-        TEMPLATE ${pg.escapeIdentifier(getDatabaseName(sourceUrl))} STRATEGY FILE_COPY`,
+        `CREATE DATABASE ${quoteDatabaseName(targetUrl)}
+        TEMPLATE ${quoteDatabaseName(sourceUrl)} STRATEGY FILE_COPY`,
     );

@@ -18,18 +18,14 @@ import { setUpServerProcesses } from '../support/serverProcesses.js';
 
 const REQUESTS_PER_MINUTE = 200;
 
-const startServerProcess = setUpServerProcesses();
 const databaseUrl = setUpScratchDatabase();
+const startServerProcess = setUpServerProcesses(databaseUrl);
 const database = createDatabase(databaseUrl, pino({ level: 'silent' }));
 let firstServer;
 let secondServer;
 
 const startServer = async (environment) => ({
-    ...(await startServerProcess({
-        DATABASE_URL: databaseUrl,
-        REQUESTS_PER_MINUTE,
-        ...environment,
-    })),
+    ...(await startServerProcess({ REQUESTS_PER_MINUTE, ...environment })),
     database,
 });
 

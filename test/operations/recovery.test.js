@@ -19,15 +19,14 @@ const SERVER_CONNECTIONS = sql`
     pg_stat_activity
     WHERE datname = current_database() AND application_name = ${SERVER_APPLICATION_NAME}`;
 
-const startServerProcess = setUpServerProcesses();
 const databaseUrl = setUpScratchDatabase();
+const startServerProcess = setUpServerProcesses(databaseUrl);
 const database = createDatabase(databaseUrl, pino({ level: 'silent' }));
 let server;
 let admin;
 let invoice;
 
-const startServer = () =>
-    startServerProcess({ DATABASE_URL: databaseUrl, PGAPPNAME: SERVER_APPLICATION_NAME });
+const startServer = () => startServerProcess({ PGAPPNAME: SERVER_APPLICATION_NAME });
 
 beforeEach(async () => {
     server = await startServer();

@@ -1,4 +1,5 @@
 // SIMULATION_SEED_COUNT and SIMULATION_FIRST_SEED choose the seeds. A test's title names its seed.
+import { setUpScratchDatabase } from '../support/scratchDatabase';
 import { setUpServerProcesses } from '../support/serverProcesses';
 import { setUpTestApi } from '../support/testApi';
 import { findViolations } from './findViolations';
@@ -8,14 +9,18 @@ const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 8);
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
 
+const databaseUrl = setUpScratchDatabase();
 // This API only creates and inspects each firm. The tablets talk to the two processes.
-const api = setUpTestApi();
-const startServer = setUpServerProcesses();
+const api = setUpTestApi(databaseUrl);
+const startServer = setUpServerProcesses(databaseUrl);
 let servers;
 
 beforeAll(async () => {
     servers = await Promise.all([startServer(), startServer()]);
 });
+
+// The processes and the tablets read the system clock.
+beforeEach(() => api.setNow(new Date()));
 
 // The recorded calls of React Native's mocks would keep every store in memory.
 afterEach(() => jest.clearAllMocks());

@@ -38,15 +38,18 @@ const spawnServer = (environment) => {
     return { logEntries, waitForLogEntry, stopProcess };
 };
 
-/** Call once at the top of a test file. Returns `startServer(environment)`. */
-export const setUpServerProcesses = () => {
+/**
+ * Call once at the top of a test file. Returns `startServer(environment)`. No other file may use
+ * `databaseUrl`: a server deletes the sessions and codes that have expired by the system clock.
+ */
+export const setUpServerProcesses = (databaseUrl) => {
     const servers = [];
     afterAll(() => Promise.all(servers.map((server) => server.stopProcess('SIGKILL'))));
     const mailbox = setUpSmtpServer();
 
     return async (environment) => {
         const server = spawnServer({
-            DATABASE_URL: process.env.TEST_DATABASE_URL,
+            DATABASE_URL: databaseUrl,
             SMTP_URL: mailbox.url,
             MAIL_FROM: 'mail@firmstead.example',
             PUBLIC_URL: 'https://firmstead.example',

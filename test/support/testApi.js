@@ -5,6 +5,9 @@ import { startHttpServer } from '../../dev/startHttpServer.js';
 import { createApp } from '../../server/src/createApp.js';
 import { createDatabase } from '../../server/src/database/createDatabase.js';
 
+/** Each test's clock starts here: Friday 8 January 2027, 10:00 in Dhaka. */
+const TEST_START_TIME = '2027-01-08T10:00:00+06:00';
+
 const createFakeMailer = () => {
     const mailer = {
         mails: [],
@@ -25,7 +28,7 @@ export const setUpTestApi = (databaseUrl = process.env.TEST_DATABASE_URL) => {
     const database = createDatabase(databaseUrl, logger);
     const mailer = createFakeMailer();
     const config = { publicUrl: 'https://firmstead.example', trustedProxyCount: 0 };
-    let clockOffsetMs = 0;
+    let clockOffsetMs;
     let server;
 
     const getNow = () => new Date(Date.now() + clockOffsetMs);
@@ -37,11 +40,12 @@ export const setUpTestApi = (databaseUrl = process.env.TEST_DATABASE_URL) => {
     const api = { app, database, mailer, getNow, setNow };
 
     beforeAll(async () => {
+        setNow(TEST_START_TIME);
         server = await startHttpServer([app]);
         api.url = server.url;
     });
     afterEach(() => {
-        clockOffsetMs = 0;
+        setNow(TEST_START_TIME);
         Object.assign(mailer, { mails: [], isAvailable: true });
     });
     afterAll(async () => {
