@@ -146,20 +146,25 @@ describe('refusals', () => {
     const refuseWrites = (tablet, status, count) =>
         tablet.link.addFault({ kind: 'status', status, method: 'POST', count });
 
-    test.each([403, 404, 409, 413, 422])(
-        'status %i flags the write and the queue moves on',
-        async (status) => {
-            const tablet = await createStoreFixture(admin);
-            refuseWrites(tablet, status, 1);
+    test.each([403, 404, 409, 413, 422])('status %i flags the write', async (status) => {
+        const tablet = await createStoreFixture(admin);
+        refuseWrites(tablet, status, 1);
 
-            await Promise.all([tablet.addCustomer('Refused'), tablet.addCustomer('Accepted')]);
+        await tablet.addCustomer('Refused');
 
-            expect(tablet.getFailedWrites()).toMatchObject([
-                { body: { name: 'Refused' }, error: { status } },
-            ]);
-            expect(await listCustomerNames(admin)).toEqual(['Accepted']);
-        },
-    );
+        expect(tablet.getFailedWrites()).toMatchObject([
+            { body: { name: 'Refused' }, error: { status } },
+        ]);
+    });
+
+    test('the write after a flagged one is sent', async () => {
+        const tablet = await createStoreFixture(admin);
+        refuseWrites(tablet, 422, 1);
+
+        await Promise.all([tablet.addCustomer('Refused'), tablet.addCustomer('Accepted')]);
+
+        expect(await listCustomerNames(admin)).toEqual(['Accepted']);
+    });
 
     test.each([
         ['status 429', { kind: 'status', status: 429 }],

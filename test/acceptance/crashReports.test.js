@@ -56,13 +56,16 @@ const launchOnCustomer = async (adapters) => {
     return { admin, customer, device };
 };
 
-test('sends Sentry no user content after a crash on a screen of customer data', async () => {
+const crashOnCustomer = async () => {
     const { crashReporter, readEnvelopes } = createTestCrashReporter();
     const { admin, customer, device } = await launchOnCustomer({ crashReporter });
-
     await crashApp(device, new TypeError(`cannot render ${JSON.stringify(customer, null, 2)}`));
+    return { admin, customer, payload: JSON.stringify(await readEnvelopes()) };
+};
 
-    const payload = JSON.stringify(await readEnvelopes());
+test('sends Sentry no user content after a crash on a screen of customer data', async () => {
+    const { admin, customer, payload } = await crashOnCustomer();
+
     const userContent = [
         'Lakeview',
         customer.address,
@@ -73,6 +76,11 @@ test('sends Sentry no user content after a crash on a screen of customer data', 
         admin.tokens.sessionToken,
     ];
     expect(userContent.filter((text) => payload.includes(text))).toEqual([]);
+});
+
+test('sends Sentry the error type, the route name and the request pattern', async () => {
+    const { payload } = await crashOnCustomer();
+
     expect(payload).toContain('"type":"TypeError"');
     expect(payload).toContain('"to":"Customers"');
     expect(payload).toContain('"url":"/customers/:id"');

@@ -64,7 +64,7 @@ describe.each(routes.map((route) => [getRouteName(route), route]))('%s', (routeN
         expect(new Set(errorCodes)).not.toEqual(new Set(['validation_failed']));
     });
 
-    test('answers malformed input without a 5xx', async () => {
+    test('responds to malformed input without a 5xx', async () => {
         const errorCodes = await sendGeneratedRequests(route, buildMalformedRequestArbitrary);
 
         expect(errorCodes).not.toContain('internal_error');

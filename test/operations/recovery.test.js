@@ -134,14 +134,26 @@ test('every kind of route gets 503 while the database refuses connections', asyn
     expect(responses.map(({ status }) => status)).toEqual([503, 503, 503]);
 });
 
-test('SIGTERM finishes a request on a keep-alive connection, and exits with code 0', async () => {
-    let exitPromise;
-    const sendSigterm = () => {
-        exitPromise = server.stopProcess('SIGTERM');
-        return server.waitForLogEntry('stopping');
+describe('SIGTERM during a request on a keep-alive connection', () => {
+    const stopServerDuringPayment = async () => {
+        let exitPromise;
+        const sendSigterm = () => {
+            exitPromise = server.stopProcess('SIGTERM');
+            return server.waitForLogEntry('stopping');
+        };
+        const response = await interruptPayment(sendSigterm, new Agent({ keepAlive: true }));
+        return { response, exitCode: await exitPromise };
     };
 
-    const response = await interruptPayment(sendSigterm, new Agent({ keepAlive: true }));
+    test('finishes the request', async () => {
+        const { response } = await stopServerDuringPayment();
 
-    expect([response.status, await exitPromise]).toEqual([201, 0]);
+        expect(response.status).toBe(201);
+    });
+
+    test('exits with code 0', async () => {
+        const { exitCode } = await stopServerDuringPayment();
+
+        expect(exitCode).toBe(0);
+    });
 });

@@ -79,14 +79,23 @@ describe.each(listSavedFormats())('writing to %s', (fileName) => {
     const api = setUpRestoredApi(savedFormat);
     const admin = createClient(api, savedFormat.admin);
 
-    test('the device sends its pending writes and keeps its failed one', async () => {
+    const syncRestoredDevice = async () => {
         const store = await openStore(await restoreDevice(api, savedFormat));
-
         await waitUntil(() => selectPendingWrites(store.getState()).length === 0);
+        return store;
+    };
+
+    test('the device sends its pending writes', async () => {
+        await syncRestoredDevice();
 
         expect(await listCustomerNames(admin)).toEqual(['Added offline', 'Renamed offline']);
         expect(await listItems(admin, '/contacts')).toEqual([]);
         expect((await listItems(admin, '/attachments'))[0].name).toBe('Offline.pdf');
+    });
+
+    test('the device keeps its failed write', async () => {
+        const store = await syncRestoredDevice();
+
         expect(selectFailedWrites(store.getState())).toMatchObject([{ body: { name: '' } }]);
     });
 
