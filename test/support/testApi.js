@@ -5,7 +5,7 @@ import { startHttpServer } from '../../dev/startHttpServer.js';
 import { createApp } from '../../server/src/createApp.js';
 import { createDatabase } from '../../server/src/database/createDatabase.js';
 
-/** Each test's clock starts here: Friday 8 January 2027, 10:00 in Dhaka. */
+/** Each test file's clock starts here: Friday 8 January 2027, 10:00 in Dhaka. */
 const TEST_START_TIME = '2027-01-08T10:00:00+06:00';
 
 const createFakeMailer = () => {
@@ -28,7 +28,8 @@ export const setUpTestApi = (databaseUrl = process.env.TEST_DATABASE_URL) => {
     const database = createDatabase(databaseUrl, logger);
     const mailer = createFakeMailer();
     const config = { publicUrl: 'https://firmstead.example', trustedProxyCount: 0 };
-    let clockOffsetMs;
+    const defaultClockOffsetMs = Date.parse(TEST_START_TIME) - Date.now();
+    let clockOffsetMs = defaultClockOffsetMs;
     let server;
 
     const getNow = () => new Date(Date.now() + clockOffsetMs);
@@ -40,12 +41,11 @@ export const setUpTestApi = (databaseUrl = process.env.TEST_DATABASE_URL) => {
     const api = { app, database, mailer, getNow, setNow };
 
     beforeAll(async () => {
-        setNow(TEST_START_TIME);
         server = await startHttpServer([app]);
         api.url = server.url;
     });
     afterEach(() => {
-        setNow(TEST_START_TIME);
+        clockOffsetMs = defaultClockOffsetMs;
         Object.assign(mailer, { mails: [], isAvailable: true });
     });
     afterAll(async () => {
