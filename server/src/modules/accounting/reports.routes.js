@@ -18,8 +18,8 @@ import {
     getTrialBalance,
 } from './reports.service.js';
 
-const endDateSchema = z.strictObject({ to: dateSchema.optional() });
-const periodSchema = endDateSchema.extend({ from: dateSchema.optional() });
+// A report of balances accepts the same period as the others, and uses only `to`.
+const periodSchema = z.strictObject({ from: dateSchema.optional(), to: dateSchema.optional() });
 const ledgerSchema = periodSchema.extend({
     ...accountResource.querySchema.pick({ limit: true, cursor: true }).shape,
     accountId: idSchema,
@@ -35,7 +35,7 @@ export const reportRoutes = [
         method: 'GET',
         path: '/reports/trial-balance',
         permission: 'reports.read',
-        schema: endDateSchema,
+        schema: periodSchema,
         handle: runInSnapshot(getTrialBalance),
     },
     {
@@ -49,7 +49,7 @@ export const reportRoutes = [
         method: 'GET',
         path: '/reports/balance-sheet',
         permission: 'reports.read',
-        schema: endDateSchema,
+        schema: periodSchema,
         handle: runInSnapshot(getBalanceSheet),
     },
     {
@@ -77,7 +77,7 @@ export const reportRoutes = [
         method: 'GET',
         path: '/reports/receivables-ageing',
         permission: 'reports.read',
-        schema: endDateSchema,
+        schema: periodSchema,
         handle: runInSnapshot(getReceivablesAgeing),
     },
     {

@@ -28,6 +28,14 @@ const postRent = async (amountsByDate) => {
     }
 };
 
+test.each(['trial-balance', 'balance-sheet'])('%s includes postings before from', async (name) => {
+    await postRent({ '2026-02-10': 3000 });
+
+    const report = await getReport(admin, name, MARCH);
+
+    expect(report).toEqual(await getReport(admin, name, { to: MARCH.to }));
+});
+
 describe('profit and loss', () => {
     const getProfitAndLoss = (query) => getReport(admin, 'profit-and-loss', { ...MARCH, ...query });
 
