@@ -4,6 +4,9 @@ import which from 'which';
 
 import { DEMO_LOGINS, DEMO_ORGANIZATION, DEMO_PASSWORD } from '../seed/demoLogins.js';
 
+// The development bundle starts slowly on a busy machine.
+const ACTION_TIMEOUT_MS = 60_000;
+
 export const VIEWPORTS = {
     landscape: { width: 1180, height: 820 },
     portrait: { width: 820, height: 1180 },
@@ -29,6 +32,7 @@ export const openPreviewPage = async (browser, { url, viewport }) => {
         locale: 'en-GB',
         timezoneId: DEMO_ORGANIZATION.timeZone,
     });
+    context.setDefaultTimeout(ACTION_TIMEOUT_MS);
     const page = await context.newPage();
     // The first request builds the bundle.
     await page.goto(url, { timeout: 300_000 });

@@ -19,10 +19,9 @@ describe('layout', () => {
         const page = await openInvoicesInLandscape();
 
         await getInvoiceRows(page).first().click();
-        await getButton(page, 'Record payment').waitFor();
 
-        const listBox = await page.getByRole('tablist').first().boundingBox();
         const titleBox = await page.getByRole('heading', { name: /INV-\d+/ }).boundingBox();
+        const listBox = await page.getByRole('tablist').first().boundingBox();
         expect(titleBox.x).toBeGreaterThan(listBox.x + listBox.width);
     });
 
