@@ -25,8 +25,8 @@ describe('table layout', () => {
         expect(mapping).toEqual({ reference: 0, name: 1, salary: 2 });
     });
 
-    test('leaves out title, total and footnote rows, and warns of each', () => {
-        const analysis = analyzeEmployees([
+    describe('with title, total and footnote rows', () => {
+        const LINES = [
             'Staff list',
             '',
             'Name|Salary',
@@ -36,10 +36,17 @@ describe('table layout', () => {
             'Total|11',
             '',
             'Printed 8 Jan 2027',
-        ]);
+        ];
 
-        expect(listField(analysis.employees, 'name')).toEqual(['Ann', 'Ben']);
-        expect(listField(analysis.warnings, 'row')).toEqual(expect.arrayContaining([1, 7, 9]));
+        test('imports only the data rows', () => {
+            expect(listField(analyzeEmployees(LINES).employees, 'name')).toEqual(['Ann', 'Ben']);
+        });
+
+        test('returns a warning for each omitted row', () => {
+            const { warnings } = analyzeEmployees(LINES);
+
+            expect(listField(warnings, 'row')).toEqual(expect.arrayContaining([1, 7, 9]));
+        });
     });
 
     test('imports a customer whose name starts with "Total"', () => {
@@ -70,7 +77,7 @@ describe('table layout', () => {
         expect(listField(employees, 'name')).toEqual(['Ann', 'Ben']);
     });
 
-    test('asks whether an unrecognized first row is a header', () => {
+    test('returns a firstRow question for unrecognized headings', () => {
         const { questions } = analyzeEmployees(['Mitarbeiter|Abteilung', 'Ann|Büro']);
 
         expect(questions).toMatchObject([{ option: 'firstRow', answer: null }]);
@@ -108,7 +115,7 @@ describe('amounts', () => {
         );
     });
 
-    test('asks about "1.234" when no other cell shows the separator', () => {
+    test('returns a decimalSeparator question when "1.234" is the only amount', () => {
         const { questions, employees } = analyzeEmployees(['Name|Salary', 'Ann|1.234']);
 
         expect(questions).toMatchObject([{ option: 'decimalSeparator', answer: null }]);
@@ -145,7 +152,7 @@ describe('dates', () => {
         );
     });
 
-    test('asks about "03/04/2026"', () => {
+    test('returns a dateOrder question for "03/04/2026"', () => {
         const { questions } = analyzeEmployees(['Name|Hired', 'Ann|03/04/2026']);
 
         expect(listField(questions[0].choices, 'label')).toEqual(['3 April 2026', '4 March 2026']);
@@ -159,7 +166,7 @@ describe('dates', () => {
         expect(employees[0].hireDate).toBe('2026-03-04');
     });
 
-    test('takes the order from another row that has only one reading', () => {
+    test('infers dateOrder from an unambiguous row', () => {
         const { employees } = analyzeEmployees(['Name|Hired', 'Ann|03/04/2026', 'Ben|25/04/2026']);
 
         expect(employees[0].hireDate).toBe('2026-04-03');
@@ -189,12 +196,18 @@ describe('phone numbers', () => {
         ]);
     });
 
-    test('lists an invalid number and leaves it empty when invalidPhones is "omit"', () => {
-        const { employees, warnings } = analyzeEmployees(['Name|Phone', 'Ann|12'], {
-            invalidPhones: 'omit',
+    describe('an invalid number with invalidPhones "omit"', () => {
+        const analyzeInvalidPhone = () =>
+            analyzeEmployees(['Name|Phone', 'Ann|12'], { invalidPhones: 'omit' });
+
+        test('is omitted from the record', () => {
+            expect(analyzeInvalidPhone().employees[0].phone).toBeUndefined();
         });
 
-        expect(employees[0].phone).toBeUndefined();
-        expect(warnings).toContainEqual(expect.objectContaining({ row: 2, column: 'Phone' }));
+        test('is reported as a warning', () => {
+            expect(analyzeInvalidPhone().warnings).toContainEqual(
+                expect.objectContaining({ row: 2, column: 'Phone' }),
+            );
+        });
     });
 });

@@ -6,7 +6,7 @@ import {
 
 const analyzeAccounts = (lines, options) => analyzeLines('accounts', lines, options);
 
-test("gives an account without a code a free one in its type's range", () => {
+test("allocates a missing code from the account type's range", () => {
     expect(analyzeAccounts(['Name|Type', 'Grants|Revenue']).newAccounts).toMatchObject([
         { code: '4001', type: 'income' },
     ]);
@@ -30,7 +30,7 @@ test('uses the stored account that has the name of a row', () => {
     ]);
 });
 
-test('recognizes another name for Receivables', () => {
+test('recognizes an alias of Receivables', () => {
     const { accountUpdates } = analyzeAccounts([
         'Code|Name|Type',
         '1200|Accounts Receivable (A/R)|asset',
@@ -49,7 +49,7 @@ test("replaces an unused starter account that has a row's code", () => {
     ]);
 });
 
-test('gives a system account a new code when another account takes its own', () => {
+test('reallocates a system account’s code when a row conflicts with it', () => {
     const { accountUpdates } = analyzeAccounts(['Code|Name|Type', '1100|Stock|asset']);
 
     expect(accountUpdates).toMatchObject([{ values: { code: '1001', name: 'Receivables' } }]);
@@ -99,7 +99,7 @@ test('balances opening amounts on opening equity', () => {
     ]);
 });
 
-test('asks what a negative liability balance means', () => {
+test('returns a balanceSign question for a negative liability balance', () => {
     expect(analyzeAccounts(['Name|Balance', 'Loans|-20']).questions).toMatchObject([
         { option: 'balanceSign' },
     ]);

@@ -2,7 +2,7 @@ import { analyzeLines } from '../../../test/support/importAnalysis.js';
 
 const STATE = { customers: [{ name: 'Acme' }] };
 
-test('joins rows that repeat a customer, with a contact from each', () => {
+test('merges rows that repeat a customer, with a contact from each', () => {
     const { customers, contacts } = analyzeLines('customers', [
         'Company|Contact',
         'Acme|Ann',
@@ -30,13 +30,13 @@ test('reports a number that Excel saved in scientific notation', () => {
     ]);
 });
 
-test('asks about a name that a stored customer has', () => {
+test('returns an existingRecords question for a stored customer’s name', () => {
     const { questions } = analyzeLines('customers', ['Name', 'ACME'], { state: STATE });
 
     expect(questions).toMatchObject([{ option: 'existingRecords', answer: null }]);
 });
 
-test('leaves out a stored customer when existingRecords is "skip"', () => {
+test('omits a stored customer when existingRecords is "skip"', () => {
     const { customers } = analyzeLines('customers', ['Name', 'Acme', 'Bolt'], {
         state: STATE,
         existingRecords: 'skip',

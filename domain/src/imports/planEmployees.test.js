@@ -50,7 +50,7 @@ test("applies the form's rule that the last day follows the hire date", () => {
     ]);
 });
 
-test('asks about rows that repeat a person', () => {
+test('returns a repeatedRows question for duplicate rows', () => {
     expect(analyzeEmployees(REPEATED_LINES).questions).toMatchObject([
         { option: 'repeatedRows', answer: null },
     ]);

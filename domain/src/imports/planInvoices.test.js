@@ -11,7 +11,7 @@ test('imports the total minus what was paid', () => {
     ]);
 });
 
-test('leaves out a paid invoice', () => {
+test('omits a paid invoice', () => {
     expect(analyzeInvoices(['A-1|Acme|2026-01-01||110|110']).invoices).toEqual([]);
 });
 

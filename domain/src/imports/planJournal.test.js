@@ -13,10 +13,10 @@ test.each([
     ['entries with equal content', [...buildRentLines(1), ...buildRentLines(2)]],
     ['entries without numbers', [...buildRentLines(''), ...buildRentLines('')]],
     [
-        'a number that a later year reuses',
+        'entries of different years with one number',
         [...buildRentLines(1), ...buildRentLines(1, '2027-01-01')],
     ],
-])('keeps %s apart', (_, lines) => {
+])('does not merge %s', (_, lines) => {
     expect(analyzeJournal(lines).entries).toHaveLength(2);
 });
 

@@ -51,21 +51,30 @@ test('copies last year’s budget', async () => {
     expect(await listSavedAmounts()).toEqual([Array(12).fill(500)]);
 });
 
-test('an offline edit shows at once, and is sent on reconnect', async () => {
-    await createBudget(admin, { account: 'Income', amount: 100 });
-    const device = await openBudgets();
-    await screen.findByLabelText(/^Net profit: year 12.00/);
-    device.link.disconnect();
+describe('an offline edit', () => {
+    let device;
 
-    await pressButtons('Edit budget');
-    await fillFields({ 'Income, Jan 2026': '9' });
-    await saveBudget();
-    expect(await screen.findByLabelText(/^Net profit: year 20.00/)).toBeOnTheScreen();
+    beforeEach(async () => {
+        await createBudget(admin, { account: 'Income', amount: 100 });
+        device = await openBudgets();
+        await screen.findByLabelText(/^Net profit: year 12.00/);
+        device.link.disconnect();
+        await pressButtons('Edit budget');
+        await fillFields({ 'Income, Jan 2026': '9' });
+        await saveBudget();
+    });
 
-    device.link.reconnect();
-    await waitFor(async () =>
-        expect(await listSavedAmounts()).toEqual([[900, ...Array(11).fill(100)]]),
-    );
+    test('is displayed while it is pending', async () => {
+        expect(await screen.findByLabelText(/^Net profit: year 20.00/)).toBeOnTheScreen();
+    });
+
+    test('is sent on reconnect', async () => {
+        device.link.reconnect();
+
+        await waitFor(async () =>
+            expect(await listSavedAmounts()).toEqual([[900, ...Array(11).fill(100)]]),
+        );
+    });
 });
 
 test('clearing every month deletes the account’s budget', async () => {

@@ -24,6 +24,13 @@ beforeEach(async () => {
 
 const changeAppState = (appState) => act(async () => emitAppState(appState));
 
+const restartAndEnterPassword = async (biometricOutcome) => {
+    device.keychain.biometricOutcome = biometricOutcome;
+    await restartApp(device);
+    await fillFields({ Password: TEST_PASSWORD });
+    await pressButtons('Unlock');
+};
+
 test('verified biometrics open the app at launch', async () => {
     await restartApp(device);
 
@@ -39,26 +46,28 @@ test('a cancelled prompt keeps the app hidden', async () => {
     expect(screen.queryByText('Meghna Builders')).not.toBeOnTheScreen();
 });
 
-test.each(['cancelled', 'invalidated'])(
-    'after outcome %s, the password unlocks with the queue intact',
-    async (outcome) => {
+describe.each(['cancelled', 'invalidated'])('after biometric outcome %s', (outcome) => {
+    test('the password unlocks the app', async () => {
+        await restartAndEnterPassword(outcome);
+
+        await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).not.toBeOnTheScreen());
+    });
+
+    test('unlocking keeps the write queue', async () => {
         device.link.addFault({ kind: 'drop_request', pathPrefix: '/customers', method: 'POST' });
         await pressButtons('CRM', 'Add customer');
         await fillFields({ Name: 'Padma' });
         await pressButtons('Save');
         await screen.findByText('1 change pending');
-        device.keychain.biometricOutcome = outcome;
-        await restartApp(device);
 
-        await fillFields({ Password: TEST_PASSWORD });
-        await pressButtons('Unlock');
+        await restartAndEnterPassword(outcome);
 
         await waitFor(() => expect(screen.queryByText(LOCK_TITLE)).not.toBeOnTheScreen());
         expect(
             screen.getByText('1 change pending', { includeHiddenElements: true }),
         ).toBeOnTheScreen();
-    },
-);
+    });
+});
 
 test.each([
     [30, false],
@@ -74,16 +83,12 @@ test.each([
 });
 
 test('the lock is offered again after a changed enrolment', async () => {
-    device.keychain.biometricOutcome = 'invalidated';
-    await restartApp(device);
-
-    await fillFields({ Password: TEST_PASSWORD });
-    await pressButtons('Unlock');
+    await restartAndEnterPassword('invalidated');
 
     expect(await screen.findByText('Unlock with Face ID?')).toBeOnTheScreen();
 });
 
-test('the app switcher shows a cover', async () => {
+test('app state "inactive" renders the privacy overlay', async () => {
     await changeAppState('inactive');
 
     expect(screen.getByLabelText('Firmstead is hidden')).toBeOnTheScreen();

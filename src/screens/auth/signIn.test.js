@@ -44,7 +44,7 @@ const requestMagicLink = async () => {
     return readSignInLink(email);
 };
 
-test('a password leads to the user’s organizations', async () => {
+test('signing in by password opens the organization picker', async () => {
     const admin = await createTestOrganization(api);
     await launchSignedOut();
 

@@ -58,16 +58,24 @@ test('imports a file without a header once a column is chosen', async () => {
     ]);
 });
 
-test('shows a row error and disables Import', async () => {
+test('shows the row and column of an invalid cell', async () => {
     await chooseEmployeeFile(['Name,Pay', 'Ann Lee,lots']);
 
     await pressButtons('Preview');
 
     expect(await screen.findByText('Row 2 · Pay')).toBeOnTheScreen();
+});
+
+test('disables Import when a cell is invalid', async () => {
+    await chooseEmployeeFile(['Name,Pay', 'Ann Lee,lots']);
+
+    await pressButtons('Preview');
+    await screen.findByText('Some rows need correcting');
+
     expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
 });
 
-test('says first that a file was already imported', async () => {
+test('shows a warning for a file that was already imported', async () => {
     const lines = ['Name', 'Ann Lee'];
     await importFile(admin, 'employees', lines);
 
@@ -94,7 +102,7 @@ test('shares an export for a role that cannot import', async () => {
     expect((await waitFor(() => readSharedFile(device))).text).toContain('Ann Lee');
 });
 
-test("shows a record's history with names in place of ids", async () => {
+test("shows a record's history with names instead of ids", async () => {
     const manager = await createTestEmployee(admin, { name: 'Ann Lee' });
     const { id } = await createTestEmployee(admin, { name: 'Ben Roy' });
     await admin.patch(`/employees/${id}`, { managerId: manager.id });

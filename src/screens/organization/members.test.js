@@ -21,7 +21,7 @@ beforeEach(async () => {
 });
 
 describe('Members', () => {
-    test('the admin is told when an invitation could not be mailed', async () => {
+    test('shows a warning when the invitation mail fails', async () => {
         api.mailer.isAvailable = false;
         await launchApp(admin);
 
@@ -42,7 +42,7 @@ describe('Members', () => {
         expect(await screen.findByRole('button', { name: 'CRM' })).toBeOnTheScreen();
     });
 
-    test('removing a member ends their access', async () => {
+    test('removing a member revokes their access', async () => {
         const member = await createTestMember(admin, { role: 'sales', name: 'Tanvir Ahmed' });
         await launchApp(admin);
 
@@ -68,7 +68,7 @@ describe('Members', () => {
 });
 
 describe('Settings', () => {
-    test('a pasted position is saved as the site', async () => {
+    test('pasted coordinates are saved as the site', async () => {
         await launchApp(admin);
 
         await pressButtons('Settings', 'Site location');
@@ -80,7 +80,7 @@ describe('Settings', () => {
         expect(organization).toMatchObject({ siteLat: 23.8103, siteLng: 90.4125 });
     });
 
-    test('a firm renamed offline shows its new name at once', async () => {
+    test('the sidebar shows a pending rename of the organization', async () => {
         const device = await launchApp(admin);
         device.link.disconnect();
 

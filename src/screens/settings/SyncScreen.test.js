@@ -32,7 +32,7 @@ const renameCustomer = async (name) => {
     await pressButtons('Save');
 };
 
-const refuseNextEdit = (status) =>
+const rejectNextPatch = (status) =>
     device.link.addFault({ kind: 'status', status, method: 'PATCH', count: 1 });
 
 const queueRename = async (name) => {
@@ -75,7 +75,7 @@ describe('reading without a connection', () => {
         expect(await screen.findByLabelText('Total: debit 7.00, credit 7.00')).toBeOnTheScreen();
     });
 
-    test('a report that was never loaded says so instead of showing zeros', async () => {
+    test('a report that was never loaded shows an offline message', async () => {
         device.link.disconnect();
 
         await pressButtons('Accounting', 'Reports');
@@ -93,12 +93,12 @@ describe('reading without a connection', () => {
     });
 });
 
-describe('online refusals', () => {
+describe('rejected online writes', () => {
     test.each([
         [422, 'The server refused this value.'],
         [403, /Your role doesn’t allow this/],
     ])('status %i shows in the form', async (status, expectedText) => {
-        refuseNextEdit(status);
+        rejectNextPatch(status);
 
         await renameCustomer('Jamuna');
 
@@ -119,8 +119,8 @@ describe('online refusals', () => {
     });
 });
 
-describe('queued writes', () => {
-    test('Retry on the banner sends them', async () => {
+describe('write queue', () => {
+    test('Retry on the banner sends a pending write', async () => {
         await queueRename('Jamuna');
         device.link.clearFaults();
 
@@ -145,10 +145,10 @@ describe('queued writes', () => {
         expect(await screen.findByText('All changes saved')).toBeOnTheScreen();
     });
 
-    test('Correct reopens a failed write with what was typed', async () => {
+    test('Correct reopens a failed write with its values', async () => {
         await queueRename('Jamuna');
         device.link.reconnect();
-        refuseNextEdit(422);
+        rejectNextPatch(422);
 
         await pressButtons('Review', 'Correct');
 
@@ -158,7 +158,7 @@ describe('queued writes', () => {
     test('a corrected write replaces the failed one', async () => {
         await queueRename('Jamuna');
         device.link.reconnect();
-        refuseNextEdit(422);
+        rejectNextPatch(422);
 
         await pressButtons('Review', 'Correct');
         await fillFields({ Name: 'Corrected' });
@@ -168,7 +168,7 @@ describe('queued writes', () => {
         expect(await listCustomerNames(admin)).toEqual(['Corrected']);
     });
 
-    test('signing out warns about them', async () => {
+    test('signing out warns about a pending write', async () => {
         await queueRename('Jamuna');
 
         await pressButtons('Settings', 'Sign out');
@@ -177,11 +177,19 @@ describe('queued writes', () => {
     });
 });
 
-test('with full storage, a form says that nothing was saved and keeps what was typed', async () => {
-    await fillStorage(device);
+describe('saving with full storage', () => {
+    beforeEach(async () => {
+        await fillStorage(device);
+        await renameCustomer('Padma Textiles');
+    });
 
-    await renameCustomer('Padma Textiles');
+    test('shows a storage error', async () => {
+        expect(await screen.findByText(/out of storage, so nothing was saved/)).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText(/out of storage, so nothing was saved/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('Padma Textiles')).toBeOnTheScreen();
+    test('keeps the form’s values', async () => {
+        await screen.findByText(/out of storage/);
+
+        expect(screen.getByDisplayValue('Padma Textiles')).toBeOnTheScreen();
+    });
 });

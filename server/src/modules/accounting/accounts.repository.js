@@ -4,7 +4,7 @@ import { accountResource } from '@firmstead/domain/accounting/accounts';
 import { createRepository } from '../../database/createRepository.js';
 import { prepareStatement } from '../../database/prepareStatement.js';
 
-const CHART_COLUMNS = sql`code, name, type, parent_id, archived, system_role, is_cash, cash_flow_category`;
+export const CHART_COLUMNS = sql`code, name, type, parent_id, archived, system_role, is_cash, cash_flow_category`;
 
 // All postings minus those dated after today, in the sign that is normal for the account's type.
 const buildBalance = (today) => sql`

@@ -17,19 +17,19 @@ beforeEach(async () => {
 
 const updateAccount = (name, changes) => admin.patch(`/accounts/${accountIds[name]}`, changes);
 
-test('a duplicate code names the account that has it', async () => {
+test('the field error for a duplicate code names the existing account', async () => {
     const response = await admin.post('/accounts', { code: '1000', name: 'Till', type: 'asset' });
 
     expect(response.body.error.fieldErrors).toEqual({ code: 'Cash already has this code.' });
 });
 
-test('a parent of another type is rejected', async () => {
+test('returns 422 when the parent has another type', async () => {
     const response = await updateAccount('Rent', { parentId: accountIds.Cash });
 
     expect(response.body.error.code).toBe('parent_type_mismatch');
 });
 
-test('a child cannot become its parent’s parent', async () => {
+test('returns 422 when parentId creates a cycle', async () => {
     const response = await updateAccount('Overheads', { parentId: accountIds.Rent });
 
     expect(response.body.error.code).toBe('parent_cycle');

@@ -27,7 +27,7 @@ describe('drafts', () => {
         expect(response.body).toMatchObject({ net: 10000, tax: 1000, total: 11000 });
     });
 
-    test('a fraction of a minor unit gets a field error', async () => {
+    test('returns a field error for a fractional unitPrice', async () => {
         const draft = await createDraftInvoice(admin);
 
         const response = await admin.patch(`/invoices/${draft.id}`, {
@@ -37,7 +37,7 @@ describe('drafts', () => {
         expect(Object.keys(response.body.error.fieldErrors)).toEqual(['lines.0.unitPrice']);
     });
 
-    test('another organization’s customer gets a field error', async () => {
+    test('returns a field error for another organization’s customerId', async () => {
         const customer = await createCustomer(await createTestOrganization(api));
 
         const response = await admin.post('/invoices', { customerId: customer.id, lines: LINES });
@@ -94,6 +94,23 @@ describe('issuing', () => {
         const response = await admin.post(`/invoices/${draft.id}/issue`);
 
         expect(response.body.error.code).toBe('total_not_positive');
+    });
+
+    test('stores a snapshot of the seller and the buyer', async () => {
+        const organizationPath = `/organizations/${admin.organization.id}`;
+        await admin.patch(organizationPath, { address: 'Old yard', taxNumber: 'BIN 1' });
+        const customer = await createCustomer(admin, { name: 'Padma', address: 'Old mill' });
+        const { id } = await createIssuedInvoice(admin, { customerId: customer.id });
+
+        await admin.patch(organizationPath, { address: 'New yard', taxNumber: 'BIN 2' });
+        await admin.patch(`/customers/${customer.id}`, { name: 'Jamuna', address: 'New mill' });
+
+        expect(await readBody(admin.get(`/invoices/${id}`))).toMatchObject({
+            sellerAddress: 'Old yard',
+            sellerTaxNumber: 'BIN 1',
+            buyerName: 'Padma',
+            buyerAddress: 'Old mill',
+        });
     });
 
     test('an issued invoice cannot be edited', async () => {

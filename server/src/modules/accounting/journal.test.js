@@ -38,7 +38,7 @@ describe('drafts', () => {
         });
     });
 
-    test('a line with another organization’s account gets a field error', async () => {
+    test('returns a field error for another organization’s accountId', async () => {
         const otherAccountIds = await getAccountIds(await createTestOrganization(api));
 
         const response = await admin.post('/journal', {
@@ -74,7 +74,7 @@ describe('posting', () => {
         expect(numbers.sort()).toEqual(['JE-000001', 'JE-000002', 'JE-000003', 'JE-000004']);
     });
 
-    test.each(['patch', 'delete'])('%s of a posted entry gets 422', async (method) => {
+    test.each(['patch', 'delete'])('%s of a posted entry returns 422', async (method) => {
         const entry = await createPostedEntry(admin);
 
         const response = await admin[method](`/journal/${entry.id}`, { memo: 'Changed' });

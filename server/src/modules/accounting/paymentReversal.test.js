@@ -33,11 +33,13 @@ describe('110 paid as 60 + 50', () => {
         expect(body).toMatchObject({ status: 'partial', balance: 5000, settledDate: null });
     });
 
-    test('has Cash at 110 before the reversal date, and at 60 from it', async () => {
-        await postReversal();
+    test.each([
+        ['2026-04-01', 11000],
+        ['2026-04-02', 6000],
+    ])('after a reversal dated 2026-04-02, Cash on %s is %i', async (date, expectedBalance) => {
+        await postReversal('2026-04-02');
 
-        expect((await getNetDebits(admin, '2026-04-01')).Cash).toBe(11000);
-        expect((await getNetDebits(admin, '2026-04-02')).Cash).toBe(6000);
+        expect((await getNetDebits(admin, date)).Cash).toBe(expectedBalance);
     });
 
     test('keeps the reversed payment in the list', async () => {

@@ -26,7 +26,7 @@ describe('history', () => {
         return readBody(admin.patch(`/employees/${id}`, { salary: 600000 }));
     };
 
-    test('lists who changed what, newest first', async () => {
+    test('lists events with their user and values, newest first', async () => {
         const { id } = await createEmployeeWithRaise();
 
         expect(await listItems(admin, `/employees/${id}/history`)).toMatchObject([

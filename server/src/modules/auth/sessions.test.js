@@ -54,16 +54,23 @@ test('reusing a refresh token after its successor was used revokes the session',
     expect(await getSessionStatus(latestTokens)).toBe(401);
 });
 
-test('signing out revokes both tokens', async () => {
+test('signing out revokes the session token', async () => {
     const client = await createTestUser(api);
 
     await client.post('/auth/logout');
 
     expect(await getSessionStatus(client.tokens)).toBe(401);
+});
+
+test('signing out revokes the refresh token', async () => {
+    const client = await createTestUser(api);
+
+    await client.post('/auth/logout');
+
     expect((await refreshTokens(client.tokens)).status).toBe(401);
 });
 
-describe('as time passes', () => {
+describe('expiry', () => {
     // Earlier than any other test's clock, so that a cleanup here deletes none of their rows.
     const SIGN_IN_TIME = new Date('2001-01-01T00:00:00Z');
     let user;
@@ -76,11 +83,11 @@ describe('as time passes', () => {
         tokens = await readBody(createClient(api).post('/auth/login', credentials));
     });
 
-    const setDay = (dayCount) => api.setNow(addDays(SIGN_IN_TIME, dayCount));
+    const setElapsedDays = (dayCount) => api.setNow(addDays(SIGN_IN_TIME, dayCount));
 
     const refreshOnDays = async (dayCounts) => {
         for (const dayCount of dayCounts) {
-            setDay(dayCount);
+            setElapsedDays(dayCount);
             tokens = await readBody(refreshTokens(tokens));
         }
     };
@@ -96,22 +103,22 @@ describe('as time passes', () => {
     };
 
     test('signing out with an expired session token revokes the refresh token', async () => {
-        setDay(1);
+        setElapsedDays(1);
 
         await createClient(api, { tokens }).post('/auth/logout');
 
         expect((await refreshTokens(tokens)).status).toBe(401);
     });
 
-    test('a session ends after 60 days without a refresh', async () => {
-        setDay(61);
+    test('a session expires after 60 days without a refresh', async () => {
+        setElapsedDays(61);
 
         expect((await refreshTokens(tokens)).status).toBe(401);
     });
 
-    test('a session in regular use ends after 365 days', async () => {
+    test('a regularly refreshed session expires after 365 days', async () => {
         await refreshOnDays([50, 100, 150, 200, 250, 300, 350]);
-        setDay(366);
+        setElapsedDays(366);
 
         expect((await refreshTokens(tokens)).status).toBe(401);
     });
@@ -126,7 +133,7 @@ describe('as time passes', () => {
 
     test('the cleanup deletes an expired sign-in code', async () => {
         await createClient(api).post('/auth/magic', { email: user.email });
-        setDay(1);
+        setElapsedDays(1);
 
         await runCleanup();
 

@@ -18,12 +18,11 @@ const requestCode = async (email = generateEmail()) => {
     return readSignInCode(api, email);
 };
 
+const postLogin = (email, password = TEST_PASSWORD) =>
+    client.post('/auth/login', { email, password });
+
 const failSignIn = (email, attemptCount) =>
-    Promise.all(
-        Array.from({ length: attemptCount }, () =>
-            client.post('/auth/login', { email, password: 'incorrect' }),
-        ),
-    );
+    Promise.all(Array.from({ length: attemptCount }, () => postLogin(email, 'incorrect')));
 
 describe('sign-in by code', () => {
     test('the first code creates an account without a password', async () => {
@@ -62,7 +61,7 @@ describe('sign-in by code', () => {
         expect(response.status).toBe(401);
     });
 
-    test('the link page hands the code to the app', async () => {
+    test('the link page contains a deep link with the code', async () => {
         const code = await requestCode();
 
         const response = await client.get('/auth/link', { code });
@@ -99,10 +98,7 @@ describe('sign-in by password', () => {
     test('ignores the letter case of the address', async () => {
         const { user } = await createTestUser(api);
 
-        const response = await client.post('/auth/login', {
-            email: user.email.toUpperCase(),
-            password: TEST_PASSWORD,
-        });
+        const response = await postLogin(user.email.toUpperCase());
 
         expect(response.body).toEqual({
             sessionToken: expect.any(String),
@@ -124,10 +120,7 @@ describe('sign-in by password', () => {
         const { user } = await createTestUser(api);
         await failSignIn(user.email, 10);
 
-        const response = await client.post('/auth/login', {
-            email: user.email,
-            password: TEST_PASSWORD,
-        });
+        const response = await postLogin(user.email);
 
         expect(response.status).toBe(429);
     });
@@ -136,10 +129,7 @@ describe('sign-in by password', () => {
         const { user } = await createTestUser(api);
         await failSignIn(generateEmail(), 30);
 
-        const response = await client.post('/auth/login', {
-            email: user.email,
-            password: TEST_PASSWORD,
-        });
+        const response = await postLogin(user.email);
 
         expect(response.status).toBe(200);
     });

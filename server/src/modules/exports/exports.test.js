@@ -202,7 +202,7 @@ describe('import into a new organization', () => {
 });
 
 describe('archive', () => {
-    test('holds every table', async () => {
+    test('contains every table', async () => {
         await createIssuedInvoice(admin, { total: 11000 });
 
         const files = await downloadArchive(admin);
@@ -213,7 +213,7 @@ describe('archive', () => {
         ]);
     });
 
-    test('holds each attachment', async () => {
+    test('contains each attachment', async () => {
         const { id: attachmentId } = await createAttachment(admin);
         await createObligation(admin, { attachmentId });
 

@@ -2,7 +2,7 @@
 import sql, { raw } from 'sql-template-tag';
 
 import { buildInsertValues } from '../../database/sqlFragments.js';
-import { buildAccountUsageCondition } from '../accounting/accounts.repository.js';
+import { buildAccountUsageCondition, CHART_COLUMNS } from '../accounting/accounts.repository.js';
 
 export const insertImport = (context, fields) => {
     const row = { ...fields, orgId: context.organization.id, createdAt: context.now };
@@ -36,7 +36,7 @@ export const findInvoiceNumbers = async ({ database, organization }) => {
 
 export const findAccountsWithUsage = ({ database, organization }) =>
     database.queryRows(sql`
-        SELECT id, code, name, type, parent_id, archived, system_role, is_cash, cash_flow_category,
+        SELECT id, ${CHART_COLUMNS},
             ${buildAccountUsageCondition(organization.id, sql`accounts.id`)} AS is_used,
             id IN (
                 SELECT account_id FROM journal_entries AS entry

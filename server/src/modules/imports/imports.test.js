@@ -29,7 +29,7 @@ const importBalances = (lines, openingDate = '2026-06-30') =>
     importFile(admin, 'accounts', ['Name,Balance', ...lines], { openingDate });
 
 describe('requests', () => {
-    test('imports a clean file with no other field', async () => {
+    test('derives the mapping when the request has only a file', async () => {
         const result = await importFile(admin, 'customers', CUSTOMER_LINES);
 
         expect(result).toMatchObject({
@@ -37,6 +37,11 @@ describe('requests', () => {
             mapping: { name: 0, email: 1 },
             errors: [],
         });
+    });
+
+    test('creates a contact from a customer’s e-mail column', async () => {
+        await importFile(admin, 'customers', CUSTOMER_LINES);
+
         expect(await listItems(admin, '/contacts')).toMatchObject([
             { customerName: 'Acme', email: 'ann@example.com' },
         ]);
@@ -158,7 +163,7 @@ describe('ledger', () => {
         expect(report).toMatchObject({ openingCash: 10000, netFinancing: 0, closingCash: 10000 });
     });
 
-    test('leaves an opening balance out of the forecast history', async () => {
+    test('omits an opening balance from the forecast history', async () => {
         await importBalances(['Income,100']);
 
         const forecast = await readBody(
@@ -187,7 +192,7 @@ describe('ledger', () => {
         [130, 13000],
         [70, 10000],
     ])(
-        'holds the larger amount when a balance of %i follows invoices of 100',
+        'after invoices of 100 and a balance of %i, Receivables is %i minor units',
         async (balance, expectedAmount) => {
             await importInvoices();
 

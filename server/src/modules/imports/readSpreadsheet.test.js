@@ -43,7 +43,7 @@ test.each(['utf-8', 'windows-1252'])(
     },
 );
 
-test('omits a row that only draws a line', async () => {
+test('omits a separator row', async () => {
     expect(await readCells('Name\n-----\nAnn')).toEqual([['Name'], ['Ann']]);
 });
 

@@ -102,7 +102,7 @@ describe('access', () => {
     test.each([
         ['2027-03-31T23:30:00+06:00', 200],
         ['2027-04-01T00:30:00+06:00', 403],
-    ])('with endDate 2027-03-31, a request at %s gets %i', async (timestamp, expectedStatus) => {
+    ])('with endDate 2027-03-31, a request at %s returns %i', async (timestamp, expectedStatus) => {
         api.setNow('2027-03-01T00:00:00Z');
         const employee = await createTestEmployee(admin, { endDate: '2027-03-31' });
         const member = await createTestMember(admin, { role: 'employee', employeeId: employee.id });

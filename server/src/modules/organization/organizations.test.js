@@ -22,7 +22,7 @@ test.each(Object.keys(INDUSTRY_LABELS))(
     },
 );
 
-test('the dashboard of a new organization has four zeros', async () => {
+test('every dashboard metric of a new organization is 0', async () => {
     const admin = await createTestOrganization(api);
 
     const dashboard = await readBody(admin.get('/dashboard'));
@@ -66,7 +66,7 @@ test.each([
     ['accountant', { name: 'Renamed' }, 403],
     ['hr', { workWeek: [1, 2, 3, 4, 7] }, 200],
     ['hr', { lockDate: '2026-12-31' }, 403],
-])('role %s patching %j gets %i', async (role, changes, expectedStatus) => {
+])('role %s patching %j returns %i', async (role, changes, expectedStatus) => {
     const member = await createTestMember(await createTestOrganization(api), { role });
 
     const response = await updateOrganization(member, changes);
