@@ -21,7 +21,13 @@ const GridCell = ({ text, caption, label, indent = 0, isNumeric, onPress, ...tex
                 {text}
             </AppText>
             {caption && (
-                <AppText variant="status" tone="accent" isNumeric>
+                <AppText
+                    variant="status"
+                    tone={onPress && 'accent'}
+                    isNumeric
+                    adjustsFontSizeToFit
+                    numberOfLines={1}
+                >
                     {caption}
                 </AppText>
             )}

@@ -6,6 +6,9 @@ import { colors, fonts, MAX_FONT_SCALE } from '../../theme/tokens';
 import FieldLayout from './FieldLayout';
 import { inputStyles } from './inputStyles';
 
+// A longer number fits a half-width field on a phone only in a smaller font.
+const MAX_FULL_SIZE_NUMBER_LENGTH = 14;
+
 const LabelledTextInput = ({
     field,
     label,
@@ -19,6 +22,7 @@ const LabelledTextInput = ({
     ...inputProps
 }) => {
     const [isFocused, setIsFocused] = useState(false);
+    const isLongNumber = isNumeric && inputProps.value.length > MAX_FULL_SIZE_NUMBER_LENGTH;
     const singleLineProps = {
         returnKeyType: 'next',
         submitBehavior: 'submit',
@@ -52,6 +56,7 @@ const LabelledTextInput = ({
                         inputStyles.content,
                         styles.input,
                         isNumeric && styles.numeric,
+                        isLongNumber && styles.longNumber,
                         inputProps.multiline && styles.multiline,
                     ]}
                     onBlur={handleBlur}
@@ -74,6 +79,7 @@ const styles = StyleSheet.create({
         paddingVertical: 10,
     },
     numeric: { fontVariant: ['tabular-nums'], textAlign: 'right' },
+    longNumber: { fontSize: 13 },
     multiline: { minHeight: 86, paddingTop: 10, textAlignVertical: 'top' },
 });
 

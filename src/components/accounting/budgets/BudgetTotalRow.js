@@ -20,7 +20,8 @@ const BudgetTotalRow = ({ accounts, months }) => {
             isMuted
             frozenCell={
                 <GridCell
-                    text={`Net profit\n${formatAmount(sumMonthlyAmounts(netProfits))}`}
+                    text="Net profit"
+                    caption={formatAmount(sumMonthlyAmounts(netProfits))}
                     variant="strong"
                 />
             }
