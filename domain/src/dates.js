@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -11,6 +12,9 @@ export const parseCalendarDate = (date) => parseISO(date);
 
 /** The inverse of parseCalendarDate: reads `dateObject` with local getters. */
 export const serializeCalendarDate = (dateObject) => lightFormat(dateObject, 'yyyy-MM-dd');
+
+/** Returns text such as "8 January 2027", for messages to the user. */
+export const formatLongDate = (date) => format(parseCalendarDate(date), 'd MMMM yyyy');
 
 export const addCalendarDays = (date, dayCount) =>
     serializeCalendarDate(addDays(parseCalendarDate(date), dayCount));

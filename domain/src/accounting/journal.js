@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { formatLongDate } from '../dates.js';
 import { defineResource } from '../defineResource.js';
 import { RuleViolationError } from '../errors.js';
 import {
@@ -71,7 +72,7 @@ export const assertEntryPostable = (entry, lockDate) => {
             'period_locked',
             `date ${entry.date} is on or before lockDate ${lockDate}`,
             {
-                date: 'The books are closed for that date. Choose a date after the lock date.',
+                date: `The books are locked up to ${formatLongDate(lockDate)}. Choose a later date.`,
             },
         );
     }

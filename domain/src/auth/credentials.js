@@ -4,12 +4,15 @@ import * as z from 'zod';
 import { emailSchema, nameSchema } from '../fields.js';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../limits.js';
 
-const passwordSchema = z
-    .string('Enter your password.')
-    .min(1, 'Enter your password.')
-    .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+const buildPasswordSchema = (minLength, tooShortMessage) =>
+    z
+        .string(tooShortMessage)
+        .min(minLength, tooShortMessage)
+        .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
 
-export const newPasswordSchema = passwordSchema.min(
+const passwordSchema = buildPasswordSchema(1, 'Enter your password.');
+
+export const newPasswordSchema = buildPasswordSchema(
     MIN_PASSWORD_LENGTH,
     `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
 );

@@ -1,7 +1,5 @@
 // Works out how a file writes dates and amounts, and asks when its cells do not settle it.
-import { format } from 'date-fns/format';
-
-import { parseCalendarDate } from '../dates.js';
+import { formatLongDate } from '../dates.js';
 import { convertToLatinDigits, listDecimalSeparators, parseDecimal } from '../numberParsing.js';
 import { DATE_ORDERS, parseDateText } from './dateParsing.js';
 import { quoteCell } from './importReport.js';
@@ -24,10 +22,7 @@ export const chooseDateOrder = (texts, today, report) => {
 
     const labels = bestReadings
         .filter(({ dates }) => dates[exampleIndex])
-        .map(({ dateOrder, dates }) => [
-            dateOrder,
-            format(parseCalendarDate(dates[exampleIndex]), 'd MMMM yyyy'),
-        ]);
+        .map(({ dateOrder, dates }) => [dateOrder, formatLongDate(dates[exampleIndex])]);
     const prompt = `Which date is ${quoteCell(texts[exampleIndex])}?`;
     return (
         report.askQuestion('dateOrder', prompt, Object.fromEntries(labels)) ??

@@ -2,6 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
     createCustomer,
+    createDraftEntry,
+    createDraftInvoice,
     createPayment,
     createTaxedInvoice,
     getAccountIds,
@@ -13,6 +15,7 @@ import {
     launchApp,
     pickDateOrTime,
     pressButtons,
+    pressLink,
     pressMenuItem,
     pressTab,
 } from '../../../test/support/testApp';
@@ -111,4 +114,29 @@ test('an accountant sets the lock date', async () => {
     await pressButtons('Save');
 
     expect(await screen.findByRole('button', { name: 'Locked to 28 Feb 2026' })).toBeOnTheScreen();
+});
+
+test('the shortcut sets lockDate to the end of last month', async () => {
+    await openReport('Trial balance');
+    await pressButtons('Lock periods');
+
+    await pressLink('Use the end of last month, 28 Feb 2026');
+    await pressButtons('Save');
+
+    expect(await screen.findByRole('button', { name: 'Locked to 28 Feb 2026' })).toBeOnTheScreen();
+});
+
+test.each([
+    ['draft journal entries', (date) => createDraftEntry(admin, { date })],
+    ['draft invoices', (issueDate) => createDraftInvoice(admin, { issueDate })],
+])('the lock dialog warns about %s dated on lockDate', async (description, createDraft) => {
+    await createDraft('2026-02-28');
+    await openReport('Trial balance');
+    await pressButtons('Lock periods');
+
+    await pickDateOrTime('Lock date', '2026-02-28');
+
+    expect(
+        await screen.findByText(`still have ${description}`, { exact: false }),
+    ).toBeOnTheScreen();
 });

@@ -118,6 +118,7 @@ const OrganizationPickerScreen = ({ navigation }) => {
                     {
                         label: 'Create a firm',
                         icon: 'plus',
+                        variant: memberships.length > 0 ? 'secondary' : 'primary',
                         onPress: openCreateForm,
                     },
                 ]}

@@ -53,12 +53,22 @@ const REQUEST_PREPARERS = {
     'a write-off': prepareSettlement('/credit-notes', { kind: 'write_off' }),
 };
 
+const lockPeriod = () =>
+    readBody(admin.patch(`/organizations/${admin.organization.id}`, { lockDate: LOCK_DATE }));
+
+test('the field error contains lockDate', async () => {
+    const draft = await createDraftEntry(admin, { date: EARLIER_DATE });
+    await lockPeriod();
+
+    const response = await admin.post(`/journal/${draft.id}/post`);
+
+    expect(response.body.error.fieldErrors.date).toContain('31 March 2026');
+});
+
 describe.each(Object.entries(REQUEST_PREPARERS))('%s', (_, prepareRequest) => {
     const postAfterLocking = async (date) => {
         const [path, body] = await prepareRequest(date);
-        await readBody(
-            admin.patch(`/organizations/${admin.organization.id}`, { lockDate: LOCK_DATE }),
-        );
+        await lockPeriod();
         return admin.post(path, body);
     };
 

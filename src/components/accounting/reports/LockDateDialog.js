@@ -1,5 +1,5 @@
 import RecordFormDialog from '../../records/RecordFormDialog';
-import DateInputField from '../../ui/DateInputField';
+import LockDateFields from './LockDateFields';
 
 const EMPTY_VALUES = { lockDate: null };
 
@@ -12,13 +12,7 @@ const LockDateDialog = (props) => (
         emptyValues={EMPTY_VALUES}
         {...props}
     >
-        <DateInputField
-            name="lockDate"
-            label="Lock date"
-            placeholder="Not locked"
-            hint="Move it back or clear it to reopen a period."
-            isClearable
-        />
+        <LockDateFields />
     </RecordFormDialog>
 );
 

@@ -5,7 +5,8 @@ import SelectInputField from '../../ui/SelectInputField';
 import { useSystemAccountTitle } from '../accounts/useSystemAccountTitle';
 import SettlementFormDialog from './SettlementFormDialog';
 
-const METHOD_OPTIONS = ['Bank transfer', 'Cash', 'Cheque', 'Card', 'Mobile wallet', 'Other'].map(
+// The first method is the default, and matches the default deposit account.
+const METHOD_OPTIONS = ['Cash', 'Bank transfer', 'Cheque', 'Card', 'Mobile wallet', 'Other'].map(
     (method) => ({ value: method, label: method }),
 );
 const CASH_ACCOUNTS = { isCash: true, archived: false };
