@@ -26,7 +26,7 @@ export const membershipResource = defineResource({
         employeeId: filterById('employeeId'),
     },
     searchFields: ['email', 'userName'],
-    sortFields: { email: 'text' },
-    defaultSort: 'email',
+    sortFields: { email: 'text', userName: 'text' },
+    defaultSort: 'userName',
     getTitle: (membership) => membership.userName ?? membership.email,
 });

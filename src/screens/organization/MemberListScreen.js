@@ -21,7 +21,7 @@ const MemberListScreen = () => {
         {
             title: 'Member',
             flex: 2,
-            sortField: 'email',
+            sortField: 'userName',
             renderCell: (member) => (
                 <NameCell name={getTitle(member)} subtitle={member.userName && member.email} />
             ),

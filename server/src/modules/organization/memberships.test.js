@@ -22,6 +22,16 @@ const inviteMember = (email) => readBody(admin.post('/memberships', { email, rol
 const changeRole = (caller, member, role) =>
     caller.patch(`/memberships/${member.membership.id}`, { role });
 
+test('the list is paginated by userName, with invitations first', async () => {
+    await createTestMember(admin, { role: 'sales', name: 'Arif Hasan' });
+    await inviteMember(generateEmail());
+    const { nextCursor } = await readBody(admin.get('/memberships', { limit: 1 }));
+
+    const { items } = await readBody(admin.get('/memberships', { cursor: nextCursor }));
+
+    expect(items).toMatchObject([{ userName: 'Arif Hasan' }, { userName: 'Nadia Rahman' }]);
+});
+
 describe('invitations', () => {
     test('a user who signs up later sees an invitation sent in another letter case', async () => {
         const email = generateEmail();
