@@ -1,4 +1,5 @@
 // Any field's name and value in the user's words, for views that span resources.
+import { RECURRENCE_LABELS } from '@firmstead/domain/accounting/obligations';
 import { formatAmount } from '@firmstead/domain/money';
 import { formatPhone } from '@firmstead/domain/phones';
 import { convertToPlainText } from '@firmstead/domain/rich-text/parseRichText';
@@ -18,6 +19,7 @@ const FIELD_LABELS = {
     importedCount: 'Records',
     isCash: 'Cash or bank account',
     qty: 'Quantity',
+    recurrence: 'Repeats',
     siteLat: 'Site latitude',
     siteLng: 'Site longitude',
     siteRadiusM: 'Site radius in metres',
@@ -43,7 +45,6 @@ const ENUM_FIELDS = [
     'industry',
     'kind',
     'onSite',
-    'recurrence',
     'sourceType',
     'stage',
     'status',
@@ -58,6 +59,7 @@ const FIELD_FORMATTERS = {
     fiscalStartMonth: (month) => formatDate(`2024-${String(month).padStart(2, '0')}-01`, 'MMMM'),
     fiscalYear: String,
     phone: formatPhone,
+    recurrence: (recurrence) => RECURRENCE_LABELS[recurrence],
     role: (role) => ROLE_LABELS[role],
     scores: (scores) =>
         Object.entries(scores)

@@ -48,10 +48,10 @@ const buildSettlement = (invoice, { dayOffset, balancePercent }) => ({
 });
 
 /** Builds an action on one of the records that match `query`. Without a match it sends nothing. */
-const buildRecordAction = (path, query, sendRequest) => async (firm, input) => {
-    const { items } = await readBody(firm.client.get(path, { ...query, sort: 'createdAt' }));
+const buildRecordAction = (path, query, sendRequest) => async (fixture, input) => {
+    const { items } = await readBody(fixture.client.get(path, { ...query, sort: 'createdAt' }));
     const record = items[input.index % items.length];
-    return record && sendRequest({ ...firm, record, recordPath: `${path}/${record.id}` }, input);
+    return record && sendRequest({ ...fixture, record, recordPath: `${path}/${record.id}` }, input);
 };
 
 const buildCommandAction = (path, verb) =>
@@ -60,8 +60,8 @@ const buildCommandAction = (path, verb) =>
     );
 
 const buildEditAction = (path, buildBody) =>
-    buildRecordAction(path, DRAFT, (firm, input) =>
-        firm.client.patch(firm.recordPath, buildBody(firm, input)),
+    buildRecordAction(path, DRAFT, (fixture, input) =>
+        fixture.client.patch(fixture.recordPath, buildBody(fixture, input)),
     );
 
 const buildDeleteAction = (path) =>
@@ -80,12 +80,13 @@ const buildSettlementAction = (path, fields) =>
     );
 
 export const ACCOUNTING_ACTIONS = {
-    draftEntry: (firm, input) => firm.client.post('/journal', buildEntry(firm, input)),
+    draftEntry: (fixture, input) => fixture.client.post('/journal', buildEntry(fixture, input)),
     editEntry: buildEditAction('/journal', buildEntry),
     deleteEntry: buildDeleteAction('/journal'),
     postEntry: buildCommandAction('/journal', 'post'),
     reverseEntry: buildReversalAction('/journal', { status: 'posted' }, 'reverse'),
-    draftInvoice: (firm, input) => firm.client.post('/invoices', buildInvoice(firm, input)),
+    draftInvoice: (fixture, input) =>
+        fixture.client.post('/invoices', buildInvoice(fixture, input)),
     editInvoice: buildEditAction('/invoices', buildInvoice),
     deleteInvoice: buildDeleteAction('/invoices'),
     issueInvoice: buildCommandAction('/invoices', 'issue'),
@@ -145,10 +146,10 @@ export const actionArbitrary = fc.record({
 
 /** Returns `runAction(action)`, which resolves to the response, or to undefined if none was sent. */
 export const createActionRunner = async (client) => {
-    const firm = {
+    const fixture = {
         client,
         accountIds: await getAccountIds(client),
         customers: [await createCustomer(client), await createCustomer(client)],
     };
-    return (action) => ACCOUNTING_ACTIONS[action.name](firm, action);
+    return (action) => ACCOUNTING_ACTIONS[action.name](fixture, action);
 };

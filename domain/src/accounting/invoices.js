@@ -157,7 +157,8 @@ export const invoiceResource = defineResource({
     },
     searchFields: ['number', 'customerName'],
     sortFields: { dueDate: 'date', total: 'number' },
-    getTitle: (invoice) => invoice.number ?? `Draft for ${invoice.customerName ?? 'a customer'}`,
+    getTitle: ({ number, customerName }) =>
+        number ?? (customerName ? `Draft for ${customerName}` : 'Draft'),
     deriveFields: (invoice, { findRecord, today }) => ({
         dueDate: invoice.dueDate ?? getDefaultDueDate(invoice.issueDate ?? today),
         ...calculateInvoiceTotals(invoice),

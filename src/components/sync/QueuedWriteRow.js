@@ -14,6 +14,7 @@ import StatusIndicator from '../ui/StatusIndicator';
 import { useWriteActions } from './useWriteActions';
 
 const VERBS_BY_METHOD = { POST: 'Add', PATCH: 'Edit', DELETE: 'Delete' };
+const INTERNAL_FIELDS = ['id', 'ownerResource'];
 
 const describeWrite = ({ method, resourceName, title }) => {
     const action = `${VERBS_BY_METHOD[method]} ${getResource(resourceName).label.toLowerCase()}`;
@@ -22,17 +23,25 @@ const describeWrite = ({ method, resourceName, title }) => {
 
 const listEnteredFields = ({ method, body = {} }) =>
     Object.entries(body).filter(
-        ([name, value]) => name !== 'id' && (method === 'PATCH' || isValueSet(value)),
+        ([name, value]) =>
+            !INTERNAL_FIELDS.includes(name) && (method === 'PATCH' || isValueSet(value)),
     );
 
+const getOrganizationName = (memberships, orgId) =>
+    memberships?.find(({ organization }) => organization.id === orgId)?.organization.name ??
+    'another firm';
+
 const QueuedWriteRow = ({ write }) => {
-    const { organization, timeZone, today } = useSession();
+    const { memberships, organization, timeZone, today } = useSession();
     const formatValue = useFieldFormatter();
     const description = describeWrite(write);
     const actions = useWriteActions(write, description);
 
     const timeText = formatPastInstant(write.createdAt, { timeZone, today });
-    const originText = write.orgId === organization?.id ? '' : ' in another firm';
+    const originText =
+        write.orgId === organization?.id
+            ? ''
+            : ` in ${getOrganizationName(memberships, write.orgId)}`;
     return (
         <View style={styles.row}>
             <View style={styles.body}>

@@ -137,6 +137,17 @@ describe('write queue', () => {
         expect(await screen.findByText('Edit customer: Jamuna')).toBeOnTheScreen();
     });
 
+    test('with no organization open, the sync list names a write’s organization', async () => {
+        await queueRename('Jamuna');
+        device.link.reconnect();
+        rejectNextPatch(422);
+        await screen.findByRole('button', { name: 'Review' });
+
+        await pressButtons('Settings', 'Switch firm', 'Review');
+
+        expect(await screen.findByText(/made .* in Meghna Builders$/)).toBeOnTheScreen();
+    });
+
     test('Discard removes a pending write', async () => {
         await queueRename('Jamuna');
 
