@@ -6,11 +6,18 @@ import SyncBadge from '../sync/SyncBadge';
 import AppText from '../ui/AppText';
 import StatusIndicator from '../ui/StatusIndicator';
 
+// A longer title uses the smaller variant, so that it does not fill a phone's screen.
+const MAX_DISPLAY_TITLE_LENGTH = 40;
+
 const RecordHeader = ({ record, title, status, actions, children }) => (
     <View style={styles.header}>
         <View style={styles.body}>
             <View style={[styles.line, styles.titleLine]}>
-                <AppText variant="display" role="heading" style={styles.title}>
+                <AppText
+                    variant={title?.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+                    role="heading"
+                    style={styles.title}
+                >
                     {title}
                 </AppText>
                 {status && <StatusIndicator {...status} />}

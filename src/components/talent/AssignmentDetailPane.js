@@ -29,6 +29,7 @@ const AssignmentDetailPane = ({ record: assignment, loadState, onClose }) => {
             resourceName="assignments"
             record={assignment}
             loadState={loadState}
+            title={assignment.courseTitle}
             subtitle={describeAssignmentDate(assignment, session)}
             status={getAssignmentStatus(assignment, session.today)}
             onEdit={canEdit && (() => openRecordForm('assignments', { record: assignment }))}

@@ -7,6 +7,8 @@ import AppText from './AppText';
 
 const MAX_COMPACT_VALUE_LENGTH = 12;
 const COLUMN_PADDING = 22;
+// A wider label wraps, so that it does not widen every column.
+const MAX_LABEL_WIDTH = 150;
 
 // Inter's characters average at most this share of the font size.
 const estimateTextWidth = (text, variant) => text.length * textStyles[variant].fontSize * 0.58;
@@ -18,7 +20,7 @@ const MetricPanel = ({ metrics, minColumnWidth = 0 }) => {
     );
     const valueVariant = isCompact && hasLongValue ? 'title' : 'metric';
     const textWidths = metrics.flatMap(({ label, value }) => [
-        estimateTextWidth(label, 'secondary'),
+        Math.min(estimateTextWidth(label, 'secondary'), MAX_LABEL_WIDTH),
         estimateTextWidth(String(value), valueVariant),
     ]);
     const flexBasis = Math.max(minColumnWidth, Math.max(...textWidths) + COLUMN_PADDING);
@@ -37,7 +39,7 @@ const MetricPanel = ({ metrics, minColumnWidth = 0 }) => {
                         pressed && onPress && styles.pressed,
                     ]}
                 >
-                    <AppText variant="secondary" numberOfLines={1}>
+                    <AppText variant="secondary" numberOfLines={2}>
                         {label}
                     </AppText>
                     <AppText
