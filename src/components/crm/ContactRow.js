@@ -14,7 +14,7 @@ const ContactRow = ({ record: contact }) => {
             leading={!isCompact && <InitialsAvatar name={name} />}
             title={name}
             subtitle={[phone && formatPhone(phone), email].filter(Boolean).join('\n')}
-            trailing={<SyncBadge record={contact} />}
+            badge={<SyncBadge record={contact} />}
         >
             <ContactButtons person={contact} />
             <RecordMenu resourceName="contacts" record={contact} />

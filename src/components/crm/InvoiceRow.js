@@ -22,7 +22,7 @@ const InvoiceRow = ({ record: invoice, onPress }) => {
             subtitle={joinDetails(dateTexts)}
             value={formatAmount(invoice.total)}
             status={getInvoiceStatus(invoice, today)}
-            trailing={<SyncBadge record={invoice} />}
+            badge={<SyncBadge record={invoice} />}
             onPress={onPress ?? getRecordLink('invoices', invoice.id)}
         />
     );

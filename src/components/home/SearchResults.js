@@ -20,7 +20,7 @@ const MatchRow = memo(({ resourceName, record, getRowProps }) => {
     return (
         <ListRow
             {...getRowProps(record, today)}
-            trailing={<SyncBadge record={record} />}
+            badge={<SyncBadge record={record} />}
             onPress={getRecordLink(resourceName, record.id)}
         />
     );

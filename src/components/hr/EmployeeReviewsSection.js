@@ -19,7 +19,7 @@ const EmployeeReviewsSection = ({ query, emptyHint, onSelect }) => {
                         title={review.cycleName}
                         value={formatAverageScore(review)}
                         status={getReviewStatus(review)}
-                        trailing={<SyncBadge record={review} />}
+                        badge={<SyncBadge record={review} />}
                         onPress={() => onSelect(review)}
                     />
                 ))}

@@ -17,7 +17,7 @@ const AdjustmentRow = ({ adjustment }) => {
             title={reason}
             subtitle={typeName}
             value={`${days > 0 ? '+' : ''}${formatDayCount(days)}`}
-            trailing={<SyncBadge record={adjustment} />}
+            badge={<SyncBadge record={adjustment} />}
         >
             <OverflowMenu label={`Actions for ${reason}`} items={[historyItem, deleteItem]} />
         </ActionRow>

@@ -57,7 +57,7 @@ const LeaveOverview = ({ employeeId, isEditable, onSelect }) => {
                         subtitle={request.typeName}
                         value={formatDayCount(getLeaveDates(request, leaveData.calendar).length)}
                         status={getLeaveStatus(request)}
-                        trailing={<SyncBadge record={request} />}
+                        badge={<SyncBadge record={request} />}
                         onPress={() => onSelect(request)}
                     />
                 ))}

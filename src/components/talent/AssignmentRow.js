@@ -15,7 +15,7 @@ const AssignmentRow = ({ title, assignment, onComplete }) => {
             title={title}
             subtitle={describeAssignmentDate(assignment, session)}
             status={getAssignmentStatus(assignment, session.today)}
-            trailing={<SyncBadge record={assignment} />}
+            badge={<SyncBadge record={assignment} />}
             onPress={getRecordLink('assignments', assignment.id)}
         >
             {onComplete && !assignment.completedAt && (

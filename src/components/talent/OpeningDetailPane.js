@@ -61,7 +61,7 @@ const OpeningDetailPane = ({ record: opening, onClose }) => {
             title={candidate.name}
             subtitle={candidate.rating && formatCount(candidate.rating, 'star')}
             status={getCandidateStatus(candidate)}
-            trailing={<SyncBadge record={candidate} />}
+            badge={<SyncBadge record={candidate} />}
             onPress={getRecordLink('candidates', candidate.id)}
         />
     );

@@ -1,4 +1,5 @@
-// One row: `icon` or `leading`, `title` over `subtitle`, `value` over `status`, then `trailing`.
+// One row: `icon` or `leading`, `title` over `subtitle`, `value` over `status` over `badge`, then
+// `trailing`.
 import { StyleSheet, View } from 'react-native';
 
 import { colors, toneColors } from '../../theme/tokens';
@@ -14,6 +15,7 @@ const ListRow = ({
     subtitle,
     value,
     status,
+    badge,
     trailing,
     isDestructive,
     hasChevron = true,
@@ -30,7 +32,7 @@ const ListRow = ({
             </AppText>
             {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
         </View>
-        {(value !== undefined || status) && (
+        {value !== undefined || status ? (
             <View style={styles.summary}>
                 {value !== undefined && (
                     <AppText isNumeric style={styles.value}>
@@ -38,7 +40,10 @@ const ListRow = ({
                     </AppText>
                 )}
                 {status && <StatusIndicator {...status} />}
+                {badge}
             </View>
+        ) : (
+            badge
         )}
         {trailing}
         {hasChevron && containerProps.onPress && (
