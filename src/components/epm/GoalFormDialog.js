@@ -50,7 +50,7 @@ const MeasureFields = () => {
                     onChange={setDirection}
                 />
             </FieldLayout>
-            <FieldRow minFieldWidth={100}>
+            <FieldRow>
                 {direction === 'decrease' && (
                     <NumberInputField name="baseline" label="Starting value" isSigned />
                 )}

@@ -6,6 +6,9 @@ import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { formatNumber, formatShortAmount } from '../../utils/numberFormat';
 import MetricPanel from '../ui/MetricPanel';
 
+// Four tiles with a longer value do not fit on one line, and would wrap as three and one.
+const MAX_SINGLE_LINE_VALUE_LENGTH = 17;
+
 const TILES = [
     {
         field: 'cashBalance',
@@ -39,9 +42,16 @@ const TILES = [
     },
 ];
 
+const getMinTileWidth = (metrics, { isMedium, isExpanded }) => {
+    if (isExpanded && metrics.some(({ value }) => value.length > MAX_SINGLE_LINE_VALUE_LENGTH)) {
+        return 320;
+    }
+    return isMedium ? 260 : 150;
+};
+
 const KpiPanel = ({ figures }) => {
     const { currency } = useSession().organization;
-    const { isMedium } = useWindowSizeClass();
+    const windowSize = useWindowSizeClass();
     const { openRoute } = useRecordNavigation();
 
     const metrics = TILES.filter(({ field }) => field in figures).map(
@@ -56,7 +66,7 @@ const KpiPanel = ({ figures }) => {
     );
     return (
         metrics.length > 0 && (
-            <MetricPanel metrics={metrics} minColumnWidth={isMedium ? 260 : 150} />
+            <MetricPanel metrics={metrics} minColumnWidth={getMinTileWidth(metrics, windowSize)} />
         )
     );
 };
