@@ -24,13 +24,18 @@ const FIRST_STEP_DISPLAYS = {
 const WaitingRow = ({ item }) => {
     const session = useSession();
     const { openRoute } = useRecordNavigation();
-    const { title, icon, getSubtitle } = WAITING_ITEM_DISPLAYS[item.name];
+    const { title, icon, getSubtitle, opensSingleRecord } = WAITING_ITEM_DISPLAYS[item.name];
     const { resourceName, routeName, view, query, excludedIds, firstRecord } = item;
 
     // A pending write may have taken the server's first record out of the list.
     const isFirstRecordChanged = useStoredRecord(resourceName, firstRecord?.id)?.syncStatus;
-    const hasSubtitle = item.amountField || (firstRecord && !isFirstRecordChanged);
+    const hasFirstRecord = firstRecord && !isFirstRecordChanged;
+    const hasSubtitle = item.amountField || hasFirstRecord;
     const label = excludedIds.length > 0 ? 'Your own wait for another manager' : item.subsetLabel;
+    const routeParams =
+        opensSingleRecord && hasFirstRecord && item.count === 1
+            ? { selectedId: firstRecord.id, isPushed: true }
+            : { view, subset: { query, excludedIds, label } };
 
     return (
         <ListRow
@@ -38,7 +43,7 @@ const WaitingRow = ({ item }) => {
             title={title}
             subtitle={hasSubtitle && getSubtitle(item, session)}
             trailing={<CountBadge count={item.count} />}
-            onPress={() => openRoute(routeName, { view, subset: { query, excludedIds, label } })}
+            onPress={() => openRoute(routeName, routeParams)}
         />
     );
 };

@@ -1,4 +1,5 @@
 // Each waiting item's row on Home. `getSubtitle` receives the item and the session.
+// With `opensSingleRecord`, a count of 1 opens that record instead of the list.
 import { countDaysBetween } from '@firmstead/domain/dates';
 import { formatAmount } from '@firmstead/domain/money';
 import { getLocalDate } from '@firmstead/domain/timeZones';
@@ -23,6 +24,7 @@ export const WAITING_ITEM_DISPLAYS = {
         title: 'Acknowledge your review',
         icon: 'star-outline',
         getSubtitle: ({ firstRecord }) => firstRecord.cycleName,
+        opensSingleRecord: true,
     },
     ownTrainingDue: {
         title: 'Finish your training',

@@ -4,6 +4,7 @@ import {
     isClockOutMissed,
     sumWorkedMinutes,
 } from '@firmstead/domain/hr/shifts';
+import { hasSite } from '@firmstead/domain/hr/siteCheck';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useSession } from '../../hooks/useSession';
 import { formatPastInstant, formatShortDate } from '../../utils/dateFormat';
@@ -41,6 +42,8 @@ const TodaySection = ({ employeeId, onOpenHistory }) => {
     const recent = useRecentShifts(employeeId);
     const { shift, title, subtitle } = describeToday(recent, session);
     const missedShift = recent.shifts.find((candidate) => isClockOutMissed(candidate, recent.now));
+    // Without a site, `onSite` is always unknown, which tells the employee nothing.
+    const hasStatus = shift && !shift.syncStatus && hasSite(session.organization);
 
     return (
         <ListSection
@@ -57,8 +60,8 @@ const TodaySection = ({ employeeId, onOpenHistory }) => {
                     icon="clock-outline"
                     title={title}
                     subtitle={subtitle}
-                    status={shift && !shift.syncStatus && getShiftsStatus([shift], recent.now)}
-                    trailing={shift && <SyncBadge record={shift} />}
+                    status={hasStatus && getShiftsStatus([shift], recent.now)}
+                    badge={shift && <SyncBadge record={shift} />}
                 />
             </LoadBoundary>
         </ListSection>

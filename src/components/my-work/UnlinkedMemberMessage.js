@@ -28,6 +28,8 @@ const UnlinkedMemberMessage = () => {
             <EmptyListMessage
                 icon="account-question-outline"
                 message={`You aren’t linked to an employee record yet. Ask an admin of ${organization.name} to link you under Members.`}
+                actionLabel="Check again"
+                onAction={resumeSync}
             />
         );
     }

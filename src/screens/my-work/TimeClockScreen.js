@@ -1,4 +1,6 @@
 // The member's own clock-in and clock-out, over their attendance history.
+import { StyleSheet, View } from 'react-native';
+
 import AttendanceHistory from '../../components/hr/AttendanceHistory';
 import LinkedEmployeeBoundary from '../../components/my-work/LinkedEmployeeBoundary';
 import TimeClockFooter from '../../components/my-work/TimeClockFooter';
@@ -20,15 +22,21 @@ const TimeClockScreen = () => (
     <LinkedEmployeeBoundary title={TITLE}>
         {(employeeId) => (
             <ScreenLayout title={TITLE}>
-                <RecordLoader
-                    resourceName="employees"
-                    id={employeeId}
-                    DetailPane={AttendancePane}
-                />
+                <View style={styles.content}>
+                    <RecordLoader
+                        resourceName="employees"
+                        id={employeeId}
+                        DetailPane={AttendancePane}
+                    />
+                </View>
                 <TimeClockFooter employeeId={employeeId} />
             </ScreenLayout>
         )}
     </LinkedEmployeeBoundary>
 );
+
+const styles = StyleSheet.create({
+    content: { flex: 1 },
+});
 
 export default TimeClockScreen;

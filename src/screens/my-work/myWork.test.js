@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestMember } from '../../../test/support/clients';
+import { createTestEmployee, createTestMember } from '../../../test/support/clients';
 import {
     createHrFixture,
     createPendingLeave,
@@ -170,12 +170,43 @@ test('an employee acknowledges their submitted review', async () => {
     expect(await listItems(fixture.admin, '/reviews')).toMatchObject([{ status: 'acknowledged' }]);
 });
 
+test('Home opens the only unacknowledged review directly', async () => {
+    await createReview(fixture, { status: 'submitted' });
+    await launchApp(fixture.member);
+
+    await pressButtons('Acknowledge your review');
+
+    expect(await screen.findByText(/Acknowledging confirms/)).toBeOnTheScreen();
+});
+
+test('a clock-in has no on-site status in an organization without a site', async () => {
+    await launchApp((await createHrFixture(api)).member);
+
+    await pressButtons('Clock in');
+
+    await screen.findByText('Clocked in');
+    expect(await screen.findByText(/^Clocked in at/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Status: Unknown')).not.toBeOnTheScreen();
+});
+
 test('a member without an employee is told to ask an admin', async () => {
     await launchApp(await createTestMember(fixture.admin, { role: 'sales' }));
 
     await pressButtons('Time clock');
 
     expect(await screen.findByText(/Ask an admin of Meghna Builders/)).toBeOnTheScreen();
+});
+
+test('Check again opens the time clock after an admin links the member', async () => {
+    const member = await createTestMember(fixture.admin, { role: 'sales' });
+    const employee = await createTestEmployee(fixture.admin);
+    await launchApp(member);
+    await pressButtons('Time clock');
+    await fixture.admin.patch(`/memberships/${member.membership.id}`, { employeeId: employee.id });
+
+    await pressButtons('Check again');
+
+    expect(await screen.findByRole('button', { name: 'Clock in' })).toBeOnTheScreen();
 });
 
 test('an admin who adds themselves can clock in', async () => {
