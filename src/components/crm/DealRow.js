@@ -14,7 +14,7 @@ const DealRow = ({ record: deal }) => {
     const { getRecordLink } = useRecordNavigation();
     const stageDate = getLocalDate(deal.stageChangedAt, session.timeZone);
     const dateTexts = [
-        isDealOpen(deal) && formatShortDate(stageDate, session.today),
+        isDealOpen(deal) && `Since ${formatShortDate(stageDate, session.today)}`,
         describeDealDate(deal, session),
     ];
     return (
@@ -24,7 +24,7 @@ const DealRow = ({ record: deal }) => {
             subtitle={joinDetails(dateTexts)}
             value={formatAmount(deal.value)}
             status={getDealStatus(deal)}
-            trailing={<SyncBadge record={deal} />}
+            badge={<SyncBadge record={deal} />}
             onPress={getRecordLink('deals', deal.id)}
         />
     );

@@ -109,7 +109,7 @@ const LeaveRequestDetailPane = ({ record: request, loadState }) => {
             }
         >
             {request.rejectionReason && (
-                <Banner title="Why it was rejected" message={request.rejectionReason} />
+                <Banner title="Why it was rejected:" message={request.rejectionReason} />
             )}
             <LeaveRequestMetrics request={request} />
             <ListSection>

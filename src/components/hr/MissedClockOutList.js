@@ -24,7 +24,7 @@ const MissedClockOutList = ({ search }) => {
     });
     const emptyText = search
         ? 'Nothing matches. Try another search.'
-        : `No shift has been open for ${MISSED_CLOCK_OUT_HOURS} hours or more.`;
+        : `Nothing to correct. A shift appears here after ${MISSED_CLOCK_OUT_HOURS} hours without a clock-out.`;
 
     return (
         <RecordTable

@@ -12,7 +12,7 @@ import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 
 const buildViews = (today) => [
-    { value: 'pending', label: 'Pending', query: { status: ['pending'] } },
+    { value: 'pending', label: 'Requested', query: { status: ['pending'] } },
     { value: 'upcoming', label: 'Upcoming', query: { status: ['approved'], from: today } },
     {
         value: 'history',

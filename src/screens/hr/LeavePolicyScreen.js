@@ -36,7 +36,7 @@ const WorkWeekSection = () => {
         >
             <ListRow
                 title={weekdays.map((weekday) => formatWeekday(weekday, 'EEE')).join(', ')}
-                trailing={<SyncBadge record={organization} />}
+                badge={<SyncBadge record={organization} />}
             />
         </ListSection>
     );
@@ -56,7 +56,7 @@ const PolicySection = ({ resourceName, title, addLabel, emptyHint, records, getV
                     key={record.id}
                     title={record.name}
                     value={getValue(record)}
-                    trailing={<SyncBadge record={record} />}
+                    badge={<SyncBadge record={record} />}
                     onPress={canEdit && (() => openRecordForm(resourceName, { record }))}
                 >
                     <RecordMenu resourceName={resourceName} record={record} />

@@ -7,6 +7,7 @@ import { buildTimesheetTable } from '@firmstead/domain/hr/timesheet';
 import { sumField } from '@firmstead/domain/objects';
 import { formatCount } from '@firmstead/domain/text';
 import { formatDateRange, formatDayCount, formatHourTotal } from '../../components/hr/hrFormat';
+import { MISSED_CLOCK_OUT_STATUS } from '../../components/hr/statuses';
 import NameCell from '../../components/records/NameCell';
 import RecordTable from '../../components/records/RecordTable';
 import Banner from '../../components/ui/Banner';
@@ -19,6 +20,7 @@ import ScreenLayout from '../../components/ui/ScreenLayout';
 import ToolbarAction from '../../components/ui/ToolbarAction';
 import { useComputedResponse } from '../../hooks/useComputedResponse';
 import { useFileExport } from '../../hooks/useFileExport';
+import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
@@ -41,10 +43,11 @@ const COLUMNS = [
     buildNumberColumn('Hours', (row) => formatHourTotal(row.workedMinutes)),
 ];
 
-const getRowProps = ({ name, presentDays, leaveDays, workedMinutes }) => ({
+const getRowProps = ({ name, presentDays, leaveDays, workedMinutes, missedClockOutCount }) => ({
     title: name,
     subtitle: `${formatDayCount(presentDays)} present · ${leaveDays} on leave`,
     value: formatHourTotal(workedMinutes),
+    status: missedClockOutCount > 0 && MISSED_CLOCK_OUT_STATUS,
 });
 
 const getMonthPeriod = (date) => ({ from: getMonthStart(date), to: getMonthEnd(date) });
@@ -52,7 +55,8 @@ const getMonthPeriod = (date) => ({ from: getMonthStart(date), to: getMonthEnd(d
 const TimesheetScreen = () => {
     const { today } = useSession();
     const { isCompact } = useWindowSizeClass();
-    const { openRoute } = useRecordNavigation();
+    const { openRoute, openRecordForm } = useRecordNavigation();
+    const canAddEmployee = usePermission('employees.create');
     const { shareCsv } = useFileExport();
     const [period, setPeriod] = useState(getMonthPeriod(today));
     const { data: timesheet, ...loadState } = useComputedResponse('/timesheet', period);
@@ -131,7 +135,11 @@ const TimesheetScreen = () => {
                     isNarrow={isCompact}
                     onSelect={({ id }) => openRoute('Employees', { selectedId: id })}
                     emptyMessage={
-                        <EmptyListMessage message="Nobody was employed in this period." />
+                        <EmptyListMessage
+                            message="Nobody was employed in this period."
+                            actionLabel="Add employee"
+                            onAction={canAddEmployee && (() => openRecordForm('employees'))}
+                        />
                     }
                 />
             </ListPane>
