@@ -10,7 +10,7 @@ import VirtualList from '../ui/VirtualList';
 
 // Memoized, so that a keystroke in the search box renders only the rows that it changes.
 const RecordRow = memo(({ record, columns, getRowProps, isNarrow, isSelected, onSelect }) => {
-    const badge = <SyncBadge record={record} />;
+    const badge = record.syncStatus && <SyncBadge record={record} />;
     const pressProps = { isSelected, onPress: onSelect && (() => onSelect(record)) };
     return isNarrow ? (
         <ListRow hasChevron={false} badge={badge} {...getRowProps(record)} {...pressProps} />
