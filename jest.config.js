@@ -35,7 +35,15 @@ const REACT_NATIVE_PACKAGES = [
     'victory',
 ];
 
+// Parts of those packages that are already plain CommonJS.
+const COMMONJS_PATTERNS = [
+    '/@testing-library/',
+    '/react-native-paper/lib/commonjs/',
+    '/victory-[a-z-]+/lib(-vendor)?/',
+];
+
 const buildIgnorePatterns = (packageNames) => [
+    ...COMMONJS_PATTERNS,
     `node_modules/(?!(.*/)?(${packageNames.join('|')}))`,
 ];
 
@@ -65,7 +73,10 @@ const buildAppProject = (platform, testMatch) => ({
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     transform: {
-        '^.+\\.(js|ts|tsx)$': ['babel-jest', { plugins: BABEL_PLUGINS }],
+        '^.+\\.(js|ts|tsx)$': [
+            '<rootDir>/test/support/appTransformer.js',
+            { plugins: BABEL_PLUGINS },
+        ],
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
     },
     transformIgnorePatterns: buildIgnorePatterns([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
