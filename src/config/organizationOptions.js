@@ -5,7 +5,7 @@ import currencyCodes from 'currency-codes';
 import { INDUSTRY_LABELS } from '@firmstead/domain/organization/industries';
 import { COUNTRY_CODES } from '@firmstead/domain/organization/organizations';
 import { listTimeZoneNames } from '@firmstead/domain/timeZones';
-import { formatDate } from '../utils/dateFormat';
+import { formatDate } from '../utils/dateDisplay';
 import { convertLabelsToOptions } from '../utils/options';
 
 export const INDUSTRY_OPTIONS = convertLabelsToOptions(INDUSTRY_LABELS);

@@ -6,7 +6,7 @@ import { convertToPlainText } from '@firmstead/domain/rich-text/parseRichText';
 import { convertToSentenceCase } from '@firmstead/domain/text';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { ROLE_LABELS } from '../config/roles';
-import { formatDate, formatTime } from './dateFormat';
+import { formatDate, formatTime } from './dateDisplay';
 import { formatNumber } from './numberFormat';
 
 const FIELD_LABELS = {

@@ -9,7 +9,7 @@ import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import { joinDetails } from '../../utils/textFormat';
 import RecordListDetailLayout from '../records/RecordListDetailLayout';
 import Banner from '../ui/Banner';

@@ -6,7 +6,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useCompleteRecordList } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import RecordDetailLayout from '../records/RecordDetailLayout';
 import RecordLinkRow from '../records/RecordLinkRow';
 import FooterBar from '../ui/FooterBar';

@@ -3,7 +3,7 @@ import { formatAmount } from '@firmstead/domain/money';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatListDate } from '../../utils/dateDisplay';
 import { joinDetails } from '../../utils/textFormat';
 import SyncBadge from '../sync/SyncBadge';
 import ListRow from '../ui/ListRow';
@@ -14,7 +14,7 @@ const DealRow = ({ record: deal }) => {
     const { getRecordLink } = useRecordNavigation();
     const stageDate = getLocalDate(deal.stageChangedAt, session.timeZone);
     const dateTexts = [
-        isDealOpen(deal) && `Since ${formatShortDate(stageDate, session.today)}`,
+        isDealOpen(deal) && `Since ${formatListDate(stageDate, session.today)}`,
         describeDealDate(deal, session),
     ];
     return (

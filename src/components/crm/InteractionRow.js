@@ -4,7 +4,7 @@ import { INTERACTION_TYPE_LABELS } from '@firmstead/domain/crm/interactions';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
-import { formatShortDate, formatTime } from '../../utils/dateFormat';
+import { formatListDate, formatTime } from '../../utils/dateDisplay';
 import { joinDetails } from '../../utils/textFormat';
 import RecordMenu from '../records/RecordMenu';
 import RichText from '../rich-text/RichText';
@@ -23,7 +23,7 @@ const ICONS_BY_TYPE = {
 const InteractionRow = ({ record: interaction }) => {
     const { today, timeZone } = useSession();
     const { type, at, summary, userName } = interaction;
-    const timeText = `${formatShortDate(getLocalDate(at, timeZone), today)}, ${formatTime(at, timeZone)}`;
+    const timeText = `${formatListDate(getLocalDate(at, timeZone), today)}, ${formatTime(at, timeZone)}`;
     return (
         <RowContainer style={styles.row}>
             <VectorIcon name={ICONS_BY_TYPE[type]} />

@@ -1,7 +1,7 @@
 import { formatAmount } from '@firmstead/domain/money';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatListDate } from '../../utils/dateDisplay';
 import { joinDetails } from '../../utils/textFormat';
 import { getInvoiceStatus } from '../accounting/statuses';
 import SyncBadge from '../sync/SyncBadge';
@@ -11,9 +11,8 @@ const InvoiceRow = ({ record: invoice, onPress }) => {
     const { today } = useSession();
     const { getRecordLink } = useRecordNavigation();
     const dateTexts = [
-        invoice.number && `Issued ${formatShortDate(invoice.issueDate, today)}`,
-        (!invoice.number || invoice.balance > 0) &&
-            `Due ${formatShortDate(invoice.dueDate, today)}`,
+        invoice.number && `Issued ${formatListDate(invoice.issueDate, today)}`,
+        (!invoice.number || invoice.balance > 0) && `Due ${formatListDate(invoice.dueDate, today)}`,
     ];
     return (
         <ListRow

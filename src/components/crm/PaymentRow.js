@@ -1,7 +1,7 @@
 import { formatAmount } from '@firmstead/domain/money';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatListDate } from '../../utils/dateDisplay';
 import { PAYMENT_TYPE } from '../accounting/settlements/settlementTypes';
 import ListRow from '../ui/ListRow';
 
@@ -12,7 +12,7 @@ const PaymentRow = ({ record: payment }) => {
         <ListRow
             icon={PAYMENT_TYPE.icon}
             title="Payment"
-            subtitle={`${formatShortDate(payment.date, today)}, for ${payment.invoiceNumber}`}
+            subtitle={`${formatListDate(payment.date, today)}, for ${payment.invoiceNumber}`}
             value={formatAmount(payment.amount)}
             status={PAYMENT_TYPE.getStatus(payment)}
             onPress={getRecordLink('payments', payment.id)}

@@ -1,6 +1,6 @@
 // The tabs of a customer's detail pane. `value` names a list of useCustomerLists.
 // `additions` are the records that the footer offers to create, with the main one last.
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import ContactRow from './ContactRow';
 import DealRow from './DealRow';
 import InteractionRow from './InteractionRow';

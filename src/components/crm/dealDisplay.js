@@ -2,7 +2,7 @@
 import { isDealOpen, isDealOverdue } from '@firmstead/domain/crm/deals';
 import { formatAmount } from '@firmstead/domain/money';
 import { getLocalDate } from '@firmstead/domain/timeZones';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatListDate } from '../../utils/dateDisplay';
 
 export const DEAL_STAGE_OPTIONS = [
     { value: 'lead', label: 'Lead', tone: 'neutral' },
@@ -25,11 +25,11 @@ export const getDealRowProps = (deal) => ({
 export const describeDealDate = (deal, { today, timeZone }) => {
     if (!isDealOpen(deal)) {
         const closedDate = getLocalDate(deal.stageChangedAt, timeZone);
-        return `${getDealStatus(deal).label} ${formatShortDate(closedDate, today)}`;
+        return `${getDealStatus(deal).label} ${formatListDate(closedDate, today)}`;
     }
     if (!deal.expectedClose) {
         return 'No close date';
     }
-    const dateText = formatShortDate(deal.expectedClose, today);
+    const dateText = formatListDate(deal.expectedClose, today);
     return isDealOverdue(deal, today) ? `Overdue, ${dateText}` : `Closes ${dateText}`;
 };

@@ -9,7 +9,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useRecordSelection } from '../../hooks/useRecordSelection';
 import { spacing } from '../../theme/tokens';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import { formatNumber } from '../../utils/numberFormat';
 import RecordDetailLayout from '../records/RecordDetailLayout';
 import AppText from '../ui/AppText';

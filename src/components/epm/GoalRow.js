@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatListDate } from '../../utils/dateDisplay';
 import { joinDetails } from '../../utils/textFormat';
 import SyncBadge from '../sync/SyncBadge';
 import AppText from '../ui/AppText';
@@ -17,7 +17,7 @@ const MAX_INDENT_DEPTH = 4;
 const GoalRow = ({ goal, isWide, style, ...containerProps }) => {
     const { today } = useSession();
     const indentStyle = { paddingLeft: Math.min(goal.depth ?? 0, MAX_INDENT_DEPTH) * spacing.lg };
-    const dueText = `Due ${formatShortDate(goal.due, today)}`;
+    const dueText = `Due ${formatListDate(goal.due, today)}`;
     const caption = describeGoalProgress(goal);
     const status = (
         <View style={isWide && styles.wideStatus}>

@@ -5,7 +5,7 @@ import { useCompleteRecordList } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
-import { formatPastInstant } from '../../utils/dateFormat';
+import { formatPastInstant } from '../../utils/dateDisplay';
 import RecordMenu from '../records/RecordMenu';
 import RichText from '../rich-text/RichText';
 import SyncBadge from '../sync/SyncBadge';

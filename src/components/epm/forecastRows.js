@@ -2,7 +2,7 @@
 import { calculateVariance } from '@firmstead/domain/accounting/budgets';
 import { createAmountCell } from '@firmstead/domain/csv';
 import { indexByField } from '@firmstead/domain/objects';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 
 const AMOUNT_TITLES_BY_FIELD = {
     actual: 'Actual',

@@ -8,7 +8,7 @@ import { useModules } from '../../context/ModulesContext';
 import { usePermission } from '../../hooks/usePermission';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import { useGoals } from '../epm/useGoals';
 import TimeClockFooter from '../my-work/TimeClockFooter';
 import TodaySection from '../my-work/TodaySection';

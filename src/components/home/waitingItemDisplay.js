@@ -3,7 +3,7 @@
 import { countDaysBetween } from '@firmstead/domain/dates';
 import { formatAmount } from '@firmstead/domain/money';
 import { getLocalDate } from '@firmstead/domain/timeZones';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatListDate } from '../../utils/dateDisplay';
 
 const formatTotal = ({ amount }, { organization }) =>
     `${organization.currency} ${formatAmount(amount)}`;
@@ -14,7 +14,7 @@ const formatAge = (instant, { timeZone, today }) => {
 };
 
 const describeDeadline = (title, date, { today }) =>
-    date ? `${title}, ${date < today ? 'was due' : 'due'} ${formatShortDate(date, today)}` : title;
+    date ? `${title}, ${date < today ? 'was due' : 'due'} ${formatListDate(date, today)}` : title;
 
 const describeAssignment = ({ firstRecord }, session) =>
     describeDeadline(firstRecord.courseTitle, firstRecord.due, session);
@@ -41,7 +41,7 @@ export const WAITING_ITEM_DISPLAYS = {
         title: 'Missed clock-outs',
         icon: 'clock-alert-outline',
         getSubtitle: ({ firstRecord }, { today }) =>
-            `${firstRecord.employeeName}, ${formatShortDate(firstRecord.date, today)}`,
+            `${firstRecord.employeeName}, ${formatListDate(firstRecord.date, today)}`,
     },
     reviewsToWrite: {
         title: 'Reviews to write',
@@ -53,7 +53,7 @@ export const WAITING_ITEM_DISPLAYS = {
         title: 'New hires without a salary',
         icon: 'account-alert-outline',
         getSubtitle: ({ firstRecord }, { today }) =>
-            `${firstRecord.name}, hired ${formatShortDate(firstRecord.hireDate, today)}`,
+            `${firstRecord.name}, hired ${formatListDate(firstRecord.hireDate, today)}`,
     },
     draftInvoices: {
         title: 'Draft invoices',

@@ -8,7 +8,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useHistoryMenuItem } from '../../hooks/useTransferMenuItems';
-import { formatDate, formatPastInstant } from '../../utils/dateFormat';
+import { formatDate, formatPastInstant } from '../../utils/dateDisplay';
 import DialogLayout from '../ui/DialogLayout';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';

@@ -6,7 +6,7 @@ import { summarizeAttendanceDays } from '@firmstead/domain/hr/attendanceGrid';
 import { sumWorkedMinutes } from '@firmstead/domain/hr/shifts';
 import { useOpenDialog } from '../../context/DialogContext';
 import { useSession } from '../../hooks/useSession';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import DateStepper from '../ui/DateStepper';
 import HintRow from '../ui/HintRow';
 import ListRow from '../ui/ListRow';

@@ -7,7 +7,7 @@ import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { spacing } from '../../theme/tokens';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import NameCell from '../records/NameCell';
 import AppText from '../ui/AppText';
 import FrozenColumnList from '../ui/FrozenColumnList';

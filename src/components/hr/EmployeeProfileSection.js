@@ -3,7 +3,7 @@ import { formatAmount } from '@firmstead/domain/money';
 import { formatPhone } from '@firmstead/domain/phones';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 

@@ -8,7 +8,7 @@ import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useRecordWrites } from '../../hooks/useRecordWrites';
 import { useSession } from '../../hooks/useSession';
 import { showWriteConfirmation } from '../../utils/confirmations';
-import { formatDate, formatPastInstant } from '../../utils/dateFormat';
+import { formatDate, formatPastInstant } from '../../utils/dateDisplay';
 import RecordDetailLayout from '../records/RecordDetailLayout';
 import AppText from '../ui/AppText';
 import Banner from '../ui/Banner';

@@ -3,7 +3,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecordList } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
-import { formatPastInstant } from '../../utils/dateFormat';
+import { formatPastInstant } from '../../utils/dateDisplay';
 import RecordTable from '../records/RecordTable';
 import EmptyListMessage from '../ui/EmptyListMessage';
 import InitialsAvatar from '../ui/InitialsAvatar';

@@ -1,7 +1,7 @@
 import { useDeleteMenuItem } from '../../hooks/useDeleteMenuItem';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import RecordDetailLayout from '../records/RecordDetailLayout';
 import FooterBar from '../ui/FooterBar';
 import ListRow from '../ui/ListRow';

@@ -1,6 +1,6 @@
 // Durations, date ranges and scores as text for the user.
 import { calculateAverageScore, getCycleProgress } from '@firmstead/domain/hr/reviews';
-import { formatDate, formatShortDate, formatTime } from '../../utils/dateFormat';
+import { formatDate, formatListDate, formatTime } from '../../utils/dateDisplay';
 import { formatNumber } from '../../utils/numberFormat';
 
 export const UNKNOWN_COUNT_TEXT = '–';
@@ -33,7 +33,7 @@ export const formatDateRange = ({ start, end }, today) => {
     if (start.slice(0, 4) !== end.slice(0, 4)) {
         return `${formatDate(start)} – ${formatDate(end)}`;
     }
-    const endText = formatShortDate(end, today);
+    const endText = formatListDate(end, today);
     if (start.slice(0, 7) !== end.slice(0, 7)) {
         return `${formatDate(start, 'd MMM')} – ${endText}`;
     }

@@ -1,6 +1,6 @@
 // StatusIndicator's props for HR records.
 import { isClockOutMissed } from '@firmstead/domain/hr/shifts';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatListDate } from '../../utils/dateDisplay';
 
 export const MISSED_CLOCK_OUT_STATUS = { label: 'No clock-out', tone: 'danger' };
 
@@ -31,7 +31,7 @@ export const getEmployeeStatus = ({ status, endDate }, today) => {
         return { label: 'Terminated', tone: 'neutral' };
     }
     return endDate
-        ? { label: `Leaves ${formatShortDate(endDate, today)}`, tone: 'warning' }
+        ? { label: `Leaves ${formatListDate(endDate, today)}`, tone: 'warning' }
         : { label: 'Active', tone: 'success' };
 };
 

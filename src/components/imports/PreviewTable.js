@@ -5,7 +5,7 @@ import { ACCOUNT_TYPE_LABELS } from '@firmstead/domain/accounting/accounts';
 import { formatAmount } from '@firmstead/domain/money';
 import { formatPhone } from '@firmstead/domain/phones';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import RowSeparator from '../ui/RowSeparator';

@@ -1,6 +1,6 @@
 // Shown first when the chosen file has been imported before.
 import { useSession } from '../../hooks/useSession';
-import { formatPastInstant } from '../../utils/dateFormat';
+import { formatPastInstant } from '../../utils/dateDisplay';
 import Banner from '../ui/Banner';
 import { formatRecordCount } from './importFormat';
 import ImportStepLayout from './ImportStepLayout';

@@ -7,7 +7,7 @@ import {
 import { hasSite } from '@firmstead/domain/hr/siteCheck';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useSession } from '../../hooks/useSession';
-import { formatPastInstant, formatShortDate } from '../../utils/dateFormat';
+import { formatListDate,formatPastInstant } from '../../utils/dateDisplay';
 import { formatElapsedTime } from '../hr/hrFormat';
 import { getShiftsStatus } from '../hr/statuses';
 import SyncBadge from '../sync/SyncBadge';
@@ -52,7 +52,7 @@ const TodaySection = ({ employeeId, onOpenHistory }) => {
             onAction={onOpenHistory}
             footnote={
                 missedShift &&
-                `You didn’t clock out on ${formatShortDate(missedShift.date, session.today)}. Those hours count once HR corrects the shift.`
+                `You didn’t clock out on ${formatListDate(missedShift.date, session.today)}. Those hours count once HR corrects the shift.`
             }
         >
             <LoadBoundary loadState={recent}>

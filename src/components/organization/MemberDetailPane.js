@@ -11,7 +11,7 @@ import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useIsOffline } from '../../hooks/useSyncStatus';
 import { showConfirmation } from '../../utils/confirmations';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import RecordDetailLayout from '../records/RecordDetailLayout';
 import Banner from '../ui/Banner';
 import FooterBar from '../ui/FooterBar';

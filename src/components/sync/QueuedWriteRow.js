@@ -5,7 +5,7 @@ import { getResource } from '@firmstead/domain/resources';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
-import { formatPastInstant } from '../../utils/dateFormat';
+import { formatPastInstant } from '../../utils/dateDisplay';
 import { describeRequestError } from '../../utils/errorMessages';
 import { getFieldLabel, isValueSet } from '../../utils/fieldDisplay';
 import ActionButton from '../ui/ActionButton';

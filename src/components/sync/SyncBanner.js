@@ -5,7 +5,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { formatCount } from '@firmstead/domain/text';
 import { useSession } from '../../hooks/useSession';
 import { useSyncActions, useSyncStatus } from '../../hooks/useSyncStatus';
-import { formatPastInstant } from '../../utils/dateFormat';
+import { formatPastInstant } from '../../utils/dateDisplay';
 import Banner from '../ui/Banner';
 
 const BANNERS_BY_STATUS = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme/tokens';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatListDate } from '../../utils/dateDisplay';
 import SyncBadge from '../sync/SyncBadge';
 import AppText from '../ui/AppText';
 import Badge from '../ui/Badge';
@@ -22,7 +22,7 @@ const CandidateCardContent = ({ record: candidate }) => {
             </AppText>
             <View style={styles.details}>
                 <RatingStars rating={candidate.rating} />
-                <AppText variant="caption">{formatShortDate(stageDate, today)}</AppText>
+                <AppText variant="caption">{formatListDate(stageDate, today)}</AppText>
                 {candidate.attachmentId && <Badge icon="paperclip" label="Résumé" />}
                 <SyncBadge record={candidate} />
             </View>

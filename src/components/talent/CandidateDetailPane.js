@@ -5,7 +5,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useRecordWrites } from '../../hooks/useRecordWrites';
 import { useSession } from '../../hooks/useSession';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import AttachmentTile from '../files/AttachmentTile';
 import ContactDetailsSection from '../records/ContactDetailsSection';
 import RecordDetailLayout from '../records/RecordDetailLayout';

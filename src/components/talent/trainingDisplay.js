@@ -5,7 +5,7 @@ import {
     deriveAssignmentStatus,
 } from '@firmstead/domain/talent/training';
 import { getLocalDate } from '@firmstead/domain/timeZones';
-import { formatShortDate } from '../../utils/dateFormat';
+import { formatListDate } from '../../utils/dateDisplay';
 import { formatNumber } from '../../utils/numberFormat';
 
 const ASSIGNMENT_STATUSES = {
@@ -20,9 +20,9 @@ export const getAssignmentStatus = (assignment, today) =>
 
 export const describeAssignmentDate = ({ due, completedAt }, { today, timeZone }) => {
     if (completedAt) {
-        return `Done ${formatShortDate(getLocalDate(completedAt, timeZone), today)}`;
+        return `Done ${formatListDate(getLocalDate(completedAt, timeZone), today)}`;
     }
-    return due ? `Due ${formatShortDate(due, today)}` : 'No due date';
+    return due ? `Due ${formatListDate(due, today)}` : 'No due date';
 };
 
 export const formatCourseHours = (hours) =>

@@ -2,7 +2,7 @@
 import { parseCalendarDate, serializeCalendarDate } from '@firmstead/domain/dates';
 import { useDevice } from '../../context/DeviceContext';
 import { useOpenDialog } from '../../context/DialogContext';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import PickerButton from './PickerButton';
 
 const DateInput = ({ value, onChange, isClearable, datePattern, ...buttonProps }) => {

@@ -7,7 +7,7 @@ import { getLocalTime } from '@firmstead/domain/timeZones';
 import { useDevice } from '../../context/DeviceContext';
 import { useOpenDialog } from '../../context/DialogContext';
 import { useFormField } from '../../hooks/useFormField';
-import { formatTime } from '../../utils/dateFormat';
+import { formatTime } from '../../utils/dateDisplay';
 import PickerButton from './PickerButton';
 
 // The picker works in the device's zone, so it gets a date without a daylight saving change.

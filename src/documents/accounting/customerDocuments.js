@@ -3,7 +3,7 @@ import { AGEING_BUCKETS } from '@firmstead/domain/accounting/ageing';
 import { calculateLineAmount } from '@firmstead/domain/accounting/invoices';
 import { createAmountCell } from '@firmstead/domain/csv';
 import { formatAmount } from '@firmstead/domain/money';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import { formatNumber } from '../../utils/numberFormat';
 import { html } from '../html';
 import { renderPage, renderPartyDetails } from '../pageLayout';

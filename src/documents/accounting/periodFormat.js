@@ -1,6 +1,6 @@
 // A period of { from?, to } as text for the user.
 import { MIN_DATE } from '@firmstead/domain/limits';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 
 export const describePeriod = ({ from, to }) =>
     from && from !== MIN_DATE

@@ -2,7 +2,7 @@
 // { date, reference, description, debit, credit, balance }.
 import { CREDIT_NOTE_KIND_LABELS } from '@firmstead/domain/accounting/creditNotes';
 import { createAmountCell } from '@firmstead/domain/csv';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import { buildAmountColumn } from './reportLines';
 
 export const LEDGER_SIDE_TITLES = ['Debit', 'Credit'];

@@ -15,7 +15,7 @@ import OverflowMenu from '../../components/ui/OverflowMenu';
 import StatusIndicator from '../../components/ui/StatusIndicator';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
-import { formatDate, formatShortDate } from '../../utils/dateFormat';
+import { formatDate, formatListDate } from '../../utils/dateDisplay';
 import { formatNonZeroAmount } from '../../utils/numberFormat';
 
 const BALANCE_COLUMN_MIN_WINDOW_WIDTH = 1130;
@@ -64,8 +64,8 @@ const describeInvoice = ({ number, status, dueDate, settledDate }, today) => {
         return number ?? 'Not issued yet';
     }
     return settledDate
-        ? `${number} · paid ${formatShortDate(settledDate, today)}`
-        : `${number} · due ${formatShortDate(dueDate, today)}`;
+        ? `${number} · paid ${formatListDate(settledDate, today)}`
+        : `${number} · due ${formatListDate(dueDate, today)}`;
 };
 
 const SettlementListsMenu = () => {

@@ -4,7 +4,7 @@ import JournalDetailPane from '../../components/accounting/journal/JournalDetail
 import { getEntryStatus } from '../../components/accounting/statuses';
 import RecordBrowser from '../../components/records/RecordBrowser';
 import StatusIndicator from '../../components/ui/StatusIndicator';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 
 const VIEWS = [
     { value: 'all', label: 'All' },

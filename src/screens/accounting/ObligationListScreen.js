@@ -10,7 +10,7 @@ import Badge from '../../components/ui/Badge';
 import StatusIndicator from '../../components/ui/StatusIndicator';
 import { useSession } from '../../hooks/useSession';
 import { toneColors } from '../../theme/tokens';
-import { formatDate, formatShortDate } from '../../utils/dateFormat';
+import { formatDate, formatListDate } from '../../utils/dateDisplay';
 
 const VIEWS = [
     { value: 'unfiled', label: 'To file', query: { status: UNFILED_OBLIGATION_STATUSES } },
@@ -48,7 +48,7 @@ const ObligationListScreen = () => {
         const status = getObligationStatus(obligation, today);
         return {
             title: obligation.title,
-            subtitle: `Due ${formatShortDate(obligation.dueDate, today)}`,
+            subtitle: `Due ${formatListDate(obligation.dueDate, today)}`,
             status,
             style: status.isHighlighted && { backgroundColor: toneColors[status.tone].tint },
         };

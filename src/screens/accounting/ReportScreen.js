@@ -12,7 +12,7 @@ import { useOpenDialog } from '../../context/DialogContext';
 import { useComputedResponse } from '../../hooks/useComputedResponse';
 import { usePermission } from '../../hooks/usePermission';
 import { useSession } from '../../hooks/useSession';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 
 const ReportScreen = ({ navigation, route }) => {
     const { organization } = useSession();

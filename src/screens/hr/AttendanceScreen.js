@@ -23,7 +23,7 @@ import { useCompleteRecordList } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import { convertLabelsToOptions } from '../../utils/options';
 
 const VIEWS = convertLabelsToOptions({

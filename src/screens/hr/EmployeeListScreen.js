@@ -16,7 +16,7 @@ import StatusIndicator from '../../components/ui/StatusIndicator';
 import { usePermission } from '../../hooks/usePermission';
 import { useStoredRecords } from '../../hooks/useRecordList';
 import { useSession } from '../../hooks/useSession';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 
 const STATUS_VIEWS = [
     { value: 'active', label: 'Active', query: ACTIVE_EMPLOYEES_QUERY },

@@ -20,7 +20,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useCompleteRecordList } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import { combineLoadStates } from '../../utils/loadStates';
 
 const WorkWeekSection = () => {

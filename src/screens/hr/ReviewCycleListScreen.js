@@ -2,7 +2,7 @@ import CycleProgress from '../../components/hr/CycleProgress';
 import { formatCycleProgress } from '../../components/hr/hrFormat';
 import ReviewCycleDetailPane from '../../components/hr/ReviewCycleDetailPane';
 import RecordBrowser from '../../components/records/RecordBrowser';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 import { joinDetails } from '../../utils/textFormat';
 
 const COLUMNS = [

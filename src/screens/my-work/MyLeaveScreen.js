@@ -9,7 +9,7 @@ import { useStoredRecords } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useRecordSelection } from '../../hooks/useRecordSelection';
 import { useSession } from '../../hooks/useSession';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate } from '../../utils/dateDisplay';
 
 const TITLE = 'My leave';
 const HOLIDAY_COUNT = 5;

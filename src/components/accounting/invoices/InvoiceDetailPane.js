@@ -2,7 +2,7 @@ import { formatAmount } from '@firmstead/domain/money';
 import { usePermission } from '../../../hooks/usePermission';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useSession } from '../../../hooks/useSession';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatDate } from '../../../utils/dateDisplay';
 import RecordDetailLayout from '../../records/RecordDetailLayout';
 import AppText from '../../ui/AppText';
 import MetricPanel from '../../ui/MetricPanel';

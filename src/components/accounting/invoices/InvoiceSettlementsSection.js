@@ -3,7 +3,7 @@ import { formatAmount } from '@firmstead/domain/money';
 import { useCompleteRecordList } from '../../../hooks/useRecordList';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatDate } from '../../../utils/dateDisplay';
 import ListRow from '../../ui/ListRow';
 import ListSection from '../../ui/ListSection';
 import LoadBoundary from '../../ui/LoadBoundary';

@@ -6,7 +6,7 @@ import { useDeleteMenuItem } from '../../../hooks/useDeleteMenuItem';
 import { usePermission } from '../../../hooks/usePermission';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useIsOffline } from '../../../hooks/useSyncStatus';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatDate } from '../../../utils/dateDisplay';
 import RecordDetailLayout from '../../records/RecordDetailLayout';
 import FooterBar from '../../ui/FooterBar';
 import { buildPostCommand } from '../ledgerCommands';

@@ -6,7 +6,7 @@ import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useRecordWrites } from '../../../hooks/useRecordWrites';
 import { useSession } from '../../../hooks/useSession';
 import { showWriteConfirmation } from '../../../utils/confirmations';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatDate } from '../../../utils/dateDisplay';
 import AttachmentTile from '../../files/AttachmentTile';
 import RecordDetailLayout from '../../records/RecordDetailLayout';
 import FooterBar from '../../ui/FooterBar';

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { addCalendarDays, getMonthStart } from '@firmstead/domain/dates';
 import { useRecordList } from '../../../hooks/useRecordList';
 import { useSession } from '../../../hooks/useSession';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatDate } from '../../../utils/dateDisplay';
 import Banner from '../../ui/Banner';
 import DateInputField from '../../ui/DateInputField';
 import TextLink from '../../ui/TextLink';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatAmount } from '@firmstead/domain/money';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatDate } from '../../../utils/dateDisplay';
 import { formatNonZeroAmount } from '../../../utils/numberFormat';
 import AppText from '../../ui/AppText';
 import EmptyListMessage from '../../ui/EmptyListMessage';

@@ -2,7 +2,7 @@ import { formatAmount } from '@firmstead/domain/money';
 import { renderCreditNoteDocument } from '../../../documents/accounting/customerDocuments';
 import { useReferencedRecord } from '../../../hooks/useRecord';
 import { useSession } from '../../../hooks/useSession';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatDate } from '../../../utils/dateDisplay';
 import { useSharePdfAction } from '../../files/useSharePdfAction';
 import RecordDetailLayout from '../../records/RecordDetailLayout';
 import FooterBar from '../../ui/FooterBar';

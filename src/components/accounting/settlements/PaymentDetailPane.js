@@ -3,7 +3,7 @@ import { useOpenDialog } from '../../../context/DialogContext';
 import { usePermission } from '../../../hooks/usePermission';
 import { useSession } from '../../../hooks/useSession';
 import { useIsOffline } from '../../../hooks/useSyncStatus';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatDate } from '../../../utils/dateDisplay';
 import RecordDetailLayout from '../../records/RecordDetailLayout';
 import FooterBar from '../../ui/FooterBar';
 import MetricPanel from '../../ui/MetricPanel';

@@ -1,6 +1,6 @@
 // The list of every payment or credit note. `settlementType` is one of settlementTypes.js.
 import { formatAmount } from '@firmstead/domain/money';
-import { formatDate } from '../../../utils/dateFormat';
+import { formatDate } from '../../../utils/dateDisplay';
 import RecordBrowser from '../../records/RecordBrowser';
 import StatusIndicator from '../../ui/StatusIndicator';
 import { AMOUNT_COLUMN } from '../amountColumn';

@@ -9,7 +9,7 @@ export const formatDate = (date, pattern = 'd MMM yyyy') =>
     format(parseCalendarDate(date), pattern);
 
 /** Omits the year when it is that of `today`. */
-export const formatShortDate = (date, today) =>
+export const formatListDate = (date, today) =>
     date.slice(0, 4) === today.slice(0, 4) ? formatDate(date, 'd MMM') : formatDate(date);
 
 /** Gives "7:58" or "17:10". */
@@ -19,5 +19,5 @@ export const formatTime = (instant, timeZone) => getLocalTime(instant, timeZone)
 export const formatPastInstant = (instant, { timeZone, today }) => {
     const date = getLocalDate(instant, timeZone);
     const timeText = `at ${formatTime(instant, timeZone)}`;
-    return date === today ? timeText : `on ${formatShortDate(date, today)} ${timeText}`;
+    return date === today ? timeText : `on ${formatListDate(date, today)} ${timeText}`;
 };
