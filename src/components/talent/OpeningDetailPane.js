@@ -19,7 +19,7 @@ import { CANDIDATE_STAGE_OPTIONS, getCandidateStatus, getOpeningStatus } from '.
 
 const OpeningDetailPane = ({ record: opening, onClose }) => {
     const { getRecordLink, openRecordForm, openRoute } = useRecordNavigation();
-    const { isCompact } = useWindowSizeClass();
+    const { isExpanded } = useWindowSizeClass();
     const { updateRecord } = useRecordWrites('openings');
     const { runAction, errorMessage } = useAction();
     const canEdit = usePermission('openings.update');
@@ -82,7 +82,7 @@ const OpeningDetailPane = ({ record: opening, onClose }) => {
             footer={<FooterBar errorMessage={errorMessage} actions={actions} />}
         >
             {candidates.records.length > 0 && (
-                <MetricPanel metrics={metrics} minColumnWidth={isCompact ? 100 : 160} />
+                <MetricPanel metrics={metrics} minColumnWidth={isExpanded ? 160 : 100} />
             )}
         </RecordListDetailLayout>
     );
