@@ -11,7 +11,10 @@ import { useStoredRecords } from './useRecordList';
  * with pending writes applied. Until `isLoaded`, it covers only the stored records.
  */
 export const useStageTotals = (resourceName, query) => {
-    const { data } = useComputedResponse(`/${resourceName}/stage-totals`, query);
+    const { data, error, refreshData } = useComputedResponse(
+        `/${resourceName}/stage-totals`,
+        query,
+    );
     const records = useStoredRecords(resourceName, query);
     const confirmedRecordsById = useFocusedSelector((state) =>
         selectStoredRecords(state, resourceName),
@@ -24,5 +27,5 @@ export const useStageTotals = (resourceName, query) => {
 
     const getTotal = (stage) =>
         calculateStageTotal(stage, { serverTotals: data?.items, confirmedRecords, records });
-    return { getTotal, isLoaded: Boolean(data) };
+    return { getTotal, isLoaded: Boolean(data), error, refreshData };
 };

@@ -12,6 +12,7 @@ import { spacing } from '../../theme/tokens';
 import TransferMenu from '../records/TransferMenu';
 import Banner from '../ui/Banner';
 import EmptyListMessage from '../ui/EmptyListMessage';
+import LoadBoundary from '../ui/LoadBoundary';
 import ScreenLayout from '../ui/ScreenLayout';
 import SearchInput from '../ui/SearchInput';
 import ToolbarAction from '../ui/ToolbarAction';
@@ -33,9 +34,12 @@ const BoardLayout = ({
     const canCreate = usePermission(`${resourceName}.create`);
     const [search, setSearch] = useState('');
     const query = { ...filters, search };
-    const { getTotal, isLoaded } = useStageTotals(resourceName, query);
+    const { getTotal, isLoaded, error, refreshData } = useStageTotals(resourceName, query);
 
-    const isEmpty = isLoaded && stages.every(({ value }) => getTotal(value).count === 0);
+    const hasCards = stages.some(({ value }) => getTotal(value).count > 0);
+    const isEmpty = isLoaded && !hasCards;
+    // Offline, each column reports whether its own list is stored.
+    const boardError = !hasCards && error?.code !== 'offline' && error;
     const addRecord =
         canCreate &&
         (() => openRecordForm(resourceName, { initialValues: omitUndefined(filters) }));
@@ -76,7 +80,9 @@ const BoardLayout = ({
             <Banner message={moves.errorMessage} isFullWidth />
             {!isExpanded && <View style={styles.controlRow}>{controls}</View>}
             {isEmpty && emptyMessage}
-            <StageBoard query={query} getTotal={getTotal} {...boardProps} />
+            <LoadBoundary loadState={{ error: boardError, refreshData }}>
+                <StageBoard query={query} getTotal={getTotal} {...boardProps} />
+            </LoadBoundary>
         </ScreenLayout>
     );
 };
