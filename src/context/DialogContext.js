@@ -2,6 +2,8 @@
 import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { hideConfirmation } from '../utils/confirmations';
+
 const DialogContext = createContext(null);
 
 /** Returns `openDialog(Component, props)`. The component also receives `onClose`. */
@@ -13,6 +15,7 @@ export const DialogProvider = ({ children }) => {
 
     const openDialog = useCallback((Component, props) => {
         Keyboard.dismiss();
+        hideConfirmation();
         lastKeyRef.current += 1;
         const key = lastKeyRef.current;
         const onClose = () =>

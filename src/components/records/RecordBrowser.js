@@ -36,6 +36,7 @@ const RecordBrowser = ({
     resourceName,
     title,
     addLabel,
+    initialValues,
     emptyHint,
     views = SINGLE_VIEW,
     query = {},
@@ -70,7 +71,9 @@ const RecordBrowser = ({
         view !== views[0] ||
         Object.values(query).some(Boolean);
     const addRecord =
-        canCreate && addLabel && (() => openRecordForm(resourceName, { onSaved: selectRecord }));
+        canCreate &&
+        addLabel &&
+        (() => openRecordForm(resourceName, { initialValues, onSaved: selectRecord }));
 
     const emptyMessage = isFiltered ? (
         <EmptyListMessage icon="magnify" message="Nothing matches. Try another search or filter." />

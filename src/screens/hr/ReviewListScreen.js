@@ -39,7 +39,9 @@ const ReviewListScreen = ({ route }) => (
     <RecordBrowser
         resourceName="reviews"
         title="Reviews"
-        emptyHint="No reviews yet. Add one from its review cycle."
+        addLabel={route.params?.cycleId && 'Add review'}
+        initialValues={{ cycleId: route.params?.cycleId }}
+        emptyHint="A review scores one employee in a review cycle."
         views={buildViews(route.params?.cycleId)}
         initialSort="employeeName"
         columns={COLUMNS}
