@@ -2,7 +2,8 @@ import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import * as z from 'zod';
 
-import { pickFields } from '@firmstead/domain/objects';
+import { getChangedFields } from '@firmstead/domain/changes';
+import { omitFields, omitUndefined, pickFields } from '@firmstead/domain/objects';
 import { getResource } from '@firmstead/domain/resources';
 import ConflictDialog from '../components/sync/ConflictDialog';
 import { useOpenDialog } from '../context/DialogContext';
@@ -28,6 +29,18 @@ const buildFormDefinition = (options) => {
         schema: buildFormSchema(shape, options.findViolation),
         defaultValues: pickFields(values, Object.keys(shape)),
     };
+};
+
+/**
+ * The record against which the form's next save is compared. A field that the user has not edited
+ * keeps the form's value, so that saving again does not revert someone else's change to it.
+ */
+const buildNextBaseline = (baseline, values, savedRecord) => {
+    if (!baseline) {
+        return savedRecord;
+    }
+    const editedFields = Object.keys(getChangedFields(baseline, values));
+    return { ...savedRecord, ...omitUndefined(omitFields(values, editedFields)) };
 };
 
 /**
@@ -64,7 +77,11 @@ export const useRecordForm = (options) => {
         } else if (failedWrite) {
             throw new RequestError(failedWrite.error);
         } else {
-            savedRecordRef.current = result.record;
+            savedRecordRef.current = buildNextBaseline(
+                savedRecordRef.current,
+                values,
+                result.record,
+            );
             await onSaved(result, intent);
         }
     };

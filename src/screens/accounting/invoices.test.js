@@ -8,7 +8,7 @@ import {
     getAccountIds,
 } from '../../../test/support/accounting';
 import { readSharedFile } from '../../../test/support/attachments';
-import { createTestOrganization } from '../../../test/support/clients';
+import { createTestOrganization, readBody } from '../../../test/support/clients';
 import { listRerenderedInputs } from '../../../test/support/rerenderedInputs';
 import { setUpTestApi } from '../../../test/support/testApi';
 import {
@@ -33,6 +33,21 @@ const openInvoice = async () => {
     await pressButtons('Accounting', 'Invoices', /Padma Textiles/);
     return device;
 };
+
+test("saving again after a rejected issue keeps another user's change", async () => {
+    const draft = await createDraftInvoice(admin, { customerId, total: 0 });
+    await openInvoice();
+    await pressButtons('Edit');
+    await fillFields({ 'Tax rate, %': '10' });
+    await admin.patch(`/invoices/${draft.id}`, { note: 'Net 30' });
+    await pressButtons('Issue');
+    await screen.findByText('The total must be above zero to issue.');
+
+    await pressButtons('Save draft');
+    await screen.findByText('Draft saved');
+
+    expect((await readBody(admin.get(`/invoices/${draft.id}`))).note).toBe('Net 30');
+});
 
 test('a credit note reduces the balance', async () => {
     await createTaxedInvoice(admin, { customerId });
