@@ -43,11 +43,20 @@ const readResponses = async (admin, records) => {
 
 // Lines that start with a backslash are commands for psql, which a plain connection rejects.
 const dumpDatabase = () =>
-    execFileSync('pg_dump', ['--inserts', '--no-owner', '--no-privileges', '--no-comments', process.env.TEST_DATABASE_URL])
+    execFileSync('pg_dump', [
+        '--inserts',
+        '--no-owner',
+        '--no-privileges',
+        '--no-comments',
+        process.env.TEST_DATABASE_URL,
+    ])
         .toString()
         .replace(/^\\.*$/gm, '');
 
-const encodeFile = async ([uri, blob]) => [uri, Buffer.from(await blob.arrayBuffer()).toString('base64')];
+const encodeFile = async ([uri, blob]) => [
+    uri,
+    Buffer.from(await blob.arrayBuffer()).toString('base64'),
+];
 
 test(`saves the format of version ${version}`, async () => {
     const { admin, records } = await createPopulatedOrganization(api, 'Meghna');

@@ -9,9 +9,11 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 const DIRECTORY = 'test/saved-formats';
 const EXTENSION = '.json.gz';
 
-export const listSavedFormats = () => readdirSync(DIRECTORY).filter((name) => name.endsWith(EXTENSION));
+export const listSavedFormats = () =>
+    readdirSync(DIRECTORY).filter((name) => name.endsWith(EXTENSION));
 
-export const readSavedFormat = (fileName) => JSON.parse(gunzipSync(readFileSync(`${DIRECTORY}/${fileName}`)));
+export const readSavedFormat = (fileName) =>
+    JSON.parse(gunzipSync(readFileSync(`${DIRECTORY}/${fileName}`)));
 
 export const writeSavedFormat = (version, savedFormat) =>
     writeFileSync(`${DIRECTORY}/${version}${EXTENSION}`, gzipSync(JSON.stringify(savedFormat)));

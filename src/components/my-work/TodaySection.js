@@ -7,7 +7,7 @@ import {
 import { hasSite } from '@firmstead/domain/hr/siteCheck';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useSession } from '../../hooks/useSession';
-import { formatListDate,formatPastInstant } from '../../utils/dateDisplay';
+import { formatListDate, formatPastInstant } from '../../utils/dateDisplay';
 import { formatElapsedTime } from '../hr/hrFormat';
 import { getShiftsStatus } from '../hr/statuses';
 import SyncBadge from '../sync/SyncBadge';
