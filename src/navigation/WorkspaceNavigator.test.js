@@ -39,6 +39,12 @@ test('resizing keeps what was typed in a dialog', async () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Jamuna');
 });
 
+test('the sidebar selects the section of an unlisted screen that Home opens', async () => {
+    await pressButtons('Open deals: BDT 0');
+
+    expect(await screen.findByRole('button', { name: 'Deals', selected: true })).toBeOnTheScreen();
+});
+
 test('a medium window switches between a module’s screens with tabs', async () => {
     await resizeWindow(WINDOW_SIZES.portrait);
     await pressButtons('Accounting');

@@ -1,12 +1,15 @@
 // A section is a screen that the sidebar lists. The stack is Home, one section, then pushed screens.
 
-/** Returns the { module, section } of the topmost route of `state` that is a listed section. */
+export const isRouteInSection = (routeName, { name, routeNames = [] }) =>
+    routeName === name || routeNames.includes(routeName);
+
+/** Returns the { module, section } of the topmost route of `state` that is in a listed section. */
 export const findActiveSection = (modules, state) => {
     const sections = modules.flatMap((module) =>
         module.sections.map((section) => ({ module, section })),
     );
     return state.routes
-        .map((route) => sections.find(({ section }) => section.name === route.name))
+        .map((route) => sections.find(({ section }) => isRouteInSection(route.name, section)))
         .filter(Boolean)
         .at(-1);
 };

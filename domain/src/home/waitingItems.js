@@ -3,7 +3,6 @@
 //   resourceName, buildQuery   The list. `buildQuery` receives { today, employeeId }.
 //   permission                 The role that acts on it. Without one, any member linked to an employee.
 //   routeName, view            The screen that shows it. `subsetLabel` explains a narrower query.
-//   sectionNames               The sidebar sections that show its count; by default `routeName`.
 //   amountField                The field that `amount` sums.
 //   previewSort                The order whose `firstRecord` Home describes.
 //   needsOtherManager          The member's own records are excluded while another manager exists.
@@ -21,7 +20,6 @@ const INVOICE_ITEM = {
     resourceName: 'invoices',
     permission: 'invoices.update',
     routeName: 'Invoices',
-    sectionNames: ['Invoices', 'SalesInvoices'],
 };
 
 export const WAITING_ITEMS = [
@@ -67,7 +65,6 @@ export const WAITING_ITEMS = [
         permission: 'reviews.update',
         routeName: 'Reviews',
         view: 'to-write',
-        sectionNames: ['ReviewCycles'],
         previewSort: 'createdAt',
     },
     {
@@ -116,7 +113,6 @@ export const WAITING_ITEMS = [
         permission: 'deals.update',
         routeName: 'DealList',
         view: 'uninvoiced',
-        sectionNames: ['Deals'],
         amountField: 'value',
     },
     {
@@ -126,7 +122,6 @@ export const WAITING_ITEMS = [
         permission: 'assignments.update',
         routeName: 'Assignments',
         view: 'due',
-        sectionNames: ['Training'],
         previewSort: 'createdAt',
     },
 ];

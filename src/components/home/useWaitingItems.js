@@ -2,6 +2,7 @@ import { WAITING_ITEMS } from '@firmstead/domain/home/waitingItems';
 import { indexByField, sumField } from '@firmstead/domain/objects';
 import { useComputedResponse } from '../../hooks/useComputedResponse';
 import { usePendingTotals } from '../../hooks/usePendingTotals';
+import { isRouteInSection } from '../../navigation/sections';
 
 /**
  * Returns the load state, the non-empty `items`, each a declaration merged with the server's
@@ -16,8 +17,8 @@ export const useWaitingItems = () => {
     const items = usePendingTotals(serverItems).filter(({ count }) => count > 0);
 
     const countForSections = (sections) => {
-        const sectionItems = items.filter(({ routeName, sectionNames = [routeName] }) =>
-            sections.some(({ name }) => sectionNames.includes(name)),
+        const sectionItems = items.filter(({ routeName }) =>
+            sections.some((section) => isRouteInSection(routeName, section)),
         );
         return sumField(sectionItems, 'count');
     };

@@ -26,6 +26,7 @@ export const accountingModule = {
             icon: 'file-tree-outline',
             component: AccountTreeScreen,
             permission: 'accounts.read',
+            routeNames: ['AccountLedger'],
         },
         {
             name: 'Journal',
@@ -33,6 +34,7 @@ export const accountingModule = {
             icon: 'book-open-outline',
             component: JournalListScreen,
             permission: 'journal.read',
+            routeNames: ['JournalForm'],
         },
         {
             name: 'Invoices',
@@ -40,6 +42,7 @@ export const accountingModule = {
             icon: 'file-document-outline',
             component: InvoiceListScreen,
             permission: 'invoices.read',
+            routeNames: ['InvoiceForm', 'Payments', 'CreditNotes'],
         },
         {
             name: 'Budgets',
@@ -47,6 +50,7 @@ export const accountingModule = {
             icon: 'table-large',
             component: BudgetScreen,
             permission: 'budgets.read',
+            routeNames: ['BudgetForm'],
         },
         {
             name: 'Reports',

@@ -35,6 +35,7 @@ export const crmModule = {
             icon: 'view-column-outline',
             component: DealBoardScreen,
             permission: 'deals.read',
+            routeNames: ['DealList'],
         },
         {
             name: 'SalesInvoices',
@@ -42,6 +43,7 @@ export const crmModule = {
             icon: 'file-document-outline',
             component: InvoiceListScreen,
             permission: 'invoices.read',
+            routeNames: ['Invoices', 'InvoiceForm', 'Payments', 'CreditNotes'],
             isListed: (membership) => !accountingModule.isListed(membership),
         },
     ],

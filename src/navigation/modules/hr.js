@@ -33,6 +33,7 @@ export const hrModule = {
             icon: 'clock-check-outline',
             component: AttendanceScreen,
             permission: 'attendance.read',
+            routeNames: ['Timesheet'],
         },
         {
             name: 'Leave',
@@ -40,6 +41,7 @@ export const hrModule = {
             icon: 'calendar-check-outline',
             component: LeaveListScreen,
             permission: 'leave-requests.read',
+            routeNames: ['LeavePolicy'],
         },
         {
             name: 'ReviewCycles',
@@ -47,6 +49,7 @@ export const hrModule = {
             icon: 'star-outline',
             component: ReviewCycleListScreen,
             permission: 'review-cycles.read',
+            routeNames: ['Reviews', 'ReviewForm'],
         },
     ],
     screens: [

@@ -3,6 +3,7 @@
 //   label, icon, isInFooter?
 //   isListed?      (membership) => whether the sidebar lists it. Its routes stay reachable by link.
 //   sections       The screens that it lists: { name, label, icon?, component, permission?, isListed? }.
+//                  A section's `routeNames` are the other routes for which the sidebar selects it.
 //   screens?       Its other routes. A route exists only for a role that holds its `permission`.
 //   recordRoutes?  For each resource, the route that shows a record given as `selectedId`.
 //   recordForms?   For each resource, { dialog: Component } or { routeName }.

@@ -27,6 +27,7 @@ export const talentModule = {
             icon: 'account-search-outline',
             component: CandidateBoardScreen,
             permission: 'candidates.read',
+            routeNames: ['CandidateList'],
         },
         {
             name: 'Training',
@@ -34,6 +35,7 @@ export const talentModule = {
             icon: 'school-outline',
             component: CourseListScreen,
             permission: 'courses.read',
+            routeNames: ['Assignments'],
         },
         {
             name: 'Directory',
@@ -41,6 +43,7 @@ export const talentModule = {
             icon: 'account-group-outline',
             component: EmployeeListScreen,
             permission: 'employees.read',
+            routeNames: ['Employees'],
             isListed: (membership) => !hrModule.isListed(membership),
         },
     ],
