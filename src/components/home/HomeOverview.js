@@ -20,6 +20,7 @@ import ScrollContent from '../ui/ScrollContent';
 import ChartOfAccountsSection from './ChartOfAccountsSection';
 import KpiPanel from './KpiPanel';
 import ModuleSection from './ModuleSection';
+import OwnLeaveSection from './OwnLeaveSection';
 import TopGoalsSection from './TopGoalsSection';
 import { useDashboard } from './useDashboard';
 import { useWaitingItems } from './useWaitingItems';
@@ -104,6 +105,7 @@ const HomeOverview = () => {
                     ) : (
                         <WaitingSection waitingItems={waitingItems} />
                     )}
+                    {employeeId && <OwnLeaveSection employeeId={employeeId} />}
                     {!isCompact && <TopGoalsSection goals={goalList.goals} loadState={goalList} />}
                 </ColumnPair>
             </ScrollContent>

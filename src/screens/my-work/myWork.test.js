@@ -6,6 +6,7 @@ import {
     createPendingLeave,
     createReview,
     listItems,
+    setLeaveStatus,
 } from '../../../test/support/hr';
 import { setUpTestApi } from '../../../test/support/testApi';
 import {
@@ -158,6 +159,17 @@ test('an employee cancels their pending request', async () => {
     expect(await listItems(fixture.admin, '/leave-requests')).toMatchObject([
         { status: 'cancelled' },
     ]);
+});
+
+test.each([
+    ['approved', 'Status: Approved'],
+    ['rejected', 'Status: Rejected'],
+])('Home shows an employee that their request was %s', async (status, expectedLabel) => {
+    await setLeaveStatus(fixture.admin, await createPendingLeave(fixture), status);
+
+    await launchApp(fixture.member);
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 test('an employee acknowledges their submitted review', async () => {
