@@ -19,7 +19,7 @@ import { getShiftsStatus } from './statuses';
 
 const ShiftRow = ({ shift, onCorrect, onClose }) => {
     const { clock } = useDevice();
-    const { timeZone, today } = useSession();
+    const { organization, timeZone, today } = useSession();
     const deleteItem = useDeleteMenuItem('attendance', shift, onClose);
     const historyItem = useHistoryMenuItem('attendance', shift);
     const openHistory = () => {
@@ -36,7 +36,7 @@ const ShiftRow = ({ shift, onCorrect, onClose }) => {
         <ListRow
             title={formatShiftTimes(shift, timeZone)}
             subtitle={details.filter(Boolean).join('\n')}
-            status={getShiftsStatus([shift], clock.getNow())}
+            status={getShiftsStatus([shift], clock.getNow(), organization)}
             trailing={
                 <View style={styles.buttons}>
                     <ToolbarButton {...historyItem} onPress={openHistory} />

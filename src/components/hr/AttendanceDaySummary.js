@@ -9,8 +9,8 @@ import StatusIndicator from '../ui/StatusIndicator';
 import { formatShiftTimes } from './hrFormat';
 import { getDayStatus } from './statuses';
 
-const AttendanceDaySummary = ({ day, timeZone, isRightAligned }) => {
-    const status = getDayStatus(day, useDevice().clock.getNow());
+const AttendanceDaySummary = ({ day, organization, isRightAligned }) => {
+    const status = getDayStatus(day, useDevice().clock.getNow(), organization);
     return (
         <View style={[styles.summary, isRightAligned && styles.rightAligned]}>
             {day.shifts.map((shift) => (
@@ -19,14 +19,13 @@ const AttendanceDaySummary = ({ day, timeZone, isRightAligned }) => {
                     style={isRightAligned ? styles.rightAligned : styles.leftAligned}
                 >
                     <AppText variant="secondary" style={styles.times}>
-                        {formatShiftTimes(shift, timeZone)}
+                        {formatShiftTimes(shift, organization.timeZone)}
                     </AppText>
                     <SyncBadge record={shift} />
                 </View>
             ))}
-            {status.tone ? (
-                <StatusIndicator {...status} />
-            ) : (
+            {status?.tone && <StatusIndicator {...status} />}
+            {status && !status.tone && (
                 <AppText variant="caption" numberOfLines={2}>
                     {status.label}
                 </AppText>

@@ -13,27 +13,39 @@ import { useAttendanceRows } from './useAttendanceRows';
 const AttendanceGrid = ({ employees, search, from, to, emptyMessage }) => {
     // A large firm's week has more shifts than the device stores, and evicted ones would look absent.
     const isLimited = employees.length * listDates(from, to).length > MAX_RECORDS_PER_RESOURCE;
-    const shownEmployees = useMemo(() => {
-        const matches = filterRecords(employeeResource, employees, { search });
-        return isLimited
-            ? matches
-                  .filter((employee) => isEmployedDuring(employee, from, to))
-                  .slice(0, MAX_EMPLOYEE_IDS_PER_QUERY)
-            : matches;
-    }, [employees, search, from, to, isLimited]);
-    const employeeIds = isLimited ? shownEmployees.map(({ id }) => id) : undefined;
-    const { rows, calendar, ...loadState } = useAttendanceRows(shownEmployees, {
+    const matches = useMemo(
+        () => filterRecords(employeeResource, employees, { search }),
+        [employees, search],
+    );
+    // Unless limited, everyone gets a row, which then keeps its identity while `search` changes.
+    const loadedEmployees = useMemo(
+        () =>
+            isLimited
+                ? matches
+                      .filter((employee) => isEmployedDuring(employee, from, to))
+                      .slice(0, MAX_EMPLOYEE_IDS_PER_QUERY)
+                : employees,
+        [employees, matches, from, to, isLimited],
+    );
+    const employeeIds = isLimited ? loadedEmployees.map(({ id }) => id) : undefined;
+    const { rows, calendar, ...loadState } = useAttendanceRows(loadedEmployees, {
         from,
         to,
         employeeIds,
     });
 
-    const dates = listDates(from, to).filter(
-        (date, index) =>
-            from === to ||
-            isInWorkWeek(date, calendar) ||
-            rows.some(({ days }) => days[index].status === 'present'),
+    const dates = useMemo(
+        () =>
+            listDates(from, to).filter(
+                (date, index) =>
+                    from === to ||
+                    isInWorkWeek(date, calendar) ||
+                    rows.some(({ days }) => days[index].status === 'present'),
+            ),
+        [from, to, calendar, rows],
     );
+    const matchIds = new Set(matches.map(({ id }) => id));
+
     return (
         <>
             {isLimited && rows.length === MAX_EMPLOYEE_IDS_PER_QUERY && (
@@ -45,7 +57,7 @@ const AttendanceGrid = ({ employees, search, from, to, emptyMessage }) => {
                 />
             )}
             <AttendanceTable
-                rows={rows}
+                rows={rows.filter(({ id }) => matchIds.has(id))}
                 dates={dates}
                 loadState={loadState}
                 emptyMessage={emptyMessage}

@@ -24,7 +24,7 @@ const getDaySubtitle = ({ shifts, leaveRequest }) => {
 };
 
 const AttendanceHistory = ({ employee }) => {
-    const { today, timeZone } = useSession();
+    const { today, organization } = useSession();
     const openDialog = useOpenDialog();
     const [from, setFrom] = useState(getMonthStart(today));
     const employees = useMemo(() => [employee], [employee]);
@@ -67,7 +67,7 @@ const AttendanceHistory = ({ employee }) => {
                             trailing={
                                 <AttendanceDaySummary
                                     day={day}
-                                    timeZone={timeZone}
+                                    organization={organization}
                                     isRightAligned
                                 />
                             }

@@ -1,5 +1,6 @@
 // How many of `employees` are in, on leave and absent on `date`.
 import { summarizeAttendanceDays } from '@firmstead/domain/hr/attendanceGrid';
+import { hasSite } from '@firmstead/domain/hr/siteCheck';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import MetricPanel from '../ui/MetricPanel';
@@ -7,7 +8,7 @@ import { UNKNOWN_COUNT_TEXT } from './hrFormat';
 import { useAttendanceRows } from './useAttendanceRows';
 
 const AttendanceMetrics = ({ employees, date }) => {
-    const { today } = useSession();
+    const { organization, today } = useSession();
     const { isCompact } = useWindowSizeClass();
     const { rows, hasAllShifts, isLoading, error } = useAttendanceRows(employees, {
         from: date,
@@ -18,7 +19,7 @@ const AttendanceMetrics = ({ employees, date }) => {
     const presentLabel = isCompact ? 'In' : 'Clocked in';
     const metrics = [
         [date === today ? `${presentLabel} today` : presentLabel, summary.presentCount],
-        ['On site', summary.onSiteCount],
+        ...(hasSite(organization) ? [['On site', summary.onSiteCount]] : []),
         ['On leave', summary.onLeaveCount],
         ['Not in', hasAllShifts ? summary.absentCount : UNKNOWN_COUNT_TEXT],
     ].map(([label, count]) => ({ label, value: isLoading || error ? UNKNOWN_COUNT_TEXT : count }));

@@ -1,4 +1,5 @@
 // Rows of buildAttendanceRows with a column for each of `dates`.
+import { memo, useMemo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
@@ -22,13 +23,13 @@ import { getDayStatus } from './statuses';
 const DAY_COLUMN_WIDTH = 100;
 const HOURS_COLUMN = { title: 'Hours', width: 72, isNumeric: true };
 
-const DayCell = ({ employee, day, timeZone }) => {
+const DayCell = ({ employee, day, organization }) => {
     const openDialog = useOpenDialog();
     const labelParts = [
         employee.name,
         formatDate(day.date, 'EEEE d MMMM'),
-        ...day.shifts.map((shift) => formatShiftTimes(shift, timeZone)),
-        getDayStatus(day, useDevice().clock.getNow()).label,
+        ...day.shifts.map((shift) => formatShiftTimes(shift, organization.timeZone)),
+        getDayStatus(day, useDevice().clock.getNow(), organization)?.label,
     ];
     return (
         <Pressable
@@ -37,7 +38,7 @@ const DayCell = ({ employee, day, timeZone }) => {
             onPress={() => openDialog(AttendanceDayDialog, { employee, day })}
             style={({ pressed }) => [styles.cell, styles.dayCell, pressed && styles.pressed]}
         >
-            <AttendanceDaySummary day={day} timeZone={timeZone} />
+            <AttendanceDaySummary day={day} organization={organization} />
         </Pressable>
     );
 };
@@ -58,16 +59,12 @@ const EmployeeCell = ({ employee, isExpanded, onPress }) => (
     </Pressable>
 );
 
-const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
-    const { timeZone } = useSession();
+// Memoized, so that a keystroke in the search box renders only the rows that it changes.
+const AttendanceRow = memo(({ row: { employee, days, workedMinutes }, dates }) => {
+    const { organization } = useSession();
     const { isExpanded } = useWindowSizeClass();
     const { getRecordLink } = useRecordNavigation();
-
-    const dayColumns = dates.map((date) => ({
-        title: formatDate(date, 'EEE d'),
-        width: DAY_COLUMN_WIDTH,
-    }));
-    const renderEmployeeDays = ({ employee, days, workedMinutes }) => (
+    return (
         <FrozenColumnRow
             frozenCell={
                 <EmployeeCell
@@ -79,7 +76,9 @@ const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
             cells={[
                 ...days
                     .filter(({ date }) => dates.includes(date))
-                    .map((day) => <DayCell employee={employee} day={day} timeZone={timeZone} />),
+                    .map((day) => (
+                        <DayCell employee={employee} day={day} organization={organization} />
+                    )),
                 <GridCell
                     text={workedMinutes > 0 ? formatHourTotal(workedMinutes) : ''}
                     isNumeric
@@ -87,16 +86,25 @@ const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
             ]}
         />
     );
+});
 
+const buildColumns = (dates) => [
+    { title: 'Employee' },
+    ...dates.map((date) => ({ title: formatDate(date, 'EEE d'), width: DAY_COLUMN_WIDTH })),
+    HOURS_COLUMN,
+];
+
+const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
+    const columns = useMemo(() => buildColumns(dates), [dates]);
     return (
         <LoadBoundary loadState={loadState}>
             {rows.length === 0 ? (
                 emptyMessage
             ) : (
                 <FrozenColumnList
-                    columns={[{ title: 'Employee' }, ...dayColumns, HOURS_COLUMN]}
+                    columns={columns}
                     rows={rows}
-                    renderRow={renderEmployeeDays}
+                    renderRow={(row) => <AttendanceRow row={row} dates={dates} />}
                     loadState={loadState}
                 />
             )}

@@ -1,5 +1,6 @@
 // StatusIndicator's props for HR records.
 import { isClockOutMissed } from '@firmstead/domain/hr/shifts';
+import { hasSite } from '@firmstead/domain/hr/siteCheck';
 import { formatListDate } from '../../utils/dateDisplay';
 
 export const MISSED_CLOCK_OUT_STATUS = { label: 'No clock-out', tone: 'danger' };
@@ -36,14 +37,18 @@ export const getEmployeeStatus = ({ status, endDate }, today) => {
 };
 
 /** For one day's `shifts`, earliest first. A missed clock-out outranks the first `onSite`. */
-export const getShiftsStatus = (shifts, now) =>
-    shifts.some((shift) => isClockOutMissed(shift, now))
-        ? MISSED_CLOCK_OUT_STATUS
-        : ON_SITE_STATUSES[shifts[0].onSite];
+export const getShiftsStatus = (shifts, now, organization) => {
+    if (shifts.some((shift) => isClockOutMissed(shift, now))) {
+        return MISSED_CLOCK_OUT_STATUS;
+    }
+    const [{ onSite }] = shifts;
+    // Without a site, `onSite` is always unknown, so it is not shown.
+    return onSite === 'unknown' && !hasSite(organization) ? undefined : ON_SITE_STATUSES[onSite];
+};
 
 /** In a manager's view, a time that arrived late also outranks `onSite`. */
-const getPresentDayStatus = (shifts, now) => {
-    const status = getShiftsStatus(shifts, now);
+const getPresentDayStatus = (shifts, now, organization) => {
+    const status = getShiftsStatus(shifts, now, organization);
     const hasLateShift = shifts.some(({ receivedLateAt }) => receivedLateAt);
     return hasLateShift && status !== MISSED_CLOCK_OUT_STATUS ? RECEIVED_LATE_STATUS : status;
 };
@@ -53,10 +58,10 @@ export const getLeaveStatus = (request) => LEAVE_STATUSES[request.status];
 export const getReviewStatus = (review) => REVIEW_STATUSES[review.status];
 
 /** For a day of buildAttendanceRows. A status without a `tone` is shown as plain text. */
-export const getDayStatus = ({ status, shifts, holiday }, now) => {
+export const getDayStatus = ({ status, shifts, holiday }, now, organization) => {
     switch (status) {
         case 'present':
-            return getPresentDayStatus(shifts, now);
+            return getPresentDayStatus(shifts, now, organization);
         case 'on_leave':
             return { label: 'On leave', tone: 'violet' };
         case 'holiday':
@@ -64,6 +69,6 @@ export const getDayStatus = ({ status, shifts, holiday }, now) => {
         case 'absent':
             return { label: 'Not in' };
         default:
-            return { label: '' };
+            return undefined;
     }
 };

@@ -4,7 +4,6 @@ import {
     isClockOutMissed,
     sumWorkedMinutes,
 } from '@firmstead/domain/hr/shifts';
-import { hasSite } from '@firmstead/domain/hr/siteCheck';
 import { getLocalDate } from '@firmstead/domain/timeZones';
 import { useSession } from '../../hooks/useSession';
 import { formatListDate, formatPastInstant } from '../../utils/dateDisplay';
@@ -42,8 +41,7 @@ const TodaySection = ({ employeeId, onOpenHistory }) => {
     const recent = useRecentShifts(employeeId);
     const { shift, title, subtitle } = describeToday(recent, session);
     const missedShift = recent.shifts.find((candidate) => isClockOutMissed(candidate, recent.now));
-    // Without a site, `onSite` is always unknown, which tells the employee nothing.
-    const hasStatus = shift && !shift.syncStatus && hasSite(session.organization);
+    const hasStatus = shift && !shift.syncStatus;
 
     return (
         <ListSection
@@ -60,7 +58,7 @@ const TodaySection = ({ employeeId, onOpenHistory }) => {
                     icon="clock-outline"
                     title={title}
                     subtitle={subtitle}
-                    status={hasStatus && getShiftsStatus([shift], recent.now)}
+                    status={hasStatus && getShiftsStatus([shift], recent.now, session.organization)}
                     badge={shift && <SyncBadge record={shift} />}
                 />
             </LoadBoundary>

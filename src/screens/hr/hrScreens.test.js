@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestEmployee, createTestMember, readBody } from '../../../test/support/clients';
 import {
@@ -72,6 +72,19 @@ describe('attendance', () => {
             await screen.findByLabelText('Arif Hasan, Tuesday 5 January, On leave'),
         ).toBeOnTheScreen();
         expect(screen.getByLabelText('Arif Hasan, Wednesday 6 January, Not in')).toBeOnTheScreen();
+    });
+
+    test('a search does not re-render a row that still matches', async () => {
+        await createTestEmployee(admin, { name: 'Maya Noor' });
+        await launchApp(admin);
+        await pressButtons('HR', 'Attendance');
+        const getCell = () => screen.findByLabelText('Arif Hasan, Monday 4 January, Not in');
+        const { props: previousProps } = await getCell();
+
+        await fillFields({ 'Search employees': 'Arif' });
+
+        await waitFor(() => expect(screen.queryByText('Maya Noor')).toBeNull());
+        expect((await getCell()).props).toBe(previousProps);
     });
 
     test('a missed clock-out is corrected to the next morning, with a reason', async () => {
