@@ -1,26 +1,23 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
 
 import { useDiscardConfirmation } from './useConfirmation';
 
-/** Asks before a screen with a changed `form` is left. Returns the function to call once it is saved. */
-export const useLeaveConfirmation = (form) => {
+/**
+ * Asks before the screen is left while `isDirty`. A save closes its screen before the next render,
+ * so it sets `isSavedRef.current` to skip the question.
+ */
+export const useLeaveConfirmation = ({ isDirty, isSavedRef, onDiscard }) => {
     const navigation = useNavigation();
     const confirmDiscard = useDiscardConfirmation();
-    const isSavedRef = useRef(false);
 
-    usePreventRemove(form.isDirty, ({ data }) => {
-        if (isSavedRef.current) {
+    usePreventRemove(isDirty, ({ data }) => {
+        if (isSavedRef?.current) {
             navigation.dispatch(data.action);
             return;
         }
         confirmDiscard(() => {
-            form.discardRejectedWrite?.();
+            onDiscard?.();
             navigation.dispatch(data.action);
         });
     });
-
-    return () => {
-        isSavedRef.current = true;
-    };
 };

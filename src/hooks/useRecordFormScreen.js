@@ -1,12 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
-import { useLeaveConfirmation } from './useLeaveConfirmation';
 import { useRecordForm } from './useRecordForm';
 import { useRecordNavigation } from './useRecordNavigation';
 
 /**
  * useRecordForm for a long form that is a screen, with the route's params as its options.
- * Once `onSaved` has resolved the screen closes, and a new record is shown.
+ * Once `onSaved` has resolved the screen closes, and a new record is shown. Pass the result to
+ * <ScreenForm>.
  */
 export const useRecordFormScreen = ({ onSaved, ...options }) => {
     const navigation = useNavigation();
@@ -14,7 +14,7 @@ export const useRecordFormScreen = ({ onSaved, ...options }) => {
     const { replaceFormWithRecord } = useRecordNavigation();
 
     const closeScreen = (record) => {
-        allowLeaving();
+        form.isSavedRef.current = true;
         if (params?.record || params?.failedWrite) {
             navigation.goBack();
         } else {
@@ -33,6 +33,5 @@ export const useRecordFormScreen = ({ onSaved, ...options }) => {
             }
         },
     });
-    const allowLeaving = useLeaveConfirmation(form);
     return form;
 };

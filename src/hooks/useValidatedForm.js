@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useDevice } from '../context/DeviceContext';
@@ -19,6 +19,8 @@ export const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
     const [errorMessage, setErrorMessage] = useState(null);
     // Each mounted field's name and input ref, in mounting order.
     const [fieldRegistry] = useState(() => new Map());
+    // Set it before closing a ScreenForm's screen, which then does not ask about changes.
+    const isSavedRef = useRef(false);
 
     const showRequestError = (error) => {
         const entries = Object.entries(error.fieldErrors).filter(([name]) =>
@@ -45,6 +47,5 @@ export const useValidatedForm = ({ schema, defaultValues, onSubmit }) => {
         return runTask(methods.handleSubmit(submitValues, showErrorWithoutField));
     };
 
-    const { isDirty } = methods.formState;
-    return { methods, fieldRegistry, submitForm, isSubmitting, isDirty, errorMessage };
+    return { methods, fieldRegistry, submitForm, isSubmitting, isSavedRef, errorMessage };
 };

@@ -1,4 +1,5 @@
 // A short form in a dialog. Closing it with changes asks first.
+import { useFormState } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useDiscardConfirmation } from '../../hooks/useConfirmation';
@@ -16,12 +17,13 @@ const FormDialog = ({
     onClose,
     children,
 }) => {
+    const { isDirty } = useFormState({ control: form.methods.control });
     const confirmDiscard = useDiscardConfirmation();
     const abandonForm = () => {
         form.discardRejectedWrite?.();
         onClose();
     };
-    const requestClose = () => (form.isDirty ? confirmDiscard(abandonForm) : abandonForm());
+    const requestClose = () => (isDirty ? confirmDiscard(abandonForm) : abandonForm());
 
     return (
         <DialogLayout

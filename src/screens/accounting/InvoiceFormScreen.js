@@ -10,8 +10,8 @@ import RecordSelectField from '../../components/records/RecordSelectField';
 import DateInputField from '../../components/ui/DateInputField';
 import FieldRow from '../../components/ui/FieldRow';
 import FooterBar from '../../components/ui/FooterBar';
-import Form from '../../components/ui/Form';
 import NumberInputField from '../../components/ui/NumberInputField';
+import ScreenForm from '../../components/ui/ScreenForm';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ScrollContent from '../../components/ui/ScrollContent';
 import TextInputField from '../../components/ui/TextInputField';
@@ -47,7 +47,7 @@ const InvoiceFormScreen = ({ route }) => {
     return (
         <ScreenLayout title={route.params?.record ? 'Edit draft invoice' : 'New invoice'}>
             <ScrollContent>
-                <Form form={form}>
+                <ScreenForm form={form}>
                     <FieldRow minFieldWidth={280}>
                         <RecordSelectField
                             name="customerId"
@@ -83,7 +83,7 @@ const InvoiceFormScreen = ({ route }) => {
                         </FieldRow>
                     </FieldRow>
                     <InvoiceLinesEditor />
-                </Form>
+                </ScreenForm>
             </ScrollContent>
             <FooterBar
                 hint={canIssue ? issueHint : 'An accountant will find the draft and issue it.'}

@@ -11,7 +11,7 @@ import Banner from '../../components/ui/Banner';
 import DateInputField from '../../components/ui/DateInputField';
 import FieldRow from '../../components/ui/FieldRow';
 import FooterBar from '../../components/ui/FooterBar';
-import Form from '../../components/ui/Form';
+import ScreenForm from '../../components/ui/ScreenForm';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ScrollContent from '../../components/ui/ScrollContent';
 import TextInputField from '../../components/ui/TextInputField';
@@ -65,7 +65,7 @@ const JournalFormScreen = ({ route }) => {
 
     return (
         <ScreenLayout title={route.params?.record ? 'Edit draft entry' : 'New journal entry'}>
-            <Form form={form}>
+            <ScreenForm form={form}>
                 <ScrollContent>
                     <FieldRow minFieldWidth={200} flexWeights={[1, 20]}>
                         <DateInputField name="date" label="Date" />
@@ -75,7 +75,7 @@ const JournalFormScreen = ({ route }) => {
                     <ImbalanceBanner />
                 </ScrollContent>
                 <JournalFormFooter form={form} />
-            </Form>
+            </ScreenForm>
         </ScreenLayout>
     );
 };

@@ -9,8 +9,8 @@ import ReviewScoresField from '../../components/hr/ReviewScoresField';
 import AppText from '../../components/ui/AppText';
 import ColumnPair from '../../components/ui/ColumnPair';
 import FooterBar from '../../components/ui/FooterBar';
-import Form from '../../components/ui/Form';
 import LoadBoundary from '../../components/ui/LoadBoundary';
+import ScreenForm from '../../components/ui/ScreenForm';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ScrollContent from '../../components/ui/ScrollContent';
 import TextInputField from '../../components/ui/TextInputField';
@@ -45,7 +45,7 @@ const ReviewFormScreen = ({ route }) => {
     return (
         <ScreenLayout title={record ? `Review of ${record.employeeName}` : 'New review'}>
             <LoadBoundary loadState={loadState}>
-                <Form form={form}>
+                <ScreenForm form={form}>
                     <ScrollContent>
                         <AppText variant="title" role="heading">
                             {cycle?.name}
@@ -56,7 +56,7 @@ const ReviewFormScreen = ({ route }) => {
                             <TextInputField name="comment" label="Comments" multiline />
                         </ColumnPair>
                     </ScrollContent>
-                </Form>
+                </ScreenForm>
                 <FooterBar
                     hint={
                         unscoredCount > 0

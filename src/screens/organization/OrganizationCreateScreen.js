@@ -1,14 +1,13 @@
 import { COUNTRY_CODES, organizationResource } from '@firmstead/domain/organization/organizations';
 import RegionalFields from '../../components/organization/RegionalFields';
 import FooterBar from '../../components/ui/FooterBar';
-import Form from '../../components/ui/Form';
+import ScreenForm from '../../components/ui/ScreenForm';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ScrollContent from '../../components/ui/ScrollContent';
 import SelectInputField from '../../components/ui/SelectInputField';
 import TextInputField from '../../components/ui/TextInputField';
 import { INDUSTRY_OPTIONS } from '../../config/organizationOptions';
 import { useDevice } from '../../context/DeviceContext';
-import { useLeaveConfirmation } from '../../hooks/useLeaveConfirmation';
 import { useSessionActions } from '../../hooks/useSessionActions';
 import { useIsOffline } from '../../hooks/useSyncStatus';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -29,12 +28,11 @@ const OrganizationCreateScreen = () => {
         },
         onSubmit: createOrganization,
     });
-    useLeaveConfirmation(form);
 
     return (
         <ScreenLayout title="New firm">
             <ScrollContent isNarrow>
-                <Form form={form}>
+                <ScreenForm form={form}>
                     <TextInputField name="name" label="Firm name" autoCapitalize="words" />
                     <SelectInputField
                         name="industry"
@@ -43,7 +41,7 @@ const OrganizationCreateScreen = () => {
                         options={INDUSTRY_OPTIONS}
                     />
                     <RegionalFields />
-                </Form>
+                </ScreenForm>
             </ScrollContent>
             <FooterBar
                 hint={isOffline && 'Creating a firm needs a connection.'}

@@ -8,11 +8,11 @@ import { formatPeriodMonth } from '../../../documents/accounting/periodFormat';
 import { buildAmountColumn } from '../../../documents/accounting/reportLines';
 import { MAX_FONT_SCALE } from '../../../theme/tokens';
 import FooterBar from '../../ui/FooterBar';
-import Form from '../../ui/Form';
 import FrozenColumnList from '../../ui/FrozenColumnList';
 import FrozenColumnRow from '../../ui/FrozenColumnRow';
 import GridCell from '../../ui/GridCell';
 import ListPane from '../../ui/ListPane';
+import ScreenForm from '../../ui/ScreenForm';
 import { buildAccountTreeRows } from '../accounts/accountTreeRows';
 import { isLargeAmount } from '../amountColumn';
 import BudgetAccountRow from './BudgetAccountRow';
@@ -68,7 +68,7 @@ const BudgetEditor = (props) => {
     const columns = useMemo(() => buildColumns(months, columnWidth), [months, columnWidth]);
 
     return (
-        <Form form={form}>
+        <ScreenForm form={form}>
             <ListPane isNarrow>
                 <FrozenColumnList
                     columns={columns}
@@ -95,7 +95,7 @@ const BudgetEditor = (props) => {
                     { label: 'Save budget', isBusy: form.isSubmitting, onPress: form.submitForm },
                 ]}
             />
-        </Form>
+        </ScreenForm>
     );
 };
 

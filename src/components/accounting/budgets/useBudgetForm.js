@@ -7,7 +7,6 @@ import { isProfitAndLossAccount } from '@firmstead/domain/accounting/accounts';
 import { EMPTY_MONTHLY_AMOUNTS } from '@firmstead/domain/accounting/budgets';
 import { amountSchema } from '@firmstead/domain/fields';
 import { indexByField } from '@firmstead/domain/objects';
-import { useLeaveConfirmation } from '../../../hooks/useLeaveConfirmation';
 import { useRecordWrites } from '../../../hooks/useRecordWrites';
 import { useSyncActions } from '../../../hooks/useSyncStatus';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -75,7 +74,7 @@ export const useBudgetForm = ({ year, initialBudget, failedWrite }) => {
             isPending: results.some((result) => result.isPending),
             failedWrite: results.find((result) => result.failedWrite)?.failedWrite,
         });
-        allowLeaving();
+        form.isSavedRef.current = true;
         // The user may have left during a slow save.
         if (navigation.isFocused()) {
             navigation.goBack();
@@ -83,6 +82,5 @@ export const useBudgetForm = ({ year, initialBudget, failedWrite }) => {
     };
 
     const form = useValidatedForm({ schema: FORM_SCHEMA, defaultValues, onSubmit: saveBudgets });
-    const allowLeaving = useLeaveConfirmation(form);
     return { form, accounts };
 };
