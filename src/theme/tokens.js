@@ -9,6 +9,7 @@ export const colors = {
     border: '#E4E7EC',
     divider: '#EAECF0',
     scrim: 'rgba(16, 24, 40, 0.45)',
+    shadow: 'rgba(16, 24, 40, 0.16)',
     primaryText: '#101828',
     secondaryText: '#475467',
     captionText: '#667085',

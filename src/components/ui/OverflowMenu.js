@@ -1,12 +1,12 @@
 // A "more" button with a menu. An item is { label, icon, onPress, isDestructive?, disabledReason? }.
 // Falsy items are skipped, and without items nothing is rendered.
 // With `isLabelled`, the button shows its label wherever a ToolbarAction does.
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Menu } from 'react-native-paper';
+import { useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 
-import { colors, radii } from '../../theme/tokens';
 import ListRow from './ListRow';
+import MenuPopover from './MenuPopover';
 import ToolbarAction from './ToolbarAction';
 import ToolbarButton from './ToolbarButton';
 
@@ -17,51 +17,48 @@ const OverflowMenu = ({
     isLabelled,
     isBusy,
 }) => {
+    const anchorRef = useRef(null);
     const [isOpen, setIsOpen] = useState(false);
     const visibleItems = items.filter(Boolean);
     if (visibleItems.length === 0) {
         return null;
     }
     const MenuButton = isLabelled ? ToolbarAction : ToolbarButton;
-    const button = (
-        <MenuButton icon={icon} label={label} isBusy={isBusy} onPress={() => setIsOpen(true)} />
-    );
-    // A Menu that mounts closed runs its closing animation, which would dismiss an early opening.
-    if (!isOpen) {
-        return button;
-    }
 
+    const openMenu = () => {
+        Keyboard.dismiss();
+        setIsOpen(true);
+    };
     const selectItem = (item) => {
         setIsOpen(false);
         item.onPress();
     };
+    const renderItem = (item) => (
+        <ListRow
+            key={item.label}
+            role="menuitem"
+            icon={item.icon}
+            title={item.label}
+            subtitle={item.disabledReason}
+            hasChevron={false}
+            isDestructive={item.isDestructive}
+            isDisabled={Boolean(item.disabledReason)}
+            onPress={() => selectItem(item)}
+        />
+    );
+
     return (
-        <Menu
-            visible
-            anchor={button}
-            anchorPosition="bottom"
-            contentStyle={styles.menu}
-            onDismiss={() => setIsOpen(false)}
-        >
-            {visibleItems.map((item) => (
-                <ListRow
-                    key={item.label}
-                    role="menuitem"
-                    icon={item.icon}
-                    title={item.label}
-                    subtitle={item.disabledReason}
-                    hasChevron={false}
-                    isDestructive={item.isDestructive}
-                    isDisabled={Boolean(item.disabledReason)}
-                    onPress={() => selectItem(item)}
-                />
-            ))}
-        </Menu>
+        <View ref={anchorRef} collapsable={false}>
+            <MenuButton icon={icon} label={label} isBusy={isBusy} onPress={openMenu} />
+            {isOpen && (
+                <Portal>
+                    <MenuPopover anchorRef={anchorRef} onDismiss={() => setIsOpen(false)}>
+                        {visibleItems.map(renderItem)}
+                    </MenuPopover>
+                </Portal>
+            )}
+        </View>
     );
 };
-
-const styles = StyleSheet.create({
-    menu: { backgroundColor: colors.surface, borderRadius: radii.lg, width: 264 },
-});
 
 export default OverflowMenu;
