@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import { formatAmount } from '@firmstead/domain/money';
 import { panelStyle, spacing } from '../../theme/tokens';
+import { joinDetails } from '../../utils/textFormat';
 import AppText from '../ui/AppText';
 import ForecastChart, { CHART_HEIGHT } from './ForecastChart';
 import { formatMonth } from './forecastRows';
@@ -13,9 +14,11 @@ import { FORECAST_SERIES } from './forecastSeries';
 const SWATCH_WIDTH = 16;
 
 const describeAmounts = (row) =>
-    FORECAST_SERIES.filter(({ field }) => field in row)
-        .map(({ field, label }) => `${label} ${formatAmount(row[field])}`)
-        .join(' · ');
+    joinDetails(
+        FORECAST_SERIES.filter(({ field }) => field in row).map(
+            ({ field, label }) => `${label} ${formatAmount(row[field])}`,
+        ),
+    );
 
 const ForecastChartPanel = ({ title, rows }) => {
     const [width, setWidth] = useState(0);

@@ -69,10 +69,13 @@ const GoalDetailPane = ({ record, loadState, onClose }) => {
             subtitle={
                 <>
                     {ownerName && (
-                        <TextLink label={ownerName} onPress={getRecordLink('employees', ownerId)} />
+                        <TextLink
+                            label={ownerName}
+                            hasSeparator
+                            onPress={getRecordLink('employees', ownerId)}
+                        />
                     )}
                     <AppText variant="secondary">
-                        {ownerName && '· '}
                         {formatDate(startDate)} to {formatDate(due)}
                     </AppText>
                 </>

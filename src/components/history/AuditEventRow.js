@@ -5,6 +5,7 @@ import { listEventFieldNames } from '@firmstead/domain/audit/auditEvents';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { colors, spacing } from '../../theme/tokens';
 import { getFieldLabel, isValueSet } from '../../utils/fieldDisplay';
+import { joinDetails } from '../../utils/textFormat';
 import AppText from '../ui/AppText';
 import InitialsAvatar from '../ui/InitialsAvatar';
 import RowContainer from '../ui/RowContainer';
@@ -30,10 +31,10 @@ const describeChanges = (event, formatField) =>
 const describeValues = (event, formatField) => {
     const { oldValues, newValues, titles } = event;
     const values = { ...oldValues, ...newValues };
-    return listShownFieldNames(event)
+    const details = listShownFieldNames(event)
         .filter((name) => isValueSet(values[name]))
-        .map((name) => `${getFieldLabel(name)}: ${formatField(name, values[name], titles)}`)
-        .join(' · ');
+        .map((name) => `${getFieldLabel(name)}: ${formatField(name, values[name], titles)}`);
+    return joinDetails(details);
 };
 
 const AuditEventRow = ({ event, title, onPress }) => {
@@ -52,7 +53,7 @@ const AuditEventRow = ({ event, title, onPress }) => {
                 <AppText variant="emphasis">{title}</AppText>
                 {description ? <AppText variant="secondary">{description}</AppText> : null}
                 <AppText variant="caption">
-                    {userName} · {formatField('createdAt', event.createdAt)}
+                    {joinDetails([userName, formatField('createdAt', event.createdAt)])}
                 </AppText>
             </View>
             {onPress && <VectorIcon name="chevron-right" color={colors.faintIcon} />}

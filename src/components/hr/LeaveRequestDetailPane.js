@@ -91,10 +91,11 @@ const LeaveRequestDetailPane = ({ record: request, loadState }) => {
                 <>
                     <TextLink
                         label={request.employeeName}
+                        hasSeparator
                         onPress={getRecordLink('employees', request.employeeId)}
                     />
                     <AppText variant="secondary">
-                        · requested {formatPastInstant(request.createdAt, session)}
+                        requested {formatPastInstant(request.createdAt, session)}
                     </AppText>
                 </>
             }

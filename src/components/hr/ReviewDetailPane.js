@@ -54,11 +54,10 @@ const ReviewDetailPane = ({ record: review, loadState, onClose }) => {
                 <>
                     <TextLink
                         label={review.employeeName}
+                        hasSeparator={Boolean(averageScore)}
                         onPress={getRecordLink('employees', review.employeeId)}
                     />
-                    {averageScore && (
-                        <AppText variant="secondary">· average {averageScore}</AppText>
-                    )}
+                    {averageScore && <AppText variant="secondary">average {averageScore}</AppText>}
                 </>
             }
             status={getReviewStatus(review)}

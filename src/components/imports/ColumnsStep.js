@@ -5,13 +5,14 @@ import { findUnmappedFields } from '@firmstead/domain/imports/importDefinitions'
 import { isLayoutQuestion } from '@firmstead/domain/imports/importOptions';
 import { splitIntoChunks } from '@firmstead/domain/objects';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import { joinDetails } from '../../utils/textFormat';
 import AppText from '../ui/AppText';
 import FieldRow from '../ui/FieldRow';
 import SelectInput from '../ui/SelectInput';
 import ImportStepLayout from './ImportStepLayout';
 import QuestionSection from './QuestionSection';
 
-const describeSamples = ({ samples }) => samples.join(' · ').replace(/\n/g, ' ') || 'Empty';
+const describeSamples = ({ samples }) => joinDetails(samples).replace(/\n/g, ' ') || 'Empty';
 
 const findDisabledReason = (questions, [unmappedField]) => {
     if (questions.some(({ answer }) => answer === null)) {

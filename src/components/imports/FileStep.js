@@ -5,6 +5,7 @@ import {
 } from '@firmstead/domain/imports/importOptions';
 import { useFileExport } from '../../hooks/useFileExport';
 import { formatNumber } from '../../utils/numberFormat';
+import { joinDetails } from '../../utils/textFormat';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import ImportStepLayout from './ImportStepLayout';
@@ -29,7 +30,7 @@ const ROW_HINTS = {
     ],
 };
 
-const listLabels = (fields) => fields.map(({ label }) => label).join(' · ');
+const listLabels = (fields) => joinDetails(fields.map(({ label }) => label));
 
 const FileStep = ({ flow, definition, resourceName }) => {
     const { shareCsv } = useFileExport();

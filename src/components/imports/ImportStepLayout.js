@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsOffline } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme/tokens';
+import { joinDetails } from '../../utils/textFormat';
 import AppText from '../ui/AppText';
 import FooterBar from '../ui/FooterBar';
 import ScrollContent from '../ui/ScrollContent';
@@ -25,9 +26,7 @@ const ImportStepLayout = ({ flow, stepNumber, title, hint, actions, children }) 
             <ScrollContent>
                 <View style={styles.heading}>
                     <AppText variant="secondary">
-                        {[`Step ${stepNumber} of ${STEP_COUNT}`, flow.file?.name]
-                            .filter(Boolean)
-                            .join(' · ')}
+                        {joinDetails([`Step ${stepNumber} of ${STEP_COUNT}`, flow.file?.name])}
                     </AppText>
                     <AppText variant="display" role="heading">
                         {title}

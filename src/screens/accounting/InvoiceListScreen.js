@@ -17,6 +17,7 @@ import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { formatDate, formatListDate } from '../../utils/dateDisplay';
 import { formatNonZeroAmount } from '../../utils/numberFormat';
+import { joinDetails } from '../../utils/textFormat';
 
 const BALANCE_COLUMN_MIN_WINDOW_WIDTH = 1130;
 const BALANCE_COLUMN = {
@@ -63,9 +64,10 @@ const describeInvoice = ({ number, status, dueDate, settledDate }, today) => {
     if (status === 'draft' || status === 'void') {
         return number ?? 'Not issued yet';
     }
-    return settledDate
-        ? `${number} · paid ${formatListDate(settledDate, today)}`
-        : `${number} · due ${formatListDate(dueDate, today)}`;
+    const dateText = settledDate
+        ? `paid ${formatListDate(settledDate, today)}`
+        : `due ${formatListDate(dueDate, today)}`;
+    return joinDetails([number, dateText]);
 };
 
 const SettlementListsMenu = () => {

@@ -5,6 +5,7 @@ import { getEntryStatus } from '../../components/accounting/statuses';
 import RecordBrowser from '../../components/records/RecordBrowser';
 import StatusIndicator from '../../components/ui/StatusIndicator';
 import { formatDate } from '../../utils/dateDisplay';
+import { joinDetails } from '../../utils/textFormat';
 
 const VIEWS = [
     { value: 'all', label: 'All' },
@@ -26,7 +27,7 @@ const COLUMNS = [
 
 const getRowProps = (entry) => ({
     title: entry.memo ?? 'No memo',
-    subtitle: [entry.number, formatDate(entry.date)].filter(Boolean).join(' · '),
+    subtitle: joinDetails([entry.number, formatDate(entry.date)]),
     value: formatAmount(entry.total),
     status: getEntryStatus(entry),
 });

@@ -10,6 +10,7 @@ import StatusIndicator from '../../components/ui/StatusIndicator';
 import ToolbarAction from '../../components/ui/ToolbarAction';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
+import { joinDetails } from '../../utils/textFormat';
 
 const buildViews = (today) => [
     { value: 'pending', label: 'Requested', query: { status: ['pending'] } },
@@ -54,7 +55,7 @@ const LeaveListScreen = () => {
 
     const getRowProps = (request) => ({
         title: request.employeeName,
-        subtitle: `${request.typeName} · ${formatDateRange(request, today)}`,
+        subtitle: joinDetails([request.typeName, formatDateRange(request, today)]),
         value: formatDayCount(getLeaveDates(request, calendar).length),
         status: getLeaveStatus(request),
     });

@@ -24,6 +24,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import { joinDetails } from '../../utils/textFormat';
 
 const buildNumberColumn = (title, renderCell) => ({
     title,
@@ -45,7 +46,7 @@ const COLUMNS = [
 
 const getRowProps = ({ name, presentDays, leaveDays, workedMinutes, missedClockOutCount }) => ({
     title: name,
-    subtitle: `${formatDayCount(presentDays)} present · ${leaveDays} on leave`,
+    subtitle: joinDetails([`${formatDayCount(presentDays)} present`, `${leaveDays} on leave`]),
     value: formatHourTotal(workedMinutes),
     status: missedClockOutCount > 0 && MISSED_CLOCK_OUT_STATUS,
 });

@@ -3,6 +3,7 @@ import { usePermission } from '../../../hooks/usePermission';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useSession } from '../../../hooks/useSession';
 import { formatDate } from '../../../utils/dateDisplay';
+import { joinDetails } from '../../../utils/textFormat';
 import RecordDetailLayout from '../../records/RecordDetailLayout';
 import AppText from '../../ui/AppText';
 import MetricPanel from '../../ui/MetricPanel';
@@ -18,7 +19,7 @@ import { useInvoiceMenuItems } from './useInvoiceMenuItems';
 const describeDates = ({ status, issueDate, dueDate }) =>
     status === 'draft'
         ? `due ${formatDate(dueDate)}`
-        : `issued ${formatDate(issueDate)} · due ${formatDate(dueDate)}`;
+        : joinDetails([`issued ${formatDate(issueDate)}`, `due ${formatDate(dueDate)}`]);
 
 const InvoiceDetailPane = ({ record: invoice, loadState, onClose }) => {
     const { organization, today } = useSession();
@@ -32,9 +33,10 @@ const InvoiceDetailPane = ({ record: invoice, loadState, onClose }) => {
         <>
             <TextLink
                 label={invoice.customerName}
+                hasSeparator
                 onPress={getRecordLink('customers', invoice.customerId)}
             />
-            <AppText variant="secondary">·</AppText>
+
             <AppText variant="secondary">{describeDates(invoice)}</AppText>
         </>
     );

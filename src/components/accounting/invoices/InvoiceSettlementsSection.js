@@ -4,6 +4,7 @@ import { useCompleteRecordList } from '../../../hooks/useRecordList';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
 import { formatDate } from '../../../utils/dateDisplay';
+import { joinDetails } from '../../../utils/textFormat';
 import ListRow from '../../ui/ListRow';
 import ListSection from '../../ui/ListSection';
 import LoadBoundary from '../../ui/LoadBoundary';
@@ -17,7 +18,7 @@ const InvoiceSettlementsSection = ({ invoice, settlementType }) => {
     const { getRecordLink } = useRecordNavigation();
     const { isCompact } = useWindowSizeClass();
     const getSubtitle = ({ date, entryNumber }) =>
-        isCompact ? formatDate(date) : `${formatDate(date)} · entry ${entryNumber}`;
+        joinDetails([formatDate(date), !isCompact && `entry ${entryNumber}`]);
 
     if (records.length === 0) {
         return invoice[settlementType.invoiceField] > 0 && <LoadBoundary loadState={loadState} />;

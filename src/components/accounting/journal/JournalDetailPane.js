@@ -7,6 +7,7 @@ import { usePermission } from '../../../hooks/usePermission';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useIsOffline } from '../../../hooks/useSyncStatus';
 import { formatDate } from '../../../utils/dateDisplay';
+import { joinDetails } from '../../../utils/textFormat';
 import RecordDetailLayout from '../../records/RecordDetailLayout';
 import FooterBar from '../../ui/FooterBar';
 import { buildPostCommand } from '../ledgerCommands';
@@ -70,7 +71,7 @@ const JournalDetailPane = ({ record: entry, loadState, onClose }) => {
             record={entry}
             loadState={loadState}
             title={entry.number ?? 'Draft entry'}
-            subtitle={[formatDate(entry.date), entry.memo].filter(Boolean).join(' · ')}
+            subtitle={joinDetails([formatDate(entry.date), entry.memo])}
             status={getEntryStatus(entry)}
             onEdit={isEditable && (() => openRecordForm('journal', { record: entry }))}
             menuItems={[isEditable && deleteItem]}

@@ -6,6 +6,7 @@ import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
 import { formatDate } from '../../../utils/dateDisplay';
 import { formatNonZeroAmount } from '../../../utils/numberFormat';
+import { joinDetails } from '../../../utils/textFormat';
 import AppText from '../../ui/AppText';
 import EmptyListMessage from '../../ui/EmptyListMessage';
 import ListPane from '../../ui/ListPane';
@@ -45,7 +46,7 @@ const buildMetrics = ({ openingBalance, closingBalance }) => [
 const MovementListRow = ({ movement, onPress }) => (
     <ListRow
         title={movement.description}
-        subtitle={`${formatDate(movement.date)} · ${movement.reference}`}
+        subtitle={joinDetails([formatDate(movement.date), movement.reference])}
         trailing={
             <View style={styles.amounts}>
                 <AppText isNumeric>

@@ -1,6 +1,7 @@
 // The list of every payment or credit note. `settlementType` is one of settlementTypes.js.
 import { formatAmount } from '@firmstead/domain/money';
 import { formatDate } from '../../../utils/dateDisplay';
+import { joinDetails } from '../../../utils/textFormat';
 import RecordBrowser from '../../records/RecordBrowser';
 import StatusIndicator from '../../ui/StatusIndicator';
 import { AMOUNT_COLUMN } from '../amountColumn';
@@ -27,7 +28,7 @@ const SettlementBrowser = ({ settlementType, DetailPane }) => (
         columns={buildColumns(settlementType)}
         getRowProps={(settlement) => ({
             title: settlement.customerName,
-            subtitle: `${settlement.invoiceNumber} · ${formatDate(settlement.date)}`,
+            subtitle: joinDetails([settlement.invoiceNumber, formatDate(settlement.date)]),
             value: formatAmount(settlement.amount),
             status: settlementType.getStatus?.(settlement),
         })}
