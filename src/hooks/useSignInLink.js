@@ -1,18 +1,18 @@
 import { useEffect, useEffectEvent } from 'react';
 import { Linking } from 'react-native';
 
-const SIGN_IN_LINK_PATTERN = /^firmstead:\/\/sign-in\/?\?code=([\w-]+)/;
+const SIGN_IN_LINK_PATTERN = /^firmstead:\/\/sign-in\/?\?code=([\w-]+)(?:&purpose=(\w+))?/;
 
 // getInitialURL returns the launch link for as long as the app runs, also after a sign-out.
 // On Android it returns the latest link.
 const handledLaunchUrls = new Set();
 
-/** Calls `onCode` with the code of a magic link that launches the app, or arrives while it runs. */
-export const useSignInLink = (onCode) => {
+/** Calls `onLink({ code, purpose })` for a magic link that launches the app or arrives later. */
+export const useSignInLink = (onLink) => {
     const handleUrl = useEffectEvent((url) => {
-        const code = url?.match(SIGN_IN_LINK_PATTERN)?.[1];
+        const [, code, purpose] = url?.match(SIGN_IN_LINK_PATTERN) ?? [];
         if (code) {
-            onCode(code);
+            onLink({ code, purpose });
         }
     });
 

@@ -7,8 +7,6 @@ export const INITIAL_SESSION = {
     // Null until the first load.
     memberships: null,
     orgId: null,
-    // The address that "Forgot password?" was used for. Its link may arrive after a restart.
-    passwordResetEmail: null,
     isResettingPassword: false,
     // The address of the user whose session expired, to prefill sign-in.
     expiredEmail: null,
@@ -33,9 +31,6 @@ const sessionSlice = createSlice({
         expireSession: (state) => ({ ...INITIAL_SESSION, expiredEmail: state.user?.email }),
         setUser: (state, { payload: user }) => {
             state.user = user;
-        },
-        setPasswordResetEmail: (state, { payload: email }) => {
-            state.passwordResetEmail = email;
         },
         finishPasswordReset: (state, { payload: user }) => {
             state.user = user;
@@ -69,7 +64,6 @@ export const {
     endSession,
     expireSession,
     setUser,
-    setPasswordResetEmail,
     finishPasswordReset,
     setMemberships,
     setOrganization,

@@ -1,36 +1,32 @@
 // Signing in and out, and opening an organization.
+import { RESET_PASSWORD } from '@firmstead/domain/auth/credentials';
 import { ignoreRequestError } from '../services/RequestError';
 import { runCommand } from './commands.thunks';
 import { prefetchLists } from './reads.thunks';
 import { loadMemberships, sendRequest } from './requests.thunks';
-import { endSession, setOrgId, setPasswordResetEmail, startSession } from './session.slice';
+import { endSession, setOrgId, startSession } from './session.slice';
 import { resumeSync } from './sync.thunks';
 import { selectUserWrites } from './writeQueue.slice';
 import { discardWrite } from './writes.thunks';
 
 const requestSession =
-    (url, body, { passwordResetEmail } = {}) =>
+    (url, body, { isResettingPassword } = {}) =>
     async (dispatch, getState, { http }) => {
         const { data } = await http.sendPublicRequest({ method: 'POST', url, body });
         await http.replaceTokens(data);
-        const isResettingPassword = data.user.email === passwordResetEmail;
         dispatch(startSession({ user: data.user, isResettingPassword }));
         dispatch(resumeSync());
     };
 
 export const signInWithPassword = (credentials) => requestSession('/auth/login', credentials);
 
-export const signInWithCode = (code) => (dispatch, getState) => {
-    const { passwordResetEmail } = getState().session;
-    return dispatch(requestSession('/auth/verify', { code }, { passwordResetEmail }));
-};
+export const signInWithCode = ({ code, purpose }) =>
+    requestSession('/auth/verify', { code }, { isResettingPassword: purpose === RESET_PASSWORD });
 
 export const requestSignInCode =
-    (email, { isPasswordReset }) =>
-    async (dispatch, getState, { http }) => {
-        await http.sendPublicRequest({ method: 'POST', url: '/auth/magic', body: { email } });
-        dispatch(setPasswordResetEmail(isPasswordReset ? email : null));
-    };
+    (body) =>
+    (dispatch, getState, { http }) =>
+        http.sendPublicRequest({ method: 'POST', url: '/auth/magic', body });
 
 /** Clears the tokens and the cache. The user's queued writes stay for their next sign-in. */
 export const signOutUser =

@@ -58,4 +58,4 @@ export const setUpTestApi = (databaseUrl = process.env.TEST_DATABASE_URL) => {
 };
 
 export const readSignInCode = (api, email) =>
-    api.mailer.mails.findLast((mail) => mail.to === email).text.match(/code=(\S+)/)[1];
+    api.mailer.mails.findLast((mail) => mail.to === email).text.match(/code=([\w-]+)/)[1];

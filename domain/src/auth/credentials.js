@@ -30,7 +30,13 @@ export const passwordSignInSchema = z.strictObject({
     password: passwordSchema,
 });
 
-export const magicLinkSchema = z.strictObject({ email: emailSchema });
+/** The `purpose` of a magic link after which the app asks for a new password. */
+export const RESET_PASSWORD = 'reset_password';
+
+export const magicLinkSchema = z.strictObject({
+    email: emailSchema,
+    purpose: z.enum(['sign_in', 'create_account', RESET_PASSWORD]).optional(),
+});
 
 export const signInCodeSchema = z.strictObject({
     code: z

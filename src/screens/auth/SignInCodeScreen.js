@@ -11,12 +11,12 @@ import { useSessionActions } from '../../hooks/useSessionActions';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 const SignInCodeScreen = ({ navigation, route }) => {
-    const { email = 'your address', code: linkCode } = route.params;
+    const { email = 'your address', code: linkCode, purpose } = route.params;
     const { signInWithCode } = useSessionActions();
     const form = useValidatedForm({
         schema: signInCodeSchema,
         defaultValues: { code: '' },
-        onSubmit: ({ code }) => signInWithCode(code),
+        onSubmit: ({ code }) => signInWithCode({ code, purpose }),
     });
 
     const submitCode = useEffectEvent((code) => {

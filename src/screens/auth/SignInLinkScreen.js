@@ -9,12 +9,12 @@ import { useSessionActions } from '../../hooks/useSessionActions';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 const HEADINGS_BY_PURPOSE = {
-    signIn: { title: 'Sign in by e-mail', subtitle: 'We’ll send you a link and a code.' },
-    resetPassword: {
+    sign_in: { title: 'Sign in by e-mail', subtitle: 'We’ll send you a link and a code.' },
+    reset_password: {
         title: 'Reset your password',
         subtitle: 'We’ll send you a link. Then you can choose a new password.',
     },
-    createAccount: {
+    create_account: {
         title: 'Create an account',
         subtitle: 'We’ll send you a link to confirm your address.',
     },
@@ -27,7 +27,7 @@ const SignInLinkScreen = ({ navigation, route }) => {
         schema: magicLinkSchema,
         defaultValues: { email: route.params.email },
         onSubmit: async ({ email }) => {
-            await requestSignInCode(email, { isPasswordReset: purpose === 'resetPassword' });
+            await requestSignInCode({ email, purpose });
             navigation.navigate('SignInCode', { purpose, email });
         },
     });

@@ -23,7 +23,7 @@ const SignInScreen = ({ navigation }) => {
         defaultValues: { email: expiredEmail ?? '', password: '' },
         onSubmit: signInWithPassword,
     });
-    useSignInLink((code) => navigation.navigate('SignInCode', { code }, { merge: true }));
+    useSignInLink((link) => navigation.navigate('SignInCode', link, { merge: true }));
 
     const openLinkRequest = (purpose) =>
         navigation.navigate('SignInLink', { purpose, email: form.methods.getValues('email') });
@@ -55,17 +55,17 @@ const SignInScreen = ({ navigation }) => {
                 <ActionButton
                     label="E-mail me a sign-in link"
                     variant="secondary"
-                    onPress={() => openLinkRequest('signIn')}
+                    onPress={() => openLinkRequest('sign_in')}
                 />
             </View>
             <View style={styles.links}>
                 <TextLink
                     label="Forgot password?"
-                    onPress={() => openLinkRequest('resetPassword')}
+                    onPress={() => openLinkRequest('reset_password')}
                 />
                 <TextLink
                     label="Create an account"
-                    onPress={() => openLinkRequest('createAccount')}
+                    onPress={() => openLinkRequest('create_account')}
                 />
             </View>
         </AuthLayout>

@@ -7,23 +7,24 @@ import { describeError } from '../../logging.js';
 import { formatSignInCode, generateSignInCode, hashSecret, verifyPassword } from './secrets.js';
 import { startSession } from './sessions.service.js';
 import { consumeSignInCode, insertSignInCode } from './signInCodes.repository.js';
+import { buildLinkQuery, getLinkTitle } from './signInLinkPage.js';
 import { findOrInsertUser, findUserWithPasswordHash } from './users.repository.js';
 
 const CODE_LIFETIME_MINUTES = 10;
 
-const buildSignInMail = ({ email, code, publicUrl }) => ({
+const buildSignInMail = ({ email, code, purpose, publicUrl }) => ({
     to: email,
-    subject: 'Sign in to Firmstead',
+    subject: getLinkTitle(purpose),
     text: [
         'Open this link on the device that has Firmstead:',
-        `${publicUrl}/auth/link?code=${code}`,
+        `${publicUrl}/auth/link?${buildLinkQuery({ code, purpose })}`,
         'Or type this code in the app:',
         code,
         `It works once, for ${CODE_LIFETIME_MINUTES} minutes. If you did not ask for it, ignore this e-mail.`,
     ].join('\n\n'),
 });
 
-export const sendSignInCode = async (context, { email }) => {
+export const sendSignInCode = async (context, { email, purpose }) => {
     await context.rateLimits.signInMailsByEmail.consumeAttempt(email);
     await context.rateLimits.signInMailsByIp.consumeAttempt(context.ipAddress);
 
@@ -32,7 +33,7 @@ export const sendSignInCode = async (context, { email }) => {
     await insertSignInCode(context, { codeHash: hashSecret(code), email, expiresAt });
 
     const { publicUrl } = context.config;
-    const mail = buildSignInMail({ email, code: formatSignInCode(code), publicUrl });
+    const mail = buildSignInMail({ email, code: formatSignInCode(code), purpose, publicUrl });
     await context.mailer.sendMail(mail).catch((error) => {
         context.logger.warn(describeError(error), 'sign-in mail failed');
         throw new HttpError(503, 'mail_unavailable', 'the SMTP server did not accept the mail', {
