@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import SyncBanner from '../components/sync/SyncBanner';
 import SegmentedControl from '../components/ui/SegmentedControl';
+import { LoadFailureProvider } from '../context/LoadFailureContext';
 import { useModules } from '../context/ModulesContext';
 import { ScreenFrameContext } from '../context/ScreenFrameContext';
 import { useWindowSizeClass } from '../hooks/useWindowSizeClass';
@@ -39,7 +40,7 @@ const ScreenFrame = ({ route, navigation, children }) => {
     );
     return (
         <ScreenFrameContext value={{ subheader, onBack: hasBack ? navigation.goBack : undefined }}>
-            {children}
+            <LoadFailureProvider>{children}</LoadFailureProvider>
         </ScreenFrameContext>
     );
 };

@@ -65,8 +65,17 @@ export const selectOrganization = createSelector(
     },
 );
 
-/** Returns the title of the record with `id` in any resource, or undefined if none is stored. */
-export const selectRecordTitle = (state, id) => {
-    const resource = RESOURCES.find(({ name }) => selectRecordsById(state, name)[id]);
-    return resource?.getTitle(selectRecordsById(state, resource.name)[id]);
+const findStoredTitle = (collections, id) => {
+    const resource = RESOURCES.find(({ name }) => collections[name]?.[id]);
+    return resource?.getTitle(collections[resource.name][id]);
 };
+
+/**
+ * Returns the title of the record with `id` in any resource, or undefined if none is queued or
+ * stored. It searches all of the user's organizations, because the sync list spans them.
+ */
+export const selectRecordTitle = (state, id) =>
+    selectUserWrites(state).findLast(({ recordId }) => recordId === id)?.title ??
+    Object.values(state.cache)
+        .map((collections) => findStoredTitle(collections, id))
+        .find(Boolean);

@@ -3,6 +3,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 
 import { formatCount } from '@firmstead/domain/text';
+import { useHasLoadFailure } from '../../context/LoadFailureContext';
 import { useSession } from '../../hooks/useSession';
 import { useSyncActions, useSyncStatus } from '../../hooks/useSyncStatus';
 import { formatPastInstant } from '../../utils/dateDisplay';
@@ -28,10 +29,13 @@ const SyncBanner = () => {
     const { timeZone, today } = useSession();
     const { connectionStatus, isStorageFull, staleLoadTime, failedWrites } = useSyncStatus();
     const { resumeSync } = useSyncActions();
+    const hasLoadFailure = useHasLoadFailure();
 
     const { icon, title, advice } = BANNERS_BY_STATUS[connectionStatus];
+    // Above a failed load, the time would be that of a filter's options or the sidebar's counts.
     const ageText =
         staleLoadTime &&
+        !hasLoadFailure &&
         `Showing what was loaded ${formatPastInstant(staleLoadTime, { timeZone, today })}.`;
 
     return (

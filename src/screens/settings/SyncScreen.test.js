@@ -83,6 +83,17 @@ describe('reading without a connection', () => {
         expect(await screen.findByText(/hasn’t been loaded on this device/)).toBeOnTheScreen();
     });
 
+    test('the banner states no load time above a report that was never loaded', async () => {
+        device.link.disconnect();
+        await restartApp(device);
+        await screen.findByText(/Showing what was loaded/);
+
+        await pressButtons('Accounting', 'Reports');
+        await screen.findByText(/hasn’t been loaded on this device/);
+
+        await waitFor(() => expect(screen.queryByText(/Showing what was loaded/)).toBeNull());
+    });
+
     test('a request that times out shows the retry banner', async () => {
         device.config.requestTimeoutMs = 300;
         device.link.addFault({ kind: 'delay', delayMs: 600_000 });
@@ -146,6 +157,21 @@ describe('write queue', () => {
         await pressButtons('Settings', 'Switch firm', 'Review');
 
         expect(await screen.findByText(/made .* in Meghna Builders$/)).toBeOnTheScreen();
+    });
+
+    test('with no organization open, the sync list names a referenced record', async () => {
+        device.link.addFault({ kind: 'drop_request' });
+        await pressButtons('New deal');
+        await fillFields({ Title: 'Roof' });
+        await pressButtons('Save');
+        await screen.findByText('1 change pending');
+        device.link.reconnect();
+        device.link.addFault({ kind: 'status', status: 422, method: 'POST', count: 1 });
+        await screen.findByRole('button', { name: 'Review' });
+
+        await pressButtons('Settings', 'Switch firm', 'Review');
+
+        expect(await screen.findByText('Customer: Padma')).toBeOnTheScreen();
     });
 
     test('Discard removes a pending write', async () => {
