@@ -84,8 +84,11 @@ describe('reading without a connection', () => {
     });
 
     test('the banner states no load time above a report that was never loaded', async () => {
+        await pressButtons('Home');
+        await screen.findByLabelText(/^Headcount: /);
         device.link.disconnect();
         await restartApp(device);
+        await pressButtons('CRM');
         await screen.findByText(/Showing what was loaded/);
 
         await pressButtons('Accounting', 'Reports');
