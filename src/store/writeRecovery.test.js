@@ -1,6 +1,5 @@
 import { createCustomer, createIssuedInvoice } from '../../test/support/accounting';
-import { createTestMember, createTestOrganization } from '../../test/support/clients';
-import { listItems } from '../../test/support/hr';
+import { createTestMember, createTestOrganization, listItems } from '../../test/support/clients';
 import {
     createStoreFixture,
     FAST_RETRIES,

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-    createHrFixture,
-    describeOutcome,
-    listItems,
-    MONDAY_TO_WEDNESDAY,
-    requestLeave,
-} from '../support/hr';
+import { describeOutcome, listItems } from '../support/clients';
+import { createHrFixture, MONDAY_TO_WEDNESDAY, requestLeave } from '../support/hr';
 import { setUpTestApi } from '../support/testApi';
 import { launchApp, pickDateOrTime, pressButtons } from '../support/testApp';
 

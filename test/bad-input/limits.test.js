@@ -1,8 +1,7 @@
 // Each stated limit accepts its value and rejects the next one.
 import { createCustomer, getAccountIds } from '../support/accounting.js';
 import { PDF_CONTENT, postAttachment } from '../support/attachments.js';
-import { createTestOrganization } from '../support/clients.js';
-import { describeOutcome } from '../support/hr.js';
+import { createTestOrganization, describeOutcome } from '../support/clients.js';
 import { setUpTestApi } from '../support/testApi.js';
 
 const MEGABYTE = 1024 * 1024;

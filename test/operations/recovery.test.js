@@ -7,8 +7,12 @@ import sql from 'sql-template-tag';
 
 import { createDatabase } from '../../server/src/database/createDatabase.js';
 import { createIssuedInvoice } from '../support/accounting.js';
-import { createClient, createTestOrganization } from '../support/clients.js';
-import { describeOutcome, listItems } from '../support/hr.js';
+import {
+    createClient,
+    createTestOrganization,
+    describeOutcome,
+    listItems,
+} from '../support/clients.js';
 import { findLedgerViolations } from '../support/ledgerViolations.js';
 import { setUpScratchDatabase } from '../support/scratchDatabase.js';
 import { setUpServerProcesses } from '../support/serverProcesses.js';

@@ -46,6 +46,13 @@ export const readBody = async (request) => {
     return response.body;
 };
 
+export const listItems = async (client, path, query) =>
+    (await readBody(client.get(path, query))).items;
+
+/** Returns the status and error code of a response, as "422 leave_overlap" or "200". */
+export const describeOutcome = ({ status, body }) =>
+    [status, body.error?.code].filter(Boolean).join(' ');
+
 /** Returns a client for a new user, whose session outlasts any time that a test sets. */
 export const createTestUser = async (
     api,

@@ -3,6 +3,7 @@ import {
     createTestEmployee,
     createTestMember,
     createTestOrganization,
+    listItems,
     readBody,
 } from './clients.js';
 
@@ -28,8 +29,14 @@ export const createHrFixture = async (api, { annualDays = 20, ...organizationFie
     return { admin, member, annualLeave };
 };
 
-export const listItems = async (client, path, query) =>
-    (await readBody(client.get(path, query))).items;
+/** Returns an object that holds a new createHrFixture result in each test. */
+export const setUpHrFixture = (api, options) => {
+    const fixture = {};
+    beforeEach(async () => {
+        Object.assign(fixture, await createHrFixture(api, options));
+    });
+    return fixture;
+};
 
 export const requestLeave = (client, type, fields) =>
     client.post('/leave-requests', { typeId: type.id, ...MONDAY_TO_WEDNESDAY, ...fields });
@@ -69,7 +76,3 @@ export const createReview = async ({ admin, member }, fields) =>
             ...fields,
         }),
     );
-
-/** Returns the status and error code of a response, as "422 leave_overlap" or "200". */
-export const describeOutcome = ({ status, body }) =>
-    [status, body.error?.code].filter(Boolean).join(' ');

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { listItems } from '../../../test/support/clients';
 import { createGoal, HALF_TIME } from '../../../test/support/epm';
-import { createHrFixture, createReview, listItems } from '../../../test/support/hr';
+import { createHrFixture, createReview } from '../../../test/support/hr';
 import { setUpTestApi } from '../../../test/support/testApi';
 import {
     fillFields,

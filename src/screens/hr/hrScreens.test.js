@@ -1,14 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestEmployee, createTestMember, readBody } from '../../../test/support/clients';
+import {
+    createTestEmployee,
+    createTestMember,
+    listItems,
+    readBody,
+} from '../../../test/support/clients';
 import {
     createApprovedLeave,
-    createHrFixture,
     createPendingLeave,
     createReviewCycle,
     createShift,
-    listItems,
     requestLeave,
+    setUpHrFixture,
 } from '../../../test/support/hr';
 import { setUpTestApi } from '../../../test/support/testApi';
 import {
@@ -24,13 +28,7 @@ import {
 import { waitUntil } from '../../../test/support/waitUntil';
 
 const api = setUpTestApi();
-let fixture;
-let admin;
-
-beforeEach(async () => {
-    fixture = await createHrFixture(api);
-    ({ admin } = fixture);
-});
+const fixture = setUpHrFixture(api);
 
 const readSharedText = async ({ share, files }) => {
     await waitUntil(() => share.sharedFiles.length > 0);
@@ -39,7 +37,7 @@ const readSharedText = async ({ share, files }) => {
 
 describe('employees', () => {
     test('Terminate sets the chosen endDate', async () => {
-        await launchApp(admin);
+        await launchApp(fixture.admin);
 
         await pressButtons('HR', /Arif Hasan/);
         await pressMenuItem('Terminate');
@@ -47,11 +45,13 @@ describe('employees', () => {
         await pressButtons('Terminate');
 
         await screen.findByText('Last day saved');
-        expect(await listItems(admin, '/employees')).toMatchObject([{ endDate: '2027-01-29' }]);
+        expect(await listItems(fixture.admin, '/employees')).toMatchObject([
+            { endDate: '2027-01-29' },
+        ]);
     });
 
     test('an executive gets a profile without the salary or Edit', async () => {
-        await launchApp(await createTestMember(admin, { role: 'executive' }));
+        await launchApp(await createTestMember(fixture.admin, { role: 'executive' }));
 
         await pressButtons('HR', /Arif Hasan/);
 
@@ -64,7 +64,7 @@ describe('employees', () => {
 describe('attendance', () => {
     test('the week grid shows leave and absence', async () => {
         await createApprovedLeave(fixture, { start: '2027-01-05', end: '2027-01-05' });
-        await launchApp(admin);
+        await launchApp(fixture.admin);
 
         await pressButtons('HR', 'Attendance');
 
@@ -75,8 +75,8 @@ describe('attendance', () => {
     });
 
     test('a search does not re-render a row that still matches', async () => {
-        await createTestEmployee(admin, { name: 'Maya Noor' });
-        await launchApp(admin);
+        await createTestEmployee(fixture.admin, { name: 'Maya Noor' });
+        await launchApp(fixture.admin);
         await pressButtons('HR', 'Attendance');
         const getCell = () => screen.findByLabelText('Arif Hasan, Monday 4 January, Not in');
         const { props: previousProps } = await getCell();
@@ -89,7 +89,7 @@ describe('attendance', () => {
 
     test('a missed clock-out is corrected to the next morning, with a reason', async () => {
         await createShift(fixture.member, { clockIn: '2027-01-06T22:00:00+06:00' });
-        await launchApp(admin);
+        await launchApp(fixture.admin);
 
         await pressButtons('HR', 'Attendance');
         await pressTab('No clock-out');
@@ -99,13 +99,13 @@ describe('attendance', () => {
         await pressButtons('Save');
 
         await screen.findByText('Shift saved');
-        expect(await listItems(admin, '/attendance')).toMatchObject([
+        expect(await listItems(fixture.admin, '/attendance')).toMatchObject([
             { clockOut: '2027-01-07T00:00:00.000Z', correctionReason: 'Phone was flat' },
         ]);
     });
 
     test('a shift is added from an empty day of the grid', async () => {
-        await launchApp(admin);
+        await launchApp(fixture.admin);
 
         await pressButtons('HR', 'Attendance', /Monday 4 January/);
         await screen.findByText('No shift recorded');
@@ -116,7 +116,7 @@ describe('attendance', () => {
     });
 
     test('a timesheet start after its end moves the end to that month’s last day', async () => {
-        await launchApp(admin);
+        await launchApp(fixture.admin);
         await pressButtons('HR', 'Attendance', 'Timesheet');
 
         await pickDateOrTime('From', '2027-02-15');
@@ -130,7 +130,7 @@ describe('attendance', () => {
             clockOut: '2027-01-04T16:15:00+06:00',
         });
         await createApprovedLeave(fixture);
-        const device = await launchApp(admin);
+        const device = await launchApp(fixture.admin);
 
         await pressButtons('HR', 'Attendance', 'Timesheet', 'Export CSV');
 
@@ -143,13 +143,15 @@ describe('attendance', () => {
 
 describe('leave', () => {
     test('a request lists who else is away', async () => {
-        const colleague = await createTestEmployee(admin, {
+        const colleague = await createTestEmployee(fixture.admin, {
             name: 'Maya Noor',
             department: 'Projects',
         });
-        await readBody(requestLeave(admin, fixture.annualLeave, { employeeId: colleague.id }));
+        await readBody(
+            requestLeave(fixture.admin, fixture.annualLeave, { employeeId: colleague.id }),
+        );
         await createPendingLeave(fixture);
-        await launchApp(admin);
+        await launchApp(fixture.admin);
 
         await pressButtons('HR', 'Leave', /Arif Hasan/);
 
@@ -161,7 +163,7 @@ describe('leave', () => {
     describe('a rejection', () => {
         beforeEach(async () => {
             await createPendingLeave(fixture);
-            await launchApp(admin);
+            await launchApp(fixture.admin);
             await pressButtons('HR', 'Leave', /Arif Hasan/, 'Reject');
             await screen.findByText('Reject this request?');
         });
@@ -177,7 +179,7 @@ describe('leave', () => {
             await pressButtons('Reject');
 
             await screen.findByText('Leave rejected');
-            expect(await listItems(admin, '/leave-requests')).toMatchObject([
+            expect(await listItems(fixture.admin, '/leave-requests')).toMatchObject([
                 { rejectionReason: 'Handover week' },
             ]);
         });
@@ -185,7 +187,7 @@ describe('leave', () => {
 
     test('the form shows the balance of the chosen type', async () => {
         await createApprovedLeave(fixture);
-        await launchApp(admin);
+        await launchApp(fixture.admin);
 
         await pressButtons('HR', 'Leave', 'Record leave', 'Arif Hasan', 'Type', 'Annual leave');
 
@@ -193,21 +195,21 @@ describe('leave', () => {
     });
 
     test('a manager records and approves leave for an employee without a login', async () => {
-        await createTestEmployee(admin, { name: 'Kamal Mia' });
-        await launchApp(admin);
+        await createTestEmployee(fixture.admin, { name: 'Kamal Mia' });
+        await launchApp(fixture.admin);
 
         await pressButtons('HR', 'Leave', 'Record leave', 'Kamal Mia', 'Type', 'Sick leave');
         await pickDateOrTime('First day', '2027-01-07');
         await pressButtons('Save', 'Approve');
 
         await screen.findByText('Leave approved');
-        expect(await listItems(admin, '/leave-requests')).toMatchObject([
+        expect(await listItems(fixture.admin, '/leave-requests')).toMatchObject([
             { employeeName: 'Kamal Mia', typeName: 'Sick leave', status: 'approved', days: 1 },
         ]);
     });
 
     test('an adjustment changes the balance on screen', async () => {
-        await launchApp(admin);
+        await launchApp(fixture.admin);
 
         await pressButtons('HR', /Arif Hasan/);
         await pressTab('Leave');
@@ -220,7 +222,7 @@ describe('leave', () => {
     });
 
     test('HR changes the work week', async () => {
-        await launchApp(await createTestMember(admin, { role: 'hr' }));
+        await launchApp(await createTestMember(fixture.admin, { role: 'hr' }));
 
         await pressButtons('HR', 'Leave', 'Leave policy');
         await pressLink('Change');
@@ -228,16 +230,20 @@ describe('leave', () => {
         await pressButtons('Save');
 
         await screen.findByText('Work week saved');
-        expect((await admin.get(`/organizations/${admin.organization.id}`)).body.workWeek).toEqual([
-            1, 2, 3, 4, 5, 6,
-        ]);
+        expect(
+            (await fixture.admin.get(`/organizations/${fixture.admin.organization.id}`)).body
+                .workWeek,
+        ).toEqual([1, 2, 3, 4, 5, 6]);
     });
 });
 
 describe('reviews', () => {
     test('a new cycle copies the criteria of an earlier one', async () => {
-        await createReviewCycle(admin, { name: 'Mid-year', criteria: ['Safety', 'Teamwork'] });
-        await launchApp(admin);
+        await createReviewCycle(fixture.admin, {
+            name: 'Mid-year',
+            criteria: ['Safety', 'Teamwork'],
+        });
+        await launchApp(fixture.admin);
 
         await pressButtons('HR', 'Reviews', 'New cycle');
         await fillFields({ Name: 'Year-end' });
@@ -245,17 +251,17 @@ describe('reviews', () => {
         await pressButtons(/Mid-year/, 'Save');
 
         await screen.findByText('Review cycle saved');
-        expect(await listItems(admin, '/review-cycles', { search: 'Year-end' })).toMatchObject([
-            { criteria: ['Safety', 'Teamwork'], draftCount: 1 },
-        ]);
+        expect(
+            await listItems(fixture.admin, '/review-cycles', { search: 'Year-end' }),
+        ).toMatchObject([{ criteria: ['Safety', 'Teamwork'], draftCount: 1 }]);
     });
 
     test('a review is scored and submitted, whatever its criteria are named', async () => {
-        await createReviewCycle(admin, {
+        await createReviewCycle(fixture.admin, {
             criteria: ['target', 'No. of defects [site]'],
             includeActiveEmployees: true,
         });
-        await launchApp(admin);
+        await launchApp(fixture.admin);
 
         await pressButtons(
             'HR',

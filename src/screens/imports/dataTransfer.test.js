@@ -5,8 +5,8 @@ import {
     createTestEmployee,
     createTestMember,
     createTestOrganization,
+    listItems,
 } from '../../../test/support/clients';
-import { listItems } from '../../../test/support/hr';
 import { importFile } from '../../../test/support/imports';
 import { setUpTestApi } from '../../../test/support/testApi';
 import {

@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createTestEmployee, createTestMember } from '../../../test/support/clients';
+import { createTestEmployee, createTestMember, listItems } from '../../../test/support/clients';
 import {
     createHrFixture,
     createPendingLeave,
     createReview,
-    listItems,
     setLeaveStatus,
+    setUpHrFixture,
 } from '../../../test/support/hr';
 import { setUpTestApi } from '../../../test/support/testApi';
 import {
@@ -18,12 +18,9 @@ import {
 } from '../../../test/support/testApp';
 
 const api = setUpTestApi();
-let fixture;
+const fixture = setUpHrFixture(api, { siteLat: 23.8103, siteLng: 90.4125 });
 
-beforeEach(async () => {
-    fixture = await createHrFixture(api, { siteLat: 23.8103, siteLng: 90.4125 });
-    await resizeWindow(WINDOW_SIZES.phone);
-});
+beforeEach(() => resizeWindow(WINDOW_SIZES.phone));
 
 describe('the time clock', () => {
     const POSITION = { latitude: 23.811234, longitude: 90.413456, accuracyM: 8, isMocked: false };

@@ -7,9 +7,10 @@ import {
     createTestEmployee,
     createTestMember,
     createTestOrganization,
+    listItems,
     readBody,
 } from '../../../../test/support/clients.js';
-import { createLinkedMember, createReview, listItems } from '../../../../test/support/hr.js';
+import { createLinkedMember, createReview } from '../../../../test/support/hr.js';
 import { importFile } from '../../../../test/support/imports.js';
 import { setUpTestApi } from '../../../../test/support/testApi.js';
 

@@ -7,9 +7,12 @@ import {
     getAccountIds,
     postOpeningBalance,
 } from '../../../../test/support/accounting.js';
-import { createTestOrganization, readBody } from '../../../../test/support/clients.js';
+import {
+    createTestOrganization,
+    describeOutcome,
+    readBody,
+} from '../../../../test/support/clients.js';
 import { postMonthlyIncome } from '../../../../test/support/epm.js';
-import { describeOutcome } from '../../../../test/support/hr.js';
 import { setUpTestApi } from '../../../../test/support/testApi.js';
 
 const api = setUpTestApi();

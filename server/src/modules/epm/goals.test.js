@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { createTestOrganization, readBody } from '../../../../test/support/clients.js';
+import {
+    createTestOrganization,
+    describeOutcome,
+    listItems,
+    readBody,
+} from '../../../../test/support/clients.js';
 import { createGoal, HALF_TIME } from '../../../../test/support/epm.js';
-import { createLinkedMember, describeOutcome, listItems } from '../../../../test/support/hr.js';
+import { createLinkedMember } from '../../../../test/support/hr.js';
 import { setUpTestApi } from '../../../../test/support/testApi.js';
 
 const api = setUpTestApi();

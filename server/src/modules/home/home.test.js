@@ -4,10 +4,11 @@ import { createCustomer } from '../../../../test/support/accounting.js';
 import {
     createTestMember,
     createTestOrganization,
+    listItems,
     readBody,
 } from '../../../../test/support/clients.js';
 import { createHomeFixture } from '../../../../test/support/home.js';
-import { createLinkedMember, createPendingLeave, listItems } from '../../../../test/support/hr.js';
+import { createLinkedMember, createPendingLeave } from '../../../../test/support/hr.js';
 import { setUpTestApi } from '../../../../test/support/testApi.js';
 
 const ALL_TILES = ['cashBalance', 'openDealsValue', 'headcount', 'goalsOnTrack'];

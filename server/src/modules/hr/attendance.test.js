@@ -1,22 +1,14 @@
-import { createTestEmployee, readBody } from '../../../../test/support/clients.js';
 import {
-    createApprovedLeave,
-    createHrFixture,
-    createShift,
+    createTestEmployee,
     describeOutcome,
     listItems,
-} from '../../../../test/support/hr.js';
+    readBody,
+} from '../../../../test/support/clients.js';
+import { createApprovedLeave, createShift, setUpHrFixture } from '../../../../test/support/hr.js';
 import { setUpTestApi } from '../../../../test/support/testApi.js';
 
 const api = setUpTestApi();
-let fixture;
-let admin;
-let member;
-
-beforeEach(async () => {
-    fixture = await createHrFixture(api);
-    ({ admin, member } = fixture);
-});
+const fixture = setUpHrFixture(api);
 
 const buildThursdayTime = (time) => new Date(`2027-01-07T${time}:00+06:00`).toISOString();
 
@@ -29,8 +21,8 @@ const updateShift = (client, shift, changes) => client.patch(`/attendance/${shif
 
 describe('clock-in', () => {
     test('defaults to the member’s employee, the current day and onSite unknown', async () => {
-        expect(await createShift(member, {})).toMatchObject({
-            employeeId: member.employee.id,
+        expect(await createShift(fixture.member, {})).toMatchObject({
+            employeeId: fixture.member.employee.id,
             date: '2027-01-08',
             clockOut: null,
             onSite: 'unknown',
@@ -38,35 +30,44 @@ describe('clock-in', () => {
     });
 
     test('is accepted with onSite no', async () => {
-        expect((await createShift(member, { onSite: 'no' })).onSite).toBe('no');
+        expect((await createShift(fixture.member, { onSite: 'no' })).onSite).toBe('no');
     });
 
     test('returns 422 for a body with coordinates', async () => {
-        const response = await member.post('/attendance', { latitude: 23.8, longitude: 90.4 });
+        const response = await fixture.member.post('/attendance', {
+            latitude: 23.8,
+            longitude: 90.4,
+        });
 
         expect(describeOutcome(response)).toBe('422 validation_failed');
     });
 
     test('returns 422 while a shift has been open for less than 16 hours', async () => {
-        await createShift(member, buildThursdayShift('18:30'));
+        await createShift(fixture.member, buildThursdayShift('18:30'));
 
-        expect(describeOutcome(await member.post('/attendance', {}))).toBe('422 shift_overlap');
+        expect(describeOutcome(await fixture.member.post('/attendance', {}))).toBe(
+            '422 shift_overlap',
+        );
     });
 
     test('returns 422 for a clockIn on a later day', async () => {
-        const response = await member.post('/attendance', { clockIn: '2027-01-09T10:00:00+06:00' });
+        const response = await fixture.member.post('/attendance', {
+            clockIn: '2027-01-09T10:00:00+06:00',
+        });
 
         expect(describeOutcome(response)).toBe('422 shift_in_future');
     });
 
     test('returns 422 without employeeId for an unlinked admin', async () => {
-        expect(describeOutcome(await admin.post('/attendance', {}))).toBe('422 employee_required');
+        expect(describeOutcome(await fixture.admin.post('/attendance', {}))).toBe(
+            '422 employee_required',
+        );
     });
 
     test('returns 422 after the employee’s endDate', async () => {
-        const employee = await createTestEmployee(admin, { endDate: '2027-01-07' });
+        const employee = await createTestEmployee(fixture.admin, { endDate: '2027-01-07' });
 
-        const response = await admin.post('/attendance', { employeeId: employee.id });
+        const response = await fixture.admin.post('/attendance', { employeeId: employee.id });
 
         expect(describeOutcome(response)).toBe('422 shift_after_employment');
     });
@@ -74,9 +75,11 @@ describe('clock-in', () => {
 
 describe('clock-out', () => {
     test('is accepted when it arrives a day after its clockOut time', async () => {
-        const shift = await createShift(member, buildThursdayShift('08:00'));
+        const shift = await createShift(fixture.member, buildThursdayShift('08:00'));
 
-        const response = await updateShift(member, shift, { clockOut: buildThursdayTime('17:00') });
+        const response = await updateShift(fixture.member, shift, {
+            clockOut: buildThursdayTime('17:00'),
+        });
 
         expect(response.body).toMatchObject({
             clockOut: buildThursdayTime('17:00'),
@@ -85,17 +88,21 @@ describe('clock-out', () => {
     });
 
     test('returns 422 when clockOut precedes clockIn', async () => {
-        const shift = await createShift(member, buildThursdayShift('08:00'));
+        const shift = await createShift(fixture.member, buildThursdayShift('08:00'));
 
-        const response = await updateShift(member, shift, { clockOut: buildThursdayTime('07:59') });
+        const response = await updateShift(fixture.member, shift, {
+            clockOut: buildThursdayTime('07:59'),
+        });
 
         expect(describeOutcome(response)).toBe('422 invalid_shift_duration');
     });
 
     test('returns 403 for an employee 16 hours after clockIn', async () => {
-        const shift = await createShift(member, buildThursdayShift('06:00'));
+        const shift = await createShift(fixture.member, buildThursdayShift('06:00'));
 
-        const response = await updateShift(member, shift, { clockOut: buildThursdayTime('22:00') });
+        const response = await updateShift(fixture.member, shift, {
+            clockOut: buildThursdayTime('22:00'),
+        });
 
         expect(response.status).toBe(403);
     });
@@ -105,17 +112,19 @@ describe('a correction', () => {
     let shift;
 
     beforeEach(async () => {
-        shift = await createShift(member, buildThursdayShift('08:00', '12:00'));
+        shift = await createShift(fixture.member, buildThursdayShift('08:00', '12:00'));
     });
 
     test('returns 422 without correctionReason', async () => {
-        const response = await updateShift(admin, shift, { clockOut: buildThursdayTime('13:00') });
+        const response = await updateShift(fixture.admin, shift, {
+            clockOut: buildThursdayTime('13:00'),
+        });
 
         expect(describeOutcome(response)).toBe('422 correction_reason_required');
     });
 
     test('of clockIn moves the shift to that local day', async () => {
-        const response = await updateShift(admin, shift, {
+        const response = await updateShift(fixture.admin, shift, {
             clockIn: '2027-01-06T23:00:00+06:00',
             correctionReason: 'Night pour',
         });
@@ -124,9 +133,9 @@ describe('a correction', () => {
     });
 
     test('returns 422 when it overlaps another shift', async () => {
-        await createShift(member, buildThursdayShift('13:00', '17:00'));
+        await createShift(fixture.member, buildThursdayShift('13:00', '17:00'));
 
-        const response = await updateShift(admin, shift, {
+        const response = await updateShift(fixture.admin, shift, {
             clockOut: buildThursdayTime('13:01'),
             correctionReason: 'No lunch',
         });
@@ -140,7 +149,7 @@ describe('a correction', () => {
         { clockOut: buildThursdayTime('18:00') },
         { clockOut: null },
     ])('to %j returns 403 for the employee', async (changes) => {
-        const response = await updateShift(member, shift, {
+        const response = await updateShift(fixture.member, shift, {
             ...changes,
             correctionReason: 'Mistake',
         });
@@ -150,21 +159,21 @@ describe('a correction', () => {
 });
 
 test('employeeIds lists only the shifts of those employees', async () => {
-    const shift = await createShift(member, {});
-    await createShift(admin, { employeeId: (await createTestEmployee(admin)).id });
+    const shift = await createShift(fixture.member, {});
+    await createShift(fixture.admin, { employeeId: (await createTestEmployee(fixture.admin)).id });
 
-    expect(await listItems(admin, '/attendance', { employeeIds: member.employee.id })).toEqual([
-        shift,
-    ]);
+    expect(
+        await listItems(fixture.admin, '/attendance', { employeeIds: fixture.member.employee.id }),
+    ).toEqual([shift]);
 });
 
 describe('the timesheet', () => {
     const getRows = async (from, to) =>
-        (await readBody(admin.get('/timesheet', { from, to }))).rows;
+        (await readBody(fixture.admin.get('/timesheet', { from, to }))).rows;
 
     test('counts two shifts of one day as one day present', async () => {
-        await createShift(member, buildThursdayShift('08:00', '12:00'));
-        await createShift(member, buildThursdayShift('13:00', '17:30'));
+        await createShift(fixture.member, buildThursdayShift('08:00', '12:00'));
+        await createShift(fixture.member, buildThursdayShift('13:00', '17:30'));
 
         expect(await getRows('2027-01-01', '2027-01-31')).toMatchObject([
             { workedMinutes: 510, presentDays: 1 },
@@ -181,7 +190,8 @@ describe('the timesheet', () => {
 
     test('returns 422 when to precedes from', async () => {
         expect(
-            (await admin.get('/timesheet', { from: '2027-02-01', to: '2027-01-31' })).status,
+            (await fixture.admin.get('/timesheet', { from: '2027-02-01', to: '2027-01-31' }))
+                .status,
         ).toBe(422);
     });
 });
@@ -193,14 +203,14 @@ describe('receivedLateAt', () => {
         ['09:50', null],
         ['09:00', RECEIPT_TIME],
     ])('of a member’s own clock-in for %s that arrives at 10:00', async (time, expected) => {
-        const shift = await createShift(member, { clockIn: `2027-01-08T${time}:00+06:00` });
+        const shift = await createShift(fixture.member, { clockIn: `2027-01-08T${time}:00+06:00` });
 
         expect(shift.receivedLateAt).toEqual(expected);
     });
 
     test('is null for a past shift that a manager records', async () => {
-        const shift = await createShift(admin, {
-            employeeId: member.employee.id,
+        const shift = await createShift(fixture.admin, {
+            employeeId: fixture.member.employee.id,
             ...buildThursdayShift('09:00'),
         });
 
@@ -208,12 +218,14 @@ describe('receivedLateAt', () => {
     });
 
     test('is set by a member’s backdated clock-out', async () => {
-        const shift = await createShift(admin, {
-            employeeId: member.employee.id,
+        const shift = await createShift(fixture.admin, {
+            employeeId: fixture.member.employee.id,
             ...buildThursdayShift('09:00'),
         });
 
-        const response = await updateShift(member, shift, { clockOut: buildThursdayTime('20:00') });
+        const response = await updateShift(fixture.member, shift, {
+            clockOut: buildThursdayTime('20:00'),
+        });
 
         expect(response.body.receivedLateAt).toEqual(RECEIPT_TIME);
     });

@@ -1,38 +1,32 @@
 import {
     createTestEmployee,
     createTestMember,
+    describeOutcome,
+    listItems,
     readBody,
 } from '../../../../test/support/clients.js';
 import {
     createApprovedLeave,
-    createHrFixture,
     createLinkedMember,
     createPendingLeave,
-    describeOutcome,
     getAnnualBalance,
-    listItems,
     requestLeave,
     setLeaveStatus,
+    setUpHrFixture,
 } from '../../../../test/support/hr.js';
 import { setUpTestApi } from '../../../../test/support/testApi.js';
 
 const api = setUpTestApi();
-let fixture;
-let admin;
-let member;
+const fixture = setUpHrFixture(api);
 
-beforeEach(async () => {
-    fixture = await createHrFixture(api);
-    ({ admin, member } = fixture);
-});
-
-const createHoliday = (date) => readBody(admin.post('/holidays', { name: 'Founding day', date }));
+const createHoliday = (date) =>
+    readBody(fixture.admin.post('/holidays', { name: 'Founding day', date }));
 
 describe('a request that exceeds the balance', () => {
     let response;
 
     beforeEach(async () => {
-        response = await requestLeave(member, fixture.annualLeave, {
+        response = await requestLeave(fixture.member, fixture.annualLeave, {
             start: '2027-02-01',
             end: '2027-03-01',
         });
@@ -46,7 +40,7 @@ describe('a request that exceeds the balance', () => {
     });
 
     test('creates no record', async () => {
-        expect(await listItems(admin, '/leave-requests')).toEqual([]);
+        expect(await listItems(fixture.admin, '/leave-requests')).toEqual([]);
     });
 });
 
@@ -57,14 +51,16 @@ describe('a request', () => {
         ['2027-01-11', '2199-01-11', '422 leave_too_long'],
     ])('from %s to %s gets %s', async (start, end, expectedOutcome) => {
         expect(
-            describeOutcome(await requestLeave(member, fixture.annualLeave, { start, end })),
+            describeOutcome(
+                await requestLeave(fixture.member, fixture.annualLeave, { start, end }),
+            ),
         ).toBe(expectedOutcome);
     });
 
     test('that shares one day with approved leave gets 422', async () => {
         await createApprovedLeave(fixture, { start: '2027-01-11', end: '2027-01-13' });
 
-        const response = await requestLeave(member, fixture.annualLeave, {
+        const response = await requestLeave(fixture.member, fixture.annualLeave, {
             start: '2027-01-13',
             end: '2027-01-14',
         });
@@ -73,9 +69,9 @@ describe('a request', () => {
     });
 
     test('that ends after the employee’s endDate gets 422', async () => {
-        const employee = await createTestEmployee(admin, { endDate: '2027-01-12' });
+        const employee = await createTestEmployee(fixture.admin, { endDate: '2027-01-12' });
 
-        const response = await requestLeave(admin, fixture.annualLeave, {
+        const response = await requestLeave(fixture.admin, fixture.annualLeave, {
             employeeId: employee.id,
             end: '2027-01-13',
         });
@@ -84,9 +80,9 @@ describe('a request', () => {
     });
 
     test('of a type without annualDays has no cap', async () => {
-        const type = await readBody(admin.post('/leave-types', { name: 'Sabbatical' }));
+        const type = await readBody(fixture.admin.post('/leave-types', { name: 'Sabbatical' }));
 
-        const response = await requestLeave(member, type, {
+        const response = await requestLeave(fixture.member, type, {
             start: '2027-01-01',
             end: '2027-12-31',
         });
@@ -96,7 +92,9 @@ describe('a request', () => {
 
     test('counts the organization’s work week', async () => {
         await readBody(
-            admin.patch(`/organizations/${admin.organization.id}`, { workWeek: [7, 1, 2, 3, 4] }),
+            fixture.admin.patch(`/organizations/${fixture.admin.organization.id}`, {
+                workWeek: [7, 1, 2, 3, 4],
+            }),
         );
 
         const request = await createPendingLeave(fixture, {
@@ -113,7 +111,9 @@ describe('a request', () => {
             end: '2027-01-13',
         });
 
-        const response = await member.patch(`/leave-requests/${request.id}`, { end: '2027-01-15' });
+        const response = await fixture.member.patch(`/leave-requests/${request.id}`, {
+            end: '2027-01-15',
+        });
 
         expect(response.body.days).toBe(5);
     });
@@ -124,7 +124,7 @@ describe('approval', () => {
         const request = await createPendingLeave(fixture);
         await createHoliday('2027-01-12');
 
-        expect((await setLeaveStatus(admin, request, 'approved')).body.days).toBe(2);
+        expect((await setLeaveStatus(fixture.admin, request, 'approved')).body.days).toBe(2);
     });
 
     test('fixes the count against later holidays', async () => {
@@ -138,13 +138,13 @@ describe('approval', () => {
         const request = await createPendingLeave(fixture);
         await createApprovedLeave(fixture);
 
-        expect(describeOutcome(await setLeaveStatus(admin, request, 'approved'))).toBe(
+        expect(describeOutcome(await setLeaveStatus(fixture.admin, request, 'approved'))).toBe(
             '422 leave_overlap',
         );
     });
 
     test('of four simultaneous 8-day requests against 20 days succeeds for two', async () => {
-        const approvers = [admin, await createTestMember(admin, { role: 'hr' })];
+        const approvers = [fixture.admin, await createTestMember(fixture.admin, { role: 'hr' })];
         const requests = await Promise.all(
             [
                 { start: '2027-02-01', end: '2027-02-10' },
@@ -166,48 +166,52 @@ describe('approval', () => {
 
     test.each(['rejected', 'cancelled'])('of a %s request gets 422', async (status) => {
         const request = await readBody(
-            setLeaveStatus(admin, await createPendingLeave(fixture), status),
+            setLeaveStatus(fixture.admin, await createPendingLeave(fixture), status),
         );
 
-        expect(describeOutcome(await setLeaveStatus(admin, request, 'approved'))).toBe(
+        expect(describeOutcome(await setLeaveStatus(fixture.admin, request, 'approved'))).toBe(
             '422 invalid_leave_transition',
         );
     });
 
     test('of a manager’s own request gets 403 while another manager exists', async () => {
-        const hrManager = await createLinkedMember(admin, { role: 'hr' });
+        const hrManager = await createLinkedMember(fixture.admin, { role: 'hr' });
         const request = await createPendingLeave({ ...fixture, member: hrManager });
 
         expect((await setLeaveStatus(hrManager, request, 'approved')).status).toBe(403);
     });
 
     test('of the only manager’s own request succeeds', async () => {
-        const employee = await createTestEmployee(admin);
+        const employee = await createTestEmployee(fixture.admin);
         await readBody(
-            admin.patch(`/memberships/${admin.membership.id}`, { employeeId: employee.id }),
+            fixture.admin.patch(`/memberships/${fixture.admin.membership.id}`, {
+                employeeId: employee.id,
+            }),
         );
-        const request = await createPendingLeave({ ...fixture, member: admin });
+        const request = await createPendingLeave({ ...fixture, member: fixture.admin });
 
-        expect((await setLeaveStatus(admin, request, 'approved')).status).toBe(200);
+        expect((await setLeaveStatus(fixture.admin, request, 'approved')).status).toBe(200);
     });
 });
 
 test('a rejection stores its reason for the employee', async () => {
     const request = await createPendingLeave(fixture);
 
-    await admin.patch(`/leave-requests/${request.id}`, {
+    await fixture.admin.patch(`/leave-requests/${request.id}`, {
         status: 'rejected',
         rejectionReason: 'Handover week',
     });
 
-    expect(await listItems(member, '/leave-requests')).toMatchObject([
+    expect(await listItems(fixture.member, '/leave-requests')).toMatchObject([
         { status: 'rejected', rejectionReason: 'Handover week' },
     ]);
 });
 
 describe('approved leave', () => {
     test('returns its days when the employee cancels before it starts', async () => {
-        await readBody(setLeaveStatus(member, await createApprovedLeave(fixture), 'cancelled'));
+        await readBody(
+            setLeaveStatus(fixture.member, await createApprovedLeave(fixture), 'cancelled'),
+        );
 
         expect((await getAnnualBalance(fixture)).remainingDays).toBe(20);
     });
@@ -215,14 +219,15 @@ describe('approved leave', () => {
     test('cannot be cancelled by the employee once it has started', async () => {
         const request = await createApprovedLeave(fixture, { start: '2027-01-08' });
 
-        expect((await setLeaveStatus(member, request, 'cancelled')).status).toBe(403);
+        expect((await setLeaveStatus(fixture.member, request, 'cancelled')).status).toBe(403);
     });
 
     test('cannot be extended by the employee', async () => {
         const request = await createApprovedLeave(fixture);
 
         expect(
-            (await member.patch(`/leave-requests/${request.id}`, { end: '2027-01-15' })).status,
+            (await fixture.member.patch(`/leave-requests/${request.id}`, { end: '2027-01-15' }))
+                .status,
         ).toBe(403);
     });
 
@@ -232,7 +237,7 @@ describe('approved leave', () => {
             end: '2027-02-26',
         });
 
-        const response = await admin.patch(`/leave-requests/${request.id}`, {
+        const response = await fixture.admin.patch(`/leave-requests/${request.id}`, {
             start: '2027-02-02',
             end: '2027-03-01',
         });
@@ -243,8 +248,8 @@ describe('approved leave', () => {
 
 describe('a balance', () => {
     const createAdjustment = (fields) =>
-        admin.post('/leave-adjustments', {
-            employeeId: member.employee.id,
+        fixture.admin.post('/leave-adjustments', {
+            employeeId: fixture.member.employee.id,
             typeId: fixture.annualLeave.id,
             year: 2027,
             days: 2.5,
@@ -275,7 +280,7 @@ describe('a balance', () => {
     });
 
     test('cannot be adjusted for a type without annualDays', async () => {
-        const [type] = await listItems(admin, '/leave-types', { search: 'Unpaid' });
+        const [type] = await listItems(fixture.admin, '/leave-types', { search: 'Unpaid' });
 
         expect(describeOutcome(await createAdjustment({ typeId: type.id }))).toBe(
             '422 leave_type_uncapped',

@@ -1,11 +1,10 @@
-import { createTestMember, readBody } from '../../../../test/support/clients.js';
+import { createTestMember, listItems, readBody } from '../../../../test/support/clients.js';
 import {
     createHrFixture,
     createLinkedMember,
     createPendingLeave,
     createReview,
     createShift,
-    listItems,
     requestLeave,
     setLeaveStatus,
 } from '../../../../test/support/hr.js';

@@ -1,14 +1,12 @@
 /** @jest-environment ./test/support/TimeZoneEnvironment.js */
 import { buildShiftTimestamps } from '@firmstead/domain/hr/shifts';
-import { readBody } from '../../../../test/support/clients.js';
+import { describeOutcome, listItems, readBody } from '../../../../test/support/clients.js';
 import {
     createApprovedLeave,
     createHrFixture,
     createPendingLeave,
     createShift,
-    describeOutcome,
     getAnnualBalance,
-    listItems,
     setLeaveStatus,
 } from '../../../../test/support/hr.js';
 import { setUpTestApi } from '../../../../test/support/testApi.js';

@@ -1,47 +1,43 @@
-import { createTestEmployee, readBody } from '../../../../test/support/clients.js';
 import {
-    createHrFixture,
+    createTestEmployee,
+    describeOutcome,
+    listItems,
+    readBody,
+} from '../../../../test/support/clients.js';
+import {
     createLinkedMember,
     createReview,
     createReviewCycle,
-    describeOutcome,
-    listItems,
+    setUpHrFixture,
 } from '../../../../test/support/hr.js';
 import { setUpTestApi } from '../../../../test/support/testApi.js';
 
 const api = setUpTestApi();
-let fixture;
-let admin;
-let member;
-
-beforeEach(async () => {
-    fixture = await createHrFixture(api);
-    ({ admin, member } = fixture);
-});
+const fixture = setUpHrFixture(api);
 
 const updateReview = (client, review, changes) => client.patch(`/reviews/${review.id}`, changes);
 
 describe('a cycle', () => {
     test('with includeActiveEmployees starts a draft for each active employee', async () => {
-        await createTestEmployee(admin, { endDate: '2026-12-31' });
+        await createTestEmployee(fixture.admin, { endDate: '2026-12-31' });
 
-        await createReviewCycle(admin, { includeActiveEmployees: true });
+        await createReviewCycle(fixture.admin, { includeActiveEmployees: true });
 
-        expect(await listItems(admin, '/reviews')).toMatchObject([
-            { employeeId: member.employee.id, status: 'draft' },
+        expect(await listItems(fixture.admin, '/reviews')).toMatchObject([
+            { employeeId: fixture.member.employee.id, status: 'draft' },
         ]);
     });
 
     test('counts its reviews by status', async () => {
         await createReview(fixture, { status: 'submitted' });
 
-        expect(await listItems(admin, '/review-cycles')).toMatchObject([
+        expect(await listItems(fixture.admin, '/review-cycles')).toMatchObject([
             { draftCount: 0, submittedCount: 1, acknowledgedCount: 0 },
         ]);
     });
 
     test('gets 422 for a repeated criterion', async () => {
-        const response = await admin.post('/review-cycles', {
+        const response = await fixture.admin.post('/review-cycles', {
             name: 'Mid-year',
             criteria: ['Safety', 'safety'],
         });
@@ -59,7 +55,9 @@ describe('a cycle', () => {
             const { cycleId } = await createReview(fixture, { status });
 
             expect(
-                describeOutcome(await admin.patch(`/review-cycles/${cycleId}`, { criteria })),
+                describeOutcome(
+                    await fixture.admin.patch(`/review-cycles/${cycleId}`, { criteria }),
+                ),
             ).toBe(expectedOutcome);
         },
     );
@@ -70,7 +68,7 @@ describe('a cycle', () => {
     ])('with a %s review answers DELETE with %s', async (status, expectedOutcome) => {
         const { cycleId } = await createReview(fixture, { status });
 
-        expect(describeOutcome(await admin.delete(`/review-cycles/${cycleId}`))).toBe(
+        expect(describeOutcome(await fixture.admin.delete(`/review-cycles/${cycleId}`))).toBe(
             expectedOutcome,
         );
     });
@@ -78,7 +76,7 @@ describe('a cycle', () => {
     test('holds one review per employee', async () => {
         const { cycleId, employeeId } = await createReview(fixture);
 
-        expect(describeOutcome(await admin.post('/reviews', { cycleId, employeeId }))).toBe(
+        expect(describeOutcome(await fixture.admin.post('/reviews', { cycleId, employeeId }))).toBe(
             '422 duplicate_review',
         );
     });
@@ -90,8 +88,8 @@ describe('a draft', () => {
         let review;
 
         beforeEach(async () => {
-            subject = await createLinkedMember(admin, { role });
-            review = await createReview({ admin, member: subject });
+            subject = await createLinkedMember(fixture.admin, { role });
+            review = await createReview({ ...fixture, member: subject });
         });
 
         test('is not listed for them', async () => {
@@ -110,16 +108,18 @@ describe('a draft', () => {
         [{ Speed: 3 }, '422 unknown_criterion'],
     ])('answers scores %j with %s', async (scores, expectedOutcome) => {
         expect(
-            describeOutcome(await updateReview(admin, await createReview(fixture), { scores })),
+            describeOutcome(
+                await updateReview(fixture.admin, await createReview(fixture), { scores }),
+            ),
         ).toBe(expectedOutcome);
     });
 
     test('cannot be submitted with an unscored criterion', async () => {
         const review = await createReview(fixture, { scores: { Safety: 4 } });
 
-        expect(describeOutcome(await updateReview(admin, review, { status: 'submitted' }))).toBe(
-            '422 review_incomplete',
-        );
+        expect(
+            describeOutcome(await updateReview(fixture.admin, review, { status: 'submitted' })),
+        ).toBe('422 review_incomplete');
     });
 
     test('is scored and submitted in one request', async () => {
@@ -130,9 +130,9 @@ describe('a draft', () => {
             status: 'submitted',
         };
 
-        await readBody(updateReview(admin, review, changes));
+        await readBody(updateReview(fixture.admin, review, changes));
 
-        expect(await listItems(member, '/reviews')).toMatchObject([changes]);
+        expect(await listItems(fixture.member, '/reviews')).toMatchObject([changes]);
     });
 });
 
@@ -144,35 +144,41 @@ describe('a submitted review', () => {
     });
 
     test('is acknowledged by its employee', async () => {
-        expect((await updateReview(member, review, { status: 'acknowledged' })).body.status).toBe(
-            'acknowledged',
-        );
+        expect(
+            (await updateReview(fixture.member, review, { status: 'acknowledged' })).body.status,
+        ).toBe('acknowledged');
     });
 
     test('cannot be acknowledged by an admin', async () => {
-        expect((await updateReview(admin, review, { status: 'acknowledged' })).status).toBe(403);
+        expect((await updateReview(fixture.admin, review, { status: 'acknowledged' })).status).toBe(
+            403,
+        );
     });
 
     test('cannot be rescored', async () => {
-        const response = await updateReview(admin, review, { scores: { Safety: 1, Teamwork: 1 } });
+        const response = await updateReview(fixture.admin, review, {
+            scores: { Safety: 1, Teamwork: 1 },
+        });
 
         expect(describeOutcome(response)).toBe('422 invalid_review_change');
     });
 
     test('can return to draft', async () => {
-        expect((await updateReview(admin, review, { status: 'draft' })).body.status).toBe('draft');
-    });
-
-    test('cannot return to draft once acknowledged', async () => {
-        await readBody(updateReview(member, review, { status: 'acknowledged' }));
-
-        expect(describeOutcome(await updateReview(admin, review, { status: 'draft' }))).toBe(
-            '422 invalid_review_change',
+        expect((await updateReview(fixture.admin, review, { status: 'draft' })).body.status).toBe(
+            'draft',
         );
     });
 
+    test('cannot return to draft once acknowledged', async () => {
+        await readBody(updateReview(fixture.member, review, { status: 'acknowledged' }));
+
+        expect(
+            describeOutcome(await updateReview(fixture.admin, review, { status: 'draft' })),
+        ).toBe('422 invalid_review_change');
+    });
+
     test('cannot be deleted', async () => {
-        expect(describeOutcome(await admin.delete(`/reviews/${review.id}`))).toBe(
+        expect(describeOutcome(await fixture.admin.delete(`/reviews/${review.id}`))).toBe(
             '422 review_not_draft',
         );
     });

@@ -7,8 +7,7 @@ import {
     getNetDebits,
     getReport,
 } from '../../../../test/support/accounting.js';
-import { createTestOrganization, readBody } from '../../../../test/support/clients.js';
-import { listItems } from '../../../../test/support/hr.js';
+import { createTestOrganization, listItems, readBody } from '../../../../test/support/clients.js';
 import { buildWorkbook, importFile, postImport } from '../../../../test/support/imports.js';
 import { setUpTestApi } from '../../../../test/support/testApi.js';
 
