@@ -21,21 +21,17 @@ const buildInvoicedThisYear = ({ today, organization: { fiscalStartMonth } }) =>
     const fiscalYear = getFiscalYear(today, fiscalStartMonth);
     const { from, to } = getFiscalYearRange(fiscalYear, fiscalStartMonth);
     return sql`(
-        SELECT coalesce(sum(total) FILTER (WHERE issue_date BETWEEN ${from} AND ${to}), 0)
-        FROM invoices WHERE ${BELONGS_TO_CUSTOMER} AND status NOT IN ('draft', 'void'))`;
+        SELECT coalesce(sum(total), 0) FROM invoices
+        WHERE ${BELONGS_TO_CUSTOMER} AND issue_date BETWEEN ${from} AND ${to}
+            AND status NOT IN ('draft', 'void'))`;
 };
 
 export const customerRepository = createRepository({
     resource: customerResource,
     tableName: 'customers',
     buildColumns: (context) => sql`
-        name, industry, address, tax_number, archived, (
-            SELECT coalesce(sum(balance), 0) FROM invoices
-            WHERE ${BELONGS_TO_CUSTOMER} AND balance > 0
-        ) AS balance,
-        ${buildInvoicedThisYear(context)} AS invoiced_this_year,
-        (SELECT count(*) FROM invoices WHERE ${BELONGS_TO_CUSTOMER}) AS invoice_count,
-        (SELECT count(*) FROM payments WHERE ${BELONGS_TO_CUSTOMER}) AS payment_count`,
+        name, industry, address, tax_number, archived, balance, invoice_count, payment_count,
+        ${buildInvoicedThisYear(context)} AS invoiced_this_year`,
     buildSearchCondition: (pattern) => sql`search_text LIKE ${pattern}`,
 });
 

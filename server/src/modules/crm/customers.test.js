@@ -1,4 +1,5 @@
 import {
+    createCreditNote,
     createCustomer,
     createDraftInvoice,
     createIssuedInvoice,
@@ -29,6 +30,50 @@ describe('customers', () => {
         await readBody(admin.post(`/invoices/${voidInvoice.id}/void`));
 
         expect((await getCustomer()).balance).toBe(5000);
+    });
+
+    test('balance excludes a credit note', async () => {
+        const invoice = await createIssuedInvoice(admin, { customerId, total: 11000 });
+
+        await createCreditNote(admin, invoice, { amount: 1000 });
+
+        expect((await getCustomer()).balance).toBe(10000);
+    });
+
+    test('balance includes a reversed payment again', async () => {
+        const invoice = await createIssuedInvoice(admin, { customerId, total: 11000 });
+        const payment = await createPayment(admin, invoice, { amount: 6000 });
+
+        await readBody(admin.post(`/payments/${payment.id}/reverse`));
+
+        expect((await getCustomer()).balance).toBe(11000);
+    });
+
+    test('invoiceCount follows a draft to its new customer', async () => {
+        const draft = await createDraftInvoice(admin);
+
+        await readBody(admin.patch(`/invoices/${draft.id}`, { customerId }));
+
+        const firstCustomer = await readBody(admin.get(`/customers/${draft.customerId}`));
+        expect(firstCustomer.invoiceCount).toBe(0);
+        expect((await getCustomer()).invoiceCount).toBe(1);
+    });
+
+    test('invoiceCount excludes a deleted draft', async () => {
+        const draft = await createDraftInvoice(admin, { customerId });
+
+        await readBody(admin.delete(`/invoices/${draft.id}`));
+
+        expect((await getCustomer()).invoiceCount).toBe(0);
+    });
+
+    test('paymentCount counts each payment', async () => {
+        const invoice = await createIssuedInvoice(admin, { customerId });
+
+        await createPayment(admin, invoice, { amount: 100 });
+        await createPayment(admin, invoice, { amount: 200 });
+
+        expect((await getCustomer()).paymentCount).toBe(2);
     });
 
     test('invoicedThisYear covers the current fiscal year', async () => {
