@@ -81,14 +81,17 @@ export const issueInvoice = async (context, draft) => {
     assertInvoiceIssuable(draft);
     await assertValidIncomeAccount(context, draft);
 
-    const customer = await findCustomerParty(context, draft.customerId);
+    const [customer, number, systemAccountIds] = await Promise.all([
+        findCustomerParty(context, draft.customerId),
+        allocateDocumentNumber(context, NUMBER_SERIES),
+        getSystemAccountIds(context),
+    ]);
     const invoice = await invoiceRepository.updateRecord(context, draft, {
         ...buildInvoiceParties(context.organization, customer),
         status: 'issued',
-        number: await allocateDocumentNumber(context, NUMBER_SERIES),
+        number,
         issueDate: draft.issueDate ?? context.today,
     });
-    const systemAccountIds = await getSystemAccountIds(context);
     await postJournalEntries(context, [buildInvoiceEntry(invoice, systemAccountIds)]);
     return invoice;
 };

@@ -1,14 +1,33 @@
 // Every write is one transaction under a row lock, so its checks cannot race another write.
-import AsyncLock from 'async-lock';
+import pLimit from 'p-limit';
 
 import { insertAuditEvents } from '../audit/audit.repository.js';
 import { lockUser } from '../auth/users.repository.js';
 import { enterOrganization } from './access.service.js';
 import { lockOrganization } from './organizations.repository.js';
 
-// Writes to one organization queue here without a connection. Otherwise those blocked on one row
-// lock could exhaust the pool and stall every other organization.
-const organizationMutex = new AsyncLock({ maxPending: Infinity });
+// One transaction holds an organization's row lock and the next waits for it. Further writes queue
+// without a connection, or they could exhaust the pool and stall every other organization.
+const MAX_TRANSACTIONS_PER_ORGANIZATION = 2;
+
+const queuesByOrgId = new Map();
+
+const runInOrganizationQueue = async (orgId, runTransaction) => {
+    const queue = queuesByOrgId.get(orgId) ?? {
+        limitConcurrency: pLimit(MAX_TRANSACTIONS_PER_ORGANIZATION),
+        writeCount: 0,
+    };
+    queuesByOrgId.set(orgId, queue);
+    queue.writeCount += 1;
+    try {
+        return await queue.limitConcurrency(runTransaction);
+    } finally {
+        queue.writeCount -= 1;
+        if (queue.writeCount === 0) {
+            queuesByOrgId.delete(orgId);
+        }
+    }
+};
 
 /** Runs `runWrite`, then stores the audit events that it added for `context.organization`. */
 export const runAudited = async (context, runWrite) => {
@@ -19,12 +38,15 @@ export const runAudited = async (context, runWrite) => {
 };
 
 export const runOrganizationWrite = (context, orgId, runWrite) =>
-    organizationMutex.acquire(orgId, () =>
+    runInOrganizationQueue(orgId, () =>
         context.database.runTransaction(async (database) => {
             const transactionContext = { ...context, database };
             // Lock in a statement of its own: READ COMMITTED takes one snapshot per statement.
-            await lockOrganization(transactionContext, orgId);
-            return runAudited(await enterOrganization(transactionContext, orgId), runWrite);
+            const [, memberContext] = await Promise.all([
+                lockOrganization(transactionContext, orgId),
+                enterOrganization(transactionContext, orgId),
+            ]);
+            return runAudited(memberContext, runWrite);
         }),
     );
 
