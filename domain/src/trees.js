@@ -1,13 +1,13 @@
 // Records that form a tree through `parentId`: accounts and goals.
 import { RuleViolationError } from './errors.js';
 import { MAX_TREE_DEPTH } from './limits.js';
-import { groupByField, indexByField } from './objects.js';
+import { addFields, groupByField, indexByField } from './objects.js';
 
 const flattenBranches = (records, childrenByParentId, depth) =>
     records.flatMap((record) => {
         const children = childrenByParentId.get(record.id) ?? [];
         return [
-            { ...record, depth, hasChildren: children.length > 0 },
+            addFields(record, { depth, hasChildren: children.length > 0 }),
             ...flattenBranches(children, childrenByParentId, depth + 1),
         ];
     });

@@ -2,7 +2,7 @@
 import Fraction from 'fraction.js';
 
 import { countDaysBetween } from '../dates.js';
-import { groupByField } from '../objects.js';
+import { addFields, groupByField } from '../objects.js';
 import { flattenTree } from '../trees.js';
 import { getStartingValue, hasTarget } from './goals.js';
 
@@ -62,13 +62,12 @@ const getGoalStatus = (progress, elapsedShare) => {
 
 const addEvaluation = (goal, progress, today) => {
     const elapsedShare = calculateElapsedShare(goal, today);
-    return {
-        ...goal,
+    return addFields(goal, {
         status: getGoalStatus(progress, elapsedShare),
         progress: progress.valueOf(),
         exactProgress: progress.toFraction(),
         elapsedShare: elapsedShare.valueOf(),
-    };
+    });
 };
 
 /**

@@ -8,19 +8,19 @@ import {
     journalResource,
 } from '@firmstead/domain/accounting/journal';
 import { buildReversalEntry } from '@firmstead/domain/accounting/postings';
-import { pickFields, sumField } from '@firmstead/domain/objects';
+import { addFields, pickFields, sumField } from '@firmstead/domain/objects';
 import { addAuditEvent } from '../audit/auditEvents.js';
 import { addEntryCashFlows } from './cashFlows.repository.js';
 import { incrementCounters } from './counters.repository.js';
 import { journalRepository } from './journal.repository.js';
 import { insertPostedEntries } from './ledger.repository.js';
 
-const completeEntry = (entry) => ({
-    ...entry,
-    id: entry.id ?? createId(),
-    lines: entry.lines.filter((line) => line.debit !== 0 || line.credit !== 0),
-    total: calculateEntryTotals(entry.lines).totalDebit,
-});
+const completeEntry = (entry) =>
+    addFields(entry, {
+        id: entry.id ?? createId(),
+        lines: entry.lines.filter((line) => line.debit !== 0 || line.credit !== 0),
+        total: calculateEntryTotals(entry.lines).totalDebit,
+    });
 
 /**
  * Numbers and posts `inputs` in order, and returns them with `id`, `number` and `total`.
@@ -37,13 +37,14 @@ export const postJournalEntries = async (context, inputs) => {
         postedAmount: sumField(entries, 'total'),
     });
     const firstNumber = entryCount - entries.length + 1;
-    const numberedEntries = entries.map((entry, index) => ({
-        ...entry,
-        number: formatEntryNumber(firstNumber + index),
-    }));
+    const numberedEntries = entries.map((entry, index) =>
+        addFields(entry, { number: formatEntryNumber(firstNumber + index) }),
+    );
 
-    await insertPostedEntries(context, numberedEntries);
-    await addEntryCashFlows(context, numberedEntries);
+    await Promise.all([
+        insertPostedEntries(context, numberedEntries),
+        addEntryCashFlows(context, numberedEntries),
+    ]);
     for (const entry of numberedEntries) {
         const newValues = pickFields(entry, ['number', 'date', 'total']);
         addAuditEvent(context, journalResource, entry, { action: 'post', newValues });

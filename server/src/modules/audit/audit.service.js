@@ -2,7 +2,7 @@
 import { listReferencedIds, listVisibleHistoryFields } from '@firmstead/domain/audit/auditEvents';
 import { addCalendarDays } from '@firmstead/domain/dates';
 import { MAX_DATE, MIN_DATE } from '@firmstead/domain/limits';
-import { indexByField, pickFields } from '@firmstead/domain/objects';
+import { addFields, indexByField, pickFields } from '@firmstead/domain/objects';
 import { hasRolePermission } from '@firmstead/domain/permissions';
 import { buildTimestamp } from '@firmstead/domain/timeZones';
 import { findRecordTitles, listOrganizationEvents, listRecordEvents } from './audit.repository.js';
@@ -20,7 +20,7 @@ const addReferenceTitles = async (context, page) => {
         Object.fromEntries(listEventIds(event).map((id) => [id, recordsById.get(id)?.title]));
     return {
         ...page,
-        items: page.items.map((event) => ({ ...event, titles: buildTitles(event) })),
+        items: page.items.map((event) => addFields(event, { titles: buildTitles(event) })),
     };
 };
 

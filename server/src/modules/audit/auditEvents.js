@@ -1,7 +1,7 @@
 // Collects a write's audit events on its context. The write transaction stores them before COMMIT.
 import { v7 as createId } from 'uuid';
 
-import { omitFields, pickFields } from '@firmstead/domain/objects';
+import { addFields, omitFields, pickFields } from '@firmstead/domain/objects';
 
 export const addAuditEvent = (
     context,
@@ -13,7 +13,7 @@ export const addAuditEvent = (
         id: createId(),
         resource: resource.name,
         recordId: record.id,
-        recordTitle: resource.getTitle({ ...record, ...newValues }),
+        recordTitle: resource.getTitle(addFields(record, newValues)),
         action,
         oldValues,
         newValues,

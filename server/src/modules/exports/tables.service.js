@@ -7,7 +7,7 @@ import { buildCsv, buildCsvLines } from '@firmstead/domain/csv';
 import { buildExportCells } from '@firmstead/domain/exports/exportTables';
 import { buildFileName } from '@firmstead/domain/fileNames';
 import { MAX_PAGE_SIZE } from '@firmstead/domain/limits';
-import { groupByField, indexByField } from '@firmstead/domain/objects';
+import { addFields, groupByField, indexByField } from '@firmstead/domain/objects';
 import { hasRolePermission } from '@firmstead/domain/permissions';
 import { ContentResponse } from '../../http/responses.js';
 import { findAccountsByIds } from '../accounting/accounts.repository.js';
@@ -27,7 +27,7 @@ const addAccounts = async (context, rows, fieldName) => {
     const accountsById = indexByField(await findAccountsByIds(context, accountIds), 'id');
     return rows.map((row) => {
         const account = accountsById.get(row[fieldName]);
-        return { ...row, accountCode: account?.code, accountName: account?.name };
+        return addFields(row, { accountCode: account?.code, accountName: account?.name });
     });
 };
 
@@ -37,7 +37,7 @@ const addBalanceSides = (account) => ({
 });
 
 const expandLines = (records) =>
-    records.flatMap((record) => record.lines.map((line) => ({ ...record, ...line })));
+    records.flatMap((record) => record.lines.map((line) => addFields(record, line)));
 
 const expandContacts = async (context, customers) => {
     const contacts = await findCustomerContacts(
@@ -46,10 +46,9 @@ const expandContacts = async (context, customers) => {
     );
     const contactsByCustomerId = groupByField(contacts, 'customerId');
     return customers.flatMap((customer) =>
-        (contactsByCustomerId.get(customer.id) ?? [{}]).map((contact) => ({
-            ...customer,
-            ...contact,
-        })),
+        (contactsByCustomerId.get(customer.id) ?? [{}]).map((contact) =>
+            addFields(customer, contact),
+        ),
     );
 };
 
