@@ -2,7 +2,11 @@ import { createCustomer, createIssuedInvoice } from '../../test/support/accounti
 import { createTestOrganization } from '../../test/support/clients';
 import { createStoreFixture } from '../../test/support/storeFixture';
 import { setUpTestApi } from '../../test/support/testApi';
-import { MAX_RECORDS_PER_RESOURCE, MAX_STORED_RESPONSES } from '../config/storeLimits';
+import {
+    EVICTION_MARGIN,
+    MAX_RECORDS_PER_RESOURCE,
+    MAX_STORED_RESPONSES,
+} from '../config/storeLimits';
 import { ignoreRequestError } from '../services/RequestError';
 import { selectResponse, storeResponse } from './cache.slice';
 import { receiveRecords } from './cache.thunks';
@@ -86,13 +90,12 @@ test('a response to an earlier read does not replace a confirmed write', async (
     expect(getStoredNames(tablet)).toEqual(['New']);
 });
 
-test('a full resource evicts its last record in sort order', async () => {
+test('a resource past its eviction margin evicts its last records in sort order', async () => {
     const tablet = await createStoreFixture(admin);
-    const records = Array.from({ length: MAX_RECORDS_PER_RESOURCE - 1 }, (_, index) => ({
-        id: `id-${index}`,
-        name: 'Middle',
-    }));
-    receiveCustomers(tablet, { records: [{ id: 'last', name: 'Zenith' }, ...records] });
+    const buildCustomers = (name, count) =>
+        Array.from({ length: count }, (_, index) => ({ id: `${name}-${index}`, name }));
+    receiveCustomers(tablet, { records: buildCustomers('Zenith', EVICTION_MARGIN + 1) });
+    receiveCustomers(tablet, { records: buildCustomers('Middle', MAX_RECORDS_PER_RESOURCE - 1) });
 
     receiveCustomers(tablet, { records: [{ id: 'new', name: 'Apex' }] });
 

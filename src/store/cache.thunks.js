@@ -3,20 +3,21 @@ import isEqual from 'fast-deep-equal';
 
 import { sortRecords } from '@firmstead/domain/listQuery';
 import { getResource } from '@firmstead/domain/resources';
-import { MAX_RECORDS_PER_RESOURCE } from '../config/storeLimits';
+import { EVICTION_MARGIN, MAX_RECORDS_PER_RESOURCE } from '../config/storeLimits';
 import { selectStoredRecords, updateRecords } from './cache.slice';
 import { selectCacheScope, setOrganization } from './session.slice';
 
 /** Returns the ids to evict so that `newRecords` fit: the last ones in the default sort order. */
 const findOverflowIds = (resourceName, storedRecords, newRecords) => {
-    const newIds = new Set(newRecords.map(({ id }) => id));
-    const otherRecords = Object.values(storedRecords).filter(({ id }) => !newIds.has(id));
-    const capacity = MAX_RECORDS_PER_RESOURCE - newIds.size;
-    if (otherRecords.length <= capacity) {
+    const addedCount = newRecords.filter(({ id }) => !(id in storedRecords)).length;
+    const recordCount = Object.keys(storedRecords).length + addedCount;
+    if (recordCount <= MAX_RECORDS_PER_RESOURCE + EVICTION_MARGIN) {
         return [];
     }
+    const newIds = new Set(newRecords.map(({ id }) => id));
+    const otherRecords = Object.values(storedRecords).filter(({ id }) => !newIds.has(id));
     return sortRecords(getResource(resourceName), otherRecords, {})
-        .slice(capacity)
+        .slice(MAX_RECORDS_PER_RESOURCE - newIds.size)
         .map(({ id }) => id);
 };
 

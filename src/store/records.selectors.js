@@ -52,6 +52,15 @@ const recordsSelectors = new Map(
 export const selectRecordsById = (state, resourceName) =>
     recordsSelectors.get(getResource(resourceName))(state);
 
+/** Equals selectRecordsById(state, resourceName)[id], but applies only that record's writes. */
+export const selectRecord = (state, resourceName, id) =>
+    applyPendingWrites(
+        getResource(resourceName),
+        { [id]: selectStoredRecords(state, resourceName)[id] },
+        selectOrganizationWrites(state).filter(({ recordId }) => recordId === id),
+        selectDerivationContext(state),
+    )[id];
+
 export const selectOrganization = createSelector(
     [selectMembership, selectOrganizationWrites],
     (membership, writes) => {

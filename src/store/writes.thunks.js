@@ -6,7 +6,7 @@ import { getLocalDate } from '@firmstead/domain/timeZones';
 import { RequestError } from '../services/RequestError';
 import { createId } from '../utils/ids';
 import { invalidateData } from './connection.slice';
-import { selectOrganization, selectRecordsById } from './records.selectors';
+import { selectOrganization, selectRecord } from './records.selectors';
 import { selectUserId } from './session.slice';
 import { DEPENDENCY_FAILED, findDependentWrites } from './writeDependencies';
 import {
@@ -49,7 +49,7 @@ const submitWrite =
         }
         const remainingWrite = selectWrite(getState(), write.id);
         return {
-            record: selectRecordsById(getState(), write.resourceName)[write.recordId],
+            record: selectRecord(getState(), write.resourceName, write.recordId),
             isPending: remainingWrite?.error === null,
             failedWrite: remainingWrite?.error ? remainingWrite : undefined,
         };
