@@ -4,17 +4,26 @@ import { useConfirmation } from './useConfirmation';
 import { usePermission } from './usePermission';
 import { useRecordWrites } from './useRecordWrites';
 
-/** Returns the menu item that asks and then deletes `record`, or false if the role may not. */
-export const useDeleteMenuItem = (resourceName, record, onDeleted) => {
+/**
+ * Returns the menu item that asks and then deletes `record`, or false if the role may not.
+ * `dependentsLabel` names the records that are deleted with it, such as 'contacts'.
+ */
+export const useDeleteMenuItem = (
+    resourceName,
+    record,
+    onDeleted,
+    { disabledReason, dependentsLabel } = {},
+) => {
     const { label, getTitle } = getResource(resourceName);
     const canDelete = usePermission(`${resourceName}.delete`);
     const { deleteRecord } = useRecordWrites(resourceName);
     const confirmAction = useConfirmation();
 
+    const dependentsText = dependentsLabel ? ` and its ${dependentsLabel}` : '';
     const confirmDeletion = () =>
         confirmAction({
             title: `Delete this ${label.toLowerCase()}?`,
-            message: `“${getTitle(record) ?? label}” will be deleted for everyone.`,
+            message: `“${getTitle(record) ?? label}”${dependentsText} will be deleted for everyone.`,
             confirmLabel: 'Delete',
             isDestructive: true,
             onConfirm: async () => {
@@ -27,6 +36,7 @@ export const useDeleteMenuItem = (resourceName, record, onDeleted) => {
             label: 'Delete',
             icon: 'trash-can-outline',
             isDestructive: true,
+            disabledReason,
             onPress: confirmDeletion,
         }
     );

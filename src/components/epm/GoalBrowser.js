@@ -81,7 +81,7 @@ const GoalBrowser = ({ title, ownerId, emptyHint }) => {
             goal={goal}
             isWide={!isNarrow}
             isSelected={goal.id === selectedId}
-            onPress={() => selectRecord(goal)}
+            onSelect={selectRecord}
         />
     );
 

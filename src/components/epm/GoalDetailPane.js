@@ -45,7 +45,6 @@ const GoalDetailPane = ({ record, loadState, onClose }) => {
     const openDialog = useOpenDialog();
     const canEdit = usePermission('goals.update');
     const canReadStrategies = usePermission('strategies.read');
-    const deleteItem = useDeleteMenuItem('goals', record, onClose);
 
     const goal = goals.find(({ id }) => id === record.id);
     const objective = goals.find(({ id }) => id === goal.parentId);
@@ -59,7 +58,10 @@ const GoalDetailPane = ({ record, loadState, onClose }) => {
         label: 'Update value',
         onPress: () => openDialog(GoalValueDialog, { record }),
     };
-    const disabledReason = keyResults.length > 0 && 'Move or delete its key results first';
+    const deleteItem = useDeleteMenuItem('goals', record, onClose, {
+        disabledReason: keyResults.length > 0 && 'Move or delete its key results first',
+        dependentsLabel: 'strategies',
+    });
 
     return (
         <RecordDetailLayout
@@ -82,7 +84,7 @@ const GoalDetailPane = ({ record, loadState, onClose }) => {
             }
             status={GOAL_STATUSES[goal.status]}
             onEdit={canEdit && (() => openRecordForm('goals', { record }))}
-            menuItems={[deleteItem && { ...deleteItem, disabledReason }]}
+            menuItems={[deleteItem]}
             footer={<FooterBar actions={[canEdit && hasTarget(goal) && updateAction]} />}
         >
             {hasTarget(goal) && <MetricPanel metrics={buildMetrics(goal)} />}
@@ -105,11 +107,7 @@ const GoalDetailPane = ({ record, loadState, onClose }) => {
                     onAction={canEdit && addKeyResult}
                 >
                     {keyResults.map((keyResult) => (
-                        <GoalTreeRow
-                            key={keyResult.id}
-                            goal={keyResult}
-                            onPress={() => selectRecord(keyResult)}
-                        />
+                        <GoalTreeRow key={keyResult.id} goal={keyResult} onSelect={selectRecord} />
                     ))}
                     {keyResults.length === 0 && (
                         <HintRow text="Break this goal into results you can measure." />

@@ -1,4 +1,6 @@
 // A GoalRow beside the button that updates its value, for a role that may.
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasTarget } from '@firmstead/domain/epm/goals';
@@ -9,7 +11,7 @@ import ToolbarButton from '../ui/ToolbarButton';
 import GoalRow from './GoalRow';
 import GoalValueDialog from './GoalValueDialog';
 
-const GoalTreeRow = ({ goal, isSelected, ...rowProps }) => {
+const GoalTreeRow = ({ goal, isWide, isSelected, onSelect }) => {
     const openDialog = useOpenDialog();
     const canUpdate = usePermission('goals.update');
 
@@ -17,9 +19,10 @@ const GoalTreeRow = ({ goal, isSelected, ...rowProps }) => {
         <View style={[styles.container, isSelected && styles.selected]}>
             <GoalRow
                 goal={goal}
+                isWide={isWide}
                 isSelected={isSelected}
                 style={[styles.row, canUpdate && styles.rowBesideButton]}
-                {...rowProps}
+                onPress={() => onSelect(goal)}
             />
             {canUpdate && (
                 <View style={styles.button}>
@@ -45,4 +48,5 @@ const styles = StyleSheet.create({
     button: { marginRight: spacing.xs, width: sizes.touchTarget },
 });
 
-export default GoalTreeRow;
+// flattenTree copies every goal on each search keystroke, so the props are compared by value.
+export default memo(GoalTreeRow, isEqual);

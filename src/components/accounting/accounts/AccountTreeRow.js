@@ -1,4 +1,7 @@
 // One account of flattenTree, indented by its depth, with its own balance.
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
+
 import { formatAmount } from '@firmstead/domain/money';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
 import { spacing } from '../../../theme/tokens';
@@ -29,4 +32,5 @@ const AccountTreeRow = ({ account }) => {
     );
 };
 
-export default AccountTreeRow;
+// flattenTree copies every account on each search keystroke, so the props are compared by value.
+export default memo(AccountTreeRow, isEqual);
