@@ -1,12 +1,13 @@
 // Draws forecast `rows`, with x as the row's index. A touch or a drag reports the nearest index.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
-import { VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } from 'victory-native';
+import Svg, { G } from 'react-native-svg';
+import { Curve, VictoryAxis, VictoryChart, VictoryLine, VictoryScatter } from 'victory-native';
 
 import { MINOR_UNITS_PER_UNIT } from '@firmstead/domain/money';
 import { colors, fonts } from '../../theme/tokens';
 import { formatNumber } from '../../utils/numberFormat';
+import { ChartLabel, ChartLine, ChartPath, ChartPoint } from './chartPrimitives';
 import { formatMonth } from './forecastRows';
 import { FORECAST_SERIES } from './forecastSeries';
 
@@ -23,6 +24,14 @@ const LABEL_STYLE = {
 };
 const MONTH_AXIS_STYLE = { axis: { stroke: 'none' }, tickLabels: LABEL_STYLE };
 const AMOUNT_AXIS_STYLE = { ...MONTH_AXIS_STYLE, grid: { stroke: colors.divider } };
+
+const AXIS_PROPS = {
+    crossAxis: false,
+    axisComponent: <ChartLine />,
+    gridComponent: <ChartLine />,
+    tickComponent: <ChartLine />,
+    tickLabelComponent: <ChartLabel />,
+};
 
 // Hermes on iOS has no compact notation in Intl.NumberFormat.
 const MAGNITUDES = [
@@ -66,13 +75,13 @@ const Plot = memo(({ rows, width, actualCount, monthWidth }) => {
             >
                 <VictoryAxis
                     dependentAxis
-                    crossAxis={false}
+                    {...AXIS_PROPS}
                     offsetX={PADDING.left}
                     tickFormat={formatAxisAmount}
                     style={AMOUNT_AXIS_STYLE}
                 />
                 <VictoryAxis
-                    crossAxis={false}
+                    {...AXIS_PROPS}
                     offsetY={PADDING.bottom}
                     tickValues={[...rows.keys()].filter((index) => index % labelInterval === 0)}
                     tickFormat={(index) => formatMonth(rows[index].month, 'MMM')}
@@ -82,11 +91,14 @@ const Plot = memo(({ rows, width, actualCount, monthWidth }) => {
                     <VictoryLine
                         key={field}
                         data={buildPoints(rows, field, actualCount - 1)}
+                        dataComponent={<Curve pathComponent={<ChartPath />} />}
+                        groupComponent={<G />}
                         style={{ data: line }}
                     />
                 ))}
                 <VictoryScatter
                     data={buildPoints(rows.slice(0, actualCount), 'actual')}
+                    dataComponent={<ChartPoint />}
                     size={3.5}
                     style={{ data: { fill: colors.accent } }}
                 />
