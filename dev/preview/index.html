@@ -41,6 +41,10 @@
             textarea {
                 outline: none;
             }
+            /* As in Yoga, a text can shrink below the width of its longest word. */
+            :where([dir='auto']) {
+                min-width: 0;
+            }
             /* FlashList mounts every row inside display: none, which inactive screens use. */
             [aria-hidden='true'][style*='display: none'] {
                 display: flex !important;

@@ -6,22 +6,34 @@ import { allowBlank, buildTextSchema } from './fields.js';
 
 export const phoneSchema = allowBlank(buildTextSchema(50));
 
-/** Returns `values` with its `phone`, if it has one, in E.164. `country` is ISO 3166 or null. */
+/** Returns the RuleViolationError of a `phone` without an E.164 form. `country` is ISO 3166 or null. */
+export const findPhoneViolation = ({ phone }, country) => {
+    if (!phone) {
+        return null;
+    }
+    const phoneNumber = parsePhoneNumberFromString(phone, country ?? undefined);
+    if (phoneNumber?.isPossible() && !phoneNumber.ext) {
+        return null;
+    }
+    return new RuleViolationError(
+        'invalid_phone',
+        `phone "${phone}" has no E.164 form for country ${country}`,
+        { phone: 'Enter the full number without an extension. Start with + for another country.' },
+    );
+};
+
+/** Returns `values` with its `phone`, if it has one, in E.164. */
 export const normalizePhoneField = (values, country) => {
-    if (!values.phone) {
-        return values;
+    const violation = findPhoneViolation(values, country);
+    if (violation) {
+        throw violation;
     }
-    const phoneNumber = parsePhoneNumberFromString(values.phone, country ?? undefined);
-    if (!phoneNumber?.isPossible() || phoneNumber.ext) {
-        throw new RuleViolationError(
-            'invalid_phone',
-            `phone "${values.phone}" has no E.164 form for country ${country}`,
-            {
-                phone: 'Enter the full number without an extension. Start with + for another country.',
-            },
-        );
-    }
-    return { ...values, phone: phoneNumber.number };
+    return values.phone
+        ? {
+              ...values,
+              phone: parsePhoneNumberFromString(values.phone, country ?? undefined).number,
+          }
+        : values;
 };
 
 /** Groups the digits of an E.164 number. A pending write's number is shown as it was typed. */

@@ -48,7 +48,9 @@ const BoardLayout = ({
     ) : (
         <EmptyListMessage message={emptyHint} actionLabel={addLabel} onAction={addRecord} />
     );
-    const controlStyle = isExpanded ? styles.toolbarControl : styles.rowControl;
+    // At the narrowest expanded width, the toolbar has room for the search box only.
+    const hasToolbarControls = isExpanded && !filterControls;
+    const controlStyle = hasToolbarControls ? styles.toolbarControl : styles.rowControl;
     const controls = (
         <>
             {filterControls && <View style={controlStyle}>{filterControls}</View>}
@@ -62,7 +64,7 @@ const BoardLayout = ({
     );
     const actions = (
         <>
-            {isExpanded && controls}
+            {hasToolbarControls && controls}
             <TransferMenu resourceName={resourceName} query={query} />
             <ToolbarButton
                 icon="format-list-bulleted"
@@ -78,7 +80,7 @@ const BoardLayout = ({
     return (
         <ScreenLayout title={title} actions={actions}>
             <Banner message={moves.errorMessage} isFullWidth />
-            {!isExpanded && <View style={styles.controlRow}>{controls}</View>}
+            {!hasToolbarControls && <View style={styles.controlRow}>{controls}</View>}
             {isEmpty && emptyMessage}
             <LoadBoundary loadState={{ error: boardError, refreshData }}>
                 <StageBoard query={query} getTotal={getTotal} {...boardProps} />

@@ -23,9 +23,11 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
     const { openRecordForm } = useRecordNavigation();
     const canEdit = usePermission('deals.update');
     const canInvoice = usePermission('invoices.create') && deal.stage === 'won';
-    const deleteItem = useDeleteMenuItem('deals', deal, onClose);
     const moves = useDealMoves();
     const { records: invoices } = useCompleteRecordList('invoices', { dealId: deal.id });
+    const deleteItem = useDeleteMenuItem('deals', deal, onClose, {
+        disabledReason: invoices.length > 0 && 'It has an invoice',
+    });
 
     const metrics = [
         { label: `Value, ${session.organization.currency}`, value: formatAmount(deal.value) },
@@ -56,7 +58,7 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
             subtitle={describeDealDate(deal, session)}
             status={getDealStatus(deal)}
             onEdit={canEdit && (() => openRecordForm('deals', { record: deal }))}
-            menuItems={[invoices.length === 0 && deleteItem]}
+            menuItems={[deleteItem]}
             footer={<FooterBar errorMessage={moves.errorMessage} actions={actions} />}
         >
             <MetricPanel metrics={metrics} />

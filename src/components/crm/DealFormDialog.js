@@ -36,7 +36,12 @@ const DealFormDialog = ({ onSaved, ...props }) => {
                 <AmountInputField name="value" label={`Value, ${organization.currency}`} />
                 <SelectInputField name="stage" label="Stage" options={DEAL_STAGE_OPTIONS} />
             </FieldRow>
-            <DateInputField name="expectedClose" label="Expected close" isClearable />
+            <DateInputField
+                name="expectedClose"
+                label="Expected close"
+                placeholder="Not set"
+                isClearable
+            />
         </RecordFormDialog>
     );
 };

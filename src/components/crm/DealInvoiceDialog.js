@@ -34,6 +34,7 @@ const DealInvoiceDialog = ({ deal, onClose }) => {
             resourceName="invoices"
             title={invoices.length > 0 ? 'Create another invoice?' : 'Create an invoice?'}
             message={`“${deal.title}” for ${deal.customerName} is won. ${nextStep}`}
+            cancelLabel="Not now"
             submitLabel="Save draft"
             confirmation="Draft invoice saved"
             emptyValues={{ ...buildDealInvoice(deal), dueDate: getDefaultDueDate(today) }}

@@ -10,7 +10,10 @@ export const useCustomerMenuItems = (customer, { hasHistory, onDeleted }) => {
     const { updateRecord } = useRecordWrites('customers');
     const confirmAction = useConfirmation();
     const canEdit = usePermission('customers.update');
-    const deleteItem = useDeleteMenuItem('customers', customer, onDeleted);
+    const deleteItem = useDeleteMenuItem('customers', customer, onDeleted, {
+        disabledReason: hasHistory && 'It has history, so archive it instead',
+        dependentsLabel: 'contacts',
+    });
     const archiveLabel = customer.archived ? 'Restore' : 'Archive';
 
     const confirmArchiveChange = () =>
@@ -36,6 +39,6 @@ export const useCustomerMenuItems = (customer, { hasHistory, onDeleted }) => {
             onPress: () => openRoute('CustomerStatement', { customerId: customer.id }),
         },
         canEdit && { label: archiveLabel, icon: 'archive-outline', onPress: confirmArchiveChange },
-        !hasHistory && deleteItem,
+        deleteItem,
     ];
 };

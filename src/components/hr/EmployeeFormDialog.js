@@ -1,3 +1,4 @@
+import { usePhoneCheck } from '../../hooks/usePhoneCheck';
 import { useSession } from '../../hooks/useSession';
 import RecordFormDialog from '../records/RecordFormDialog';
 import AmountInputField from '../ui/AmountInputField';
@@ -18,11 +19,13 @@ const EMPTY_VALUES = {
 
 const EmployeeFormDialog = (props) => {
     const { organization, today } = useSession();
+    const findViolation = usePhoneCheck();
     const hasEndDate = Boolean(props.record?.endDate ?? props.failedWrite?.body.endDate);
     return (
         <RecordFormDialog
             resourceName="employees"
             emptyValues={{ ...EMPTY_VALUES, hireDate: today }}
+            findViolation={findViolation}
             {...props}
         >
             <TextInputField name="name" label="Name" autoCapitalize="words" />

@@ -7,6 +7,7 @@ import FormDialog from '../ui/FormDialog';
 const RecordFormDialog = ({
     title,
     message,
+    cancelLabel,
     submitLabel,
     isDestructive,
     confirmation,
@@ -30,6 +31,7 @@ const RecordFormDialog = ({
             form={form}
             title={title ?? `${formOptions.record ? 'Edit' : 'New'} ${label.toLowerCase()}`}
             message={message}
+            cancelLabel={cancelLabel}
             submitLabel={submitLabel}
             isDestructive={isDestructive}
             onClose={onClose}

@@ -13,7 +13,13 @@ const RecordRow = memo(({ record, columns, getRowProps, isNarrow, isSelected, on
     const badge = record.syncStatus && <SyncBadge record={record} />;
     const pressProps = { isSelected, onPress: onSelect && (() => onSelect(record)) };
     return isNarrow ? (
-        <ListRow hasChevron={false} badge={badge} {...getRowProps(record)} {...pressProps} />
+        <ListRow
+            hasChevron={false}
+            subtitleLineCount={2}
+            badge={badge}
+            {...getRowProps(record)}
+            {...pressProps}
+        />
     ) : (
         <TableRow columns={columns} row={record} badge={badge} {...pressProps} />
     );

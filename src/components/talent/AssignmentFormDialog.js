@@ -10,11 +10,16 @@ const AssignmentFormDialog = (props) => (
     <RecordFormDialog resourceName="assignments" emptyValues={EMPTY_VALUES} {...props}>
         {!props.record && (
             <>
-                <RecordSelectField name="courseId" label="Course" resourceName="courses" />
+                <RecordSelectField
+                    name="courseId"
+                    label="Course"
+                    resourceName="courses"
+                    addLabel="Add course"
+                />
                 <EmployeeSelectField />
             </>
         )}
-        <DateInputField name="due" label="Due date" isClearable />
+        <DateInputField name="due" label="Due date" placeholder="No due date" isClearable />
     </RecordFormDialog>
 );
 

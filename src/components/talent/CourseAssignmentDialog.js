@@ -75,7 +75,7 @@ const CourseAssignmentDialog = ({ course, onClose }) => {
             onClose={onClose}
         >
             <EmployeeIdsField excludedIds={assignedIds} />
-            <DateInputField name="due" label="Due date" isClearable />
+            <DateInputField name="due" label="Due date" placeholder="No due date" isClearable />
         </FormDialog>
     );
 };

@@ -23,12 +23,14 @@ const CourseDetailPane = ({ record: course, onClose }) => {
     const canComplete = usePermission('assignments.update');
     const toggleCompletion = useAssignmentCompletion();
     const { runAction, errorMessage } = useConcurrentAction();
-    const deleteItem = useDeleteMenuItem('courses', course, onClose);
     const assignments = useCompleteRecordList('assignments', { courseId: course.id });
 
     const completedAssignments = assignments.records.filter(({ completedAt }) => completedAt);
     const incompleteAssignments = assignments.records.filter(({ completedAt }) => !completedAt);
     const assignedCount = assignments.records.length;
+    const deleteItem = useDeleteMenuItem('courses', course, onClose, {
+        disabledReason: assignedCount > 0 && 'It’s assigned to employees',
+    });
     const completeAssignment = (assignment) => runAction(() => toggleCompletion(assignment));
 
     const assignAction = canAssign && {
@@ -43,7 +45,7 @@ const CourseDetailPane = ({ record: course, onClose }) => {
             title={course.title}
             subtitle={formatCourseHours(course.hours)}
             onEdit={canEdit && (() => openRecordForm('courses', { record: course }))}
-            menuItems={[assignedCount === 0 && deleteItem]}
+            menuItems={[deleteItem]}
             rows={[...incompleteAssignments, ...completedAssignments]}
             renderRow={(assignment) => (
                 <AssignmentRow

@@ -22,6 +22,11 @@ const EmployeeChecklistDialog = ({ initialIds, excludedIds, onSelect, onClose })
     const list = useCompleteRecordList('employees', { ...ACTIVE_EMPLOYEES_QUERY, search });
     const employees = list.records.filter(({ id }) => !excludedIds.has(id));
 
+    const emptyHint =
+        list.records.length > 0
+            ? 'Everyone already has this course to do.'
+            : 'There are no employees yet. HR adds them, or you can hire a candidate.';
+
     const selectAll = () =>
         setSelectedIds([...new Set([...selectedIds, ...employees.map(({ id }) => id)])]);
     const confirmSelection = () => {
@@ -42,6 +47,7 @@ const EmployeeChecklistDialog = ({ initialIds, excludedIds, onSelect, onClose })
                 }
                 title={name}
                 subtitle={joinDetails([jobTitle, department])}
+                subtitleLineCount={2}
                 hasChevron={false}
                 isSelected={isSelected}
                 onPress={() =>
@@ -84,11 +90,7 @@ const EmployeeChecklistDialog = ({ initialIds, excludedIds, onSelect, onClose })
                         loadState={list}
                         ListEmptyComponent={
                             <EmptyListMessage
-                                message={
-                                    search
-                                        ? 'Nobody matches that search.'
-                                        : 'There is nobody left to assign.'
-                                }
+                                message={search ? 'Nobody matches that search.' : emptyHint}
                             />
                         }
                     />

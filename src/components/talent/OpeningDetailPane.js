@@ -24,11 +24,13 @@ const OpeningDetailPane = ({ record: opening, onClose }) => {
     const { runAction, errorMessage } = useAction();
     const canEdit = usePermission('openings.update');
     const canAddCandidate = usePermission('candidates.create');
-    const deleteItem = useDeleteMenuItem('openings', opening, onClose);
     const query = { openingId: opening.id };
     const candidates = useCompleteRecordList('candidates', query);
     const candidatesByStage = groupByField(candidates.records, 'stage');
     const isOpen = opening.status === 'open';
+    const deleteItem = useDeleteMenuItem('openings', opening, onClose, {
+        disabledReason: candidates.records.length > 0 && 'It has candidates',
+    });
 
     const toggleStatus = async () => {
         const result = await updateRecord(opening, { status: isOpen ? 'closed' : 'open' });
@@ -74,12 +76,18 @@ const OpeningDetailPane = ({ record: opening, onClose }) => {
             subtitle={opening.department}
             status={getOpeningStatus(opening)}
             onEdit={canEdit && (() => openRecordForm('openings', { record: opening }))}
-            menuItems={[statusItem, candidates.records.length === 0 && deleteItem]}
+            menuItems={[statusItem, deleteItem]}
             rows={candidates.records}
             renderRow={renderCandidate}
             loadState={candidates}
             emptyMessage={<EmptyListMessage message="Nobody has applied yet." />}
-            footer={<FooterBar errorMessage={errorMessage} actions={actions} />}
+            footer={
+                <FooterBar
+                    hint={canEdit && !isOpen && 'Reopen it to add candidates.'}
+                    errorMessage={errorMessage}
+                    actions={actions}
+                />
+            }
         >
             {candidates.records.length > 0 && (
                 <MetricPanel metrics={metrics} minColumnWidth={isExpanded ? 160 : 100} />

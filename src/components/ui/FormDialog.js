@@ -11,6 +11,7 @@ const FormDialog = ({
     form,
     title,
     message,
+    cancelLabel = 'Cancel',
     submitLabel = 'Save',
     isDestructive,
     isSubmitDisabled,
@@ -31,7 +32,7 @@ const FormDialog = ({
             message={message}
             errorMessage={form.errorMessage}
             actions={[
-                { label: 'Cancel', variant: 'secondary', onPress: requestClose },
+                { label: cancelLabel, variant: 'secondary', onPress: requestClose },
                 {
                     label: submitLabel,
                     variant: isDestructive ? 'destructive' : 'primary',

@@ -1,5 +1,5 @@
 // One row: `icon` or `leading`, `title` over `subtitle`, `value` over `status` over `badge`, then
-// `trailing`.
+// `trailing`. A disabled row does not dim its subtitle, which gives the reason.
 import { StyleSheet, View } from 'react-native';
 
 import { colors, toneColors } from '../../theme/tokens';
@@ -13,6 +13,7 @@ const ListRow = ({
     leading,
     title,
     subtitle,
+    subtitleLineCount,
     value,
     status,
     badge,
@@ -24,13 +25,27 @@ const ListRow = ({
     <RowContainer {...containerProps}>
         {leading}
         {icon && (
-            <VectorIcon name={icon} color={isDestructive ? toneColors.danger.text : undefined} />
+            <View style={containerProps.isDisabled && styles.dimmed}>
+                <VectorIcon
+                    name={icon}
+                    color={isDestructive ? toneColors.danger.text : undefined}
+                />
+            </View>
         )}
         <View style={styles.body}>
-            <AppText variant="emphasis" tone={isDestructive && 'danger'} numberOfLines={2}>
+            <AppText
+                variant="emphasis"
+                tone={isDestructive && 'danger'}
+                numberOfLines={2}
+                style={containerProps.isDisabled && styles.dimmed}
+            >
                 {title}
             </AppText>
-            {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+            {subtitle ? (
+                <AppText variant="secondary" numberOfLines={subtitleLineCount}>
+                    {subtitle}
+                </AppText>
+            ) : null}
         </View>
         {value !== undefined || status ? (
             <View style={styles.summary}>
@@ -55,6 +70,7 @@ const ListRow = ({
 const styles = StyleSheet.create({
     body: { flex: 1, gap: 1 },
     summary: { alignItems: 'flex-end', gap: 1, maxWidth: '60%' },
+    dimmed: { opacity: 0.5 },
     value: { textAlign: 'right' },
 });
 

@@ -32,7 +32,6 @@ const RowContainer = ({
                 style,
                 pressed && styles.pressed,
                 isSelected && styles.selected,
-                isDisabled && styles.disabled,
             ]}
         >
             {children}
@@ -51,7 +50,6 @@ const styles = StyleSheet.create({
     },
     pressed: { backgroundColor: colors.pressedSurface },
     selected: { backgroundColor: colors.accentTint },
-    disabled: { opacity: 0.5 },
 });
 
 export default RowContainer;

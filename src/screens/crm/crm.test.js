@@ -53,15 +53,26 @@ describe('customers', () => {
         expect(await findHeading('Lakeview')).toBeOnTheScreen();
     });
 
-    test('a customer with history offers Archive instead of Delete', async () => {
+    test('a customer with history cannot be deleted, and the menu says why', async () => {
         await createDeal(sales, { customerId });
         await launchCrm('Lakeview');
         await screen.findByText('Science block');
 
         await pressButtons('More actions');
 
-        expect(await screen.findByRole('menuitem', { name: 'Archive' })).toBeOnTheScreen();
-        expect(screen.queryByRole('menuitem', { name: 'Delete' })).toBeNull();
+        expect(await screen.findByRole('menuitem', { name: /archive it instead/ })).toBeDisabled();
+    });
+
+    test("a contact's impossible phone number is rejected before any request", async () => {
+        const { link } = await launchCrm('Lakeview');
+        await pressTab('Contacts');
+        await pressButtons('Add contact');
+
+        await fillFields({ Name: 'Salma', Phone: '12' });
+        await pressButtons('Save');
+
+        expect(await screen.findByText(/^Enter the full number/)).toBeOnTheScreen();
+        expect(link.requests.filter(({ method }) => method === 'POST')).toEqual([]);
     });
 
     test("a contact's call button opens a tel: URL", async () => {
@@ -176,7 +187,7 @@ describe('deals', () => {
         await moveCard(deal, 'Won');
         await findHeading('Create an invoice?');
 
-        await pressButtons('Cancel');
+        await pressButtons('Not now');
 
         expect(await getDeal(deal)).toMatchObject({ stage: 'won', hasInvoice: false });
     });
