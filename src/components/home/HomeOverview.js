@@ -76,13 +76,33 @@ const HomeOverview = () => {
     // Beside a sidebar, the chart of accounts replaces the time clock and the module rows.
     const hasShortcuts = isCompact || !canReadAccounts;
     const hasTimeClock = hasShortcuts && Boolean(employeeId);
+    // The dashboard's error then stands for every section's.
+    const hasLoadFailed = Boolean(dashboard.error && waitingItems.error);
+
+    const firstColumn = (
+        <>
+            {hasTimeClock && (
+                <TodaySection
+                    employeeId={employeeId}
+                    onOpenHistory={() => navigation.navigate('TimeClock')}
+                />
+            )}
+            {!employeeId && role === 'employee' ? (
+                <UnlinkedMemberMessage />
+            ) : (
+                <WaitingSection waitingItems={waitingItems} />
+            )}
+            {employeeId && <OwnLeaveSection employeeId={employeeId} />}
+            {!isCompact && <TopGoalsSection goals={goalList.goals} loadState={goalList} />}
+        </>
+    );
     const secondColumn = (
         <>
             {hasShortcuts &&
                 listHomeModules(modules).map((module) => (
                     <ModuleSection key={module.label} module={module} waitingItems={waitingItems} />
                 ))}
-            {canReadAccounts && <ChartOfAccountsSection />}
+            {canReadAccounts && !hasLoadFailed && <ChartOfAccountsSection />}
         </>
     );
 
@@ -93,21 +113,11 @@ const HomeOverview = () => {
                 <LoadBoundary loadState={dashboard}>
                     <KpiPanel figures={dashboard.figures} />
                 </LoadBoundary>
-                <ColumnPair secondColumn={secondColumn}>
-                    {hasTimeClock && (
-                        <TodaySection
-                            employeeId={employeeId}
-                            onOpenHistory={() => navigation.navigate('TimeClock')}
-                        />
-                    )}
-                    {!employeeId && role === 'employee' ? (
-                        <UnlinkedMemberMessage />
-                    ) : (
-                        <WaitingSection waitingItems={waitingItems} />
-                    )}
-                    {employeeId && <OwnLeaveSection employeeId={employeeId} />}
-                    {!isCompact && <TopGoalsSection goals={goalList.goals} loadState={goalList} />}
-                </ColumnPair>
+                {hasLoadFailed ? (
+                    secondColumn
+                ) : (
+                    <ColumnPair secondColumn={secondColumn}>{firstColumn}</ColumnPair>
+                )}
             </ScrollContent>
             {hasTimeClock && <TimeClockFooter employeeId={employeeId} />}
         </>

@@ -15,9 +15,12 @@ import {
     fillFields,
     launchApp,
     pressButtons,
+    renderApp,
     resizeWindow,
     WINDOW_SIZES,
 } from '../../../test/support/testApp';
+import { createTestDevice } from '../../../test/support/testDevice';
+import { storeSession } from '../../../test/support/testStore';
 
 const SEARCH_LABEL = 'Search people, customers, invoices';
 
@@ -58,6 +61,18 @@ test('Leave requests opens without the request that the member may not approve',
 
     expect(await screen.findByText('Counted')).toBeOnTheScreen();
     expect(screen.queryByText('Shirin Alam')).not.toBeOnTheScreen();
+});
+
+test('Home shows one Retry when nothing has loaded', async () => {
+    const admin = await createTestOrganization(api);
+    const device = await createTestDevice(api);
+    await storeSession(device, admin);
+    device.link.addFault({ kind: 'status', status: 500 });
+
+    await renderApp(device);
+
+    await screen.findByText(/^Something went wrong/);
+    await waitFor(() => expect(screen.getAllByText(/^Something went wrong/)).toHaveLength(1));
 });
 
 test('Show all widens a list that Home has narrowed', async () => {
