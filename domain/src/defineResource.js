@@ -54,6 +54,7 @@ const buildQuerySchema = ({ filters, sortFields }) =>
  * @param definition.sortFields Sortable fields: 'text', or a non-null 'number', 'date' or 'timestamp'.
  * @param definition.prefetchCount How many records the app loads in the background for offline use.
  * @param definition.getTitle Names one record for the user.
+ * @param definition.getDescription Tells apart records with the same title, in a picker.
  * @param definition.deriveFields Computes server-owned fields for a record with a pending write,
  *     from `(record, { findRecord, membership, changes, now, today })`. `changes` is the write's body.
  */

@@ -7,12 +7,13 @@ import { useRecordWrites } from './useRecordWrites';
 /**
  * Returns the menu item that asks and then deletes `record`, or false if the role may not.
  * `dependentsLabel` names the records that are deleted with it, such as 'contacts'.
+ * `message` replaces the confirmation's whole text.
  */
 export const useDeleteMenuItem = (
     resourceName,
     record,
     onDeleted,
-    { disabledReason, dependentsLabel } = {},
+    { disabledReason, dependentsLabel, message } = {},
 ) => {
     const { label, getTitle } = getResource(resourceName);
     const canDelete = usePermission(`${resourceName}.delete`);
@@ -23,7 +24,9 @@ export const useDeleteMenuItem = (
     const confirmDeletion = () =>
         confirmAction({
             title: `Delete this ${label.toLowerCase()}?`,
-            message: `“${getTitle(record) ?? label}”${dependentsText} will be deleted for everyone.`,
+            message:
+                message ??
+                `“${getTitle(record) ?? label}”${dependentsText} will be deleted for everyone.`,
             confirmLabel: 'Delete',
             isDestructive: true,
             onConfirm: async () => {

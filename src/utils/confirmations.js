@@ -8,6 +8,6 @@ export const hideConfirmation = () => Toast.hide();
 /** Confirms the result of a queueable write. */
 export const showWriteConfirmation = (title, { isPending, failedWrite }) => {
     if (!failedWrite) {
-        showConfirmation(title, isPending ? 'It will be sent when you’re connected.' : undefined);
+        showConfirmation(title, isPending ? 'It will be sent as soon as possible.' : undefined);
     }
 };

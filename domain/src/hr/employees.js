@@ -88,6 +88,7 @@ export const employeeResource = defineResource({
     sortFields: { name: 'text', jobTitle: 'text', department: 'text', hireDate: 'date' },
     defaultSort: 'name',
     prefetchCount: 5000,
+    getDescription: ({ jobTitle }) => jobTitle,
     deriveFields: ({ hireDate, endDate, managerId }, { findRecord, today }) => ({
         hireDate: hireDate ?? today,
         status: endDate && endDate < today ? 'terminated' : 'active',

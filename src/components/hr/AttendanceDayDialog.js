@@ -8,7 +8,8 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useHistoryMenuItem } from '../../hooks/useTransferMenuItems';
-import { formatDate, formatPastInstant } from '../../utils/dateDisplay';
+import { formatDate, formatPastInstant, formatTime } from '../../utils/dateDisplay';
+import SyncBadge from '../sync/SyncBadge';
 import DialogLayout from '../ui/DialogLayout';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
@@ -20,7 +21,9 @@ import { getShiftsStatus } from './statuses';
 const ShiftRow = ({ shift, onCorrect, onClose }) => {
     const { clock } = useDevice();
     const { organization, timeZone, today } = useSession();
-    const deleteItem = useDeleteMenuItem('attendance', shift, onClose);
+    const deleteItem = useDeleteMenuItem('attendance', shift, onClose, {
+        message: `${shift.employeeName}’s shift from ${formatTime(shift.clockIn, timeZone)} on ${formatDate(shift.date)} will be deleted for everyone.`,
+    });
     const historyItem = useHistoryMenuItem('attendance', shift);
     const openHistory = () => {
         onClose();
@@ -37,6 +40,7 @@ const ShiftRow = ({ shift, onCorrect, onClose }) => {
             title={formatShiftTimes(shift, timeZone)}
             subtitle={details.filter(Boolean).join('\n')}
             status={getShiftsStatus([shift], clock.getNow(), organization)}
+            badge={<SyncBadge record={shift} />}
             trailing={
                 <View style={styles.buttons}>
                     <ToolbarButton {...historyItem} onPress={openHistory} />

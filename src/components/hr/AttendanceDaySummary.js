@@ -12,7 +12,7 @@ import { getDayStatus } from './statuses';
 const AttendanceDaySummary = ({ day, organization, isRightAligned }) => {
     const status = getDayStatus(day, useDevice().clock.getNow(), organization);
     return (
-        <View style={[styles.summary, isRightAligned && styles.rightAligned]}>
+        <View style={[styles.summary, isRightAligned && styles.rowEnd]}>
             {day.shifts.map((shift) => (
                 <View
                     key={shift.id}
@@ -38,6 +38,7 @@ const styles = StyleSheet.create({
     summary: { flexShrink: 1 },
     leftAligned: { alignItems: 'flex-start' },
     rightAligned: { alignItems: 'flex-end' },
+    rowEnd: { alignItems: 'flex-end', maxWidth: '55%' },
     times: { color: colors.primaryText },
 });
 

@@ -16,12 +16,14 @@ const AttendanceMetrics = ({ employees, date }) => {
     });
     const summary = summarizeAttendanceDays(rows.flatMap(({ days }) => days));
 
-    const presentLabel = isCompact ? 'In' : 'Clocked in';
+    // A compact window has room for "today" in one label only.
+    const daySuffix = date === today ? ' today' : '';
+    const wideDaySuffix = isCompact ? '' : daySuffix;
     const metrics = [
-        [date === today ? `${presentLabel} today` : presentLabel, summary.presentCount],
-        ...(hasSite(organization) ? [['On site', summary.onSiteCount]] : []),
-        ['On leave', summary.onLeaveCount],
-        ['Not in', hasAllShifts ? summary.absentCount : UNKNOWN_COUNT_TEXT],
+        [`${isCompact ? 'In' : 'Clocked in'}${daySuffix}`, summary.presentCount],
+        ...(hasSite(organization) ? [[`On site${wideDaySuffix}`, summary.onSiteCount]] : []),
+        [`On leave${wideDaySuffix}`, summary.onLeaveCount],
+        [`Not in${wideDaySuffix}`, hasAllShifts ? summary.absentCount : UNKNOWN_COUNT_TEXT],
     ].map(([label, count]) => ({ label, value: isLoading || error ? UNKNOWN_COUNT_TEXT : count }));
     return <MetricPanel metrics={metrics} />;
 };

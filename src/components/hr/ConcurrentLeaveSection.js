@@ -3,6 +3,7 @@ import { indexByField } from '@firmstead/domain/objects';
 import { useCompleteRecordList, useStoredRecords } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
+import { joinDetails } from '../../utils/textFormat';
 import HintRow from '../ui/HintRow';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
@@ -41,8 +42,10 @@ const ConcurrentLeaveSection = ({ request }) => {
                     <ListRow
                         key={other.id}
                         title={other.employeeName}
-                        subtitle={getDepartment(other)}
-                        value={formatDateRange(other, today)}
+                        subtitle={joinDetails([
+                            formatDateRange(other, today),
+                            getDepartment(other),
+                        ])}
                         status={getLeaveStatus(other)}
                         onPress={getRecordLink('leave-requests', other.id)}
                     />

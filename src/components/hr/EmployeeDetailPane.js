@@ -59,7 +59,9 @@ const EmployeeDetailPane = ({ record: employee, loadState, onClose }) => {
     const canEdit = usePermission('employees.update');
     const canReadMembers = usePermission('memberships.read');
     const employmentItem = useEmploymentMenuItem(employee);
-    const deleteItem = useDeleteMenuItem('employees', employee, onClose);
+    const deleteItem = useDeleteMenuItem('employees', employee, onClose, {
+        message: `${employee.name} will be deleted for everyone. If they have attendance, leave or other records, use Terminate instead.`,
+    });
     const [tab, setTab] = useState('profile');
 
     return (

@@ -8,13 +8,13 @@ import { formatDayCount } from './hrFormat';
 const buildMetric = ({ typeName, remainingDays, approvedDays, pendingDays }) => {
     const captions = [
         remainingDays === null
-            ? 'taken, no limit'
+            ? `${formatDayCount(approvedDays)} taken`
             : `left of ${formatNumber(remainingDays + approvedDays)}`,
         pendingDays > 0 && `${pendingDays} requested`,
     ];
     return {
         label: typeName,
-        value: formatDayCount(remainingDays ?? approvedDays),
+        value: remainingDays === null ? 'No limit' : formatDayCount(remainingDays),
         caption: joinDetails(captions),
         tone: remainingDays < 0 && 'danger',
     };

@@ -1,14 +1,18 @@
 // The first and last day of the leave form, over `check`, the result of useLeaveCheck.
 import { getLaterDate } from '@firmstead/domain/dates';
+import { getCalendarYear } from '@firmstead/domain/hr/workCalendar';
 import { formatCount } from '@firmstead/domain/text';
 import { useFormField } from '../../hooks/useFormField';
+import { useSession } from '../../hooks/useSession';
 import DateInput from '../ui/DateInput';
 import FieldLayout from '../ui/FieldLayout';
 import FieldRow from '../ui/FieldRow';
 
-const DATE_PATTERN = 'EEE d MMM';
+const getDatePattern = (date, today) =>
+    !date || getCalendarYear(date) === getCalendarYear(today) ? 'EEE d MMM' : 'd MMM yyyy';
 
 const LeaveDateFields = ({ check }) => {
+    const { today } = useSession();
     const start = useFormField('start');
     const end = useFormField('end');
 
@@ -26,13 +30,15 @@ const LeaveDateFields = ({ check }) => {
             <FieldRow>
                 <DateInput
                     label="First day"
-                    datePattern={DATE_PATTERN}
+                    datePattern={getDatePattern(start.value, today)}
+                    isInvalid={Boolean(start.errorMessage)}
                     value={start.value}
                     onChange={changeStart}
                 />
                 <DateInput
                     label="Last day"
-                    datePattern={DATE_PATTERN}
+                    datePattern={getDatePattern(end.value, today)}
+                    isInvalid={Boolean(check.errorMessage ?? end.errorMessage)}
                     value={end.value}
                     onChange={end.setValue}
                 />

@@ -16,6 +16,7 @@ const LeaveRequestDialog = (props) => {
             title="Whose leave is it?"
             resourceName="employees"
             query={ACTIVE_EMPLOYEES_QUERY}
+            addLabel="Add employee"
             onSelect={(employeeId) =>
                 openDialog(LeaveRequestFormDialog, { initialValues: { employeeId }, onSaved })
             }

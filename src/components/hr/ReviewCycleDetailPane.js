@@ -1,3 +1,4 @@
+import { getCycleProgress } from '@firmstead/domain/hr/reviews';
 import { useDeleteMenuItem } from '../../hooks/useDeleteMenuItem';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
@@ -12,7 +13,10 @@ import CycleProgress from './CycleProgress';
 const ReviewCycleDetailPane = ({ record: cycle, loadState, onClose }) => {
     const { openRoute, openRecordForm } = useRecordNavigation();
     const canEdit = usePermission('review-cycles.update');
-    const deleteItem = useDeleteMenuItem('review-cycles', cycle, onClose);
+    const deleteItem = useDeleteMenuItem('review-cycles', cycle, onClose, {
+        disabledReason: getCycleProgress(cycle).writtenCount > 0 && 'It has submitted reviews',
+        dependentsLabel: 'draft reviews',
+    });
 
     const openReviews = (params) => openRoute('Reviews', { cycleId: cycle.id, ...params });
     const addReview = () => openRoute('ReviewForm', { initialValues: { cycleId: cycle.id } });
@@ -38,9 +42,13 @@ const ReviewCycleDetailPane = ({ record: cycle, loadState, onClose }) => {
             menuItems={[canEdit && copyItem, deleteItem]}
             footer={
                 <FooterBar
+                    hint={
+                        cycle.includeActiveEmployees &&
+                        'Everyone’s review appears once this cycle has been sent.'
+                    }
                     actions={[
                         canEdit && {
-                            label: 'Add a review',
+                            label: 'Add review',
                             variant: 'secondary',
                             onPress: addReview,
                         },

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 
+import { getCycleProgress } from '@firmstead/domain/hr/reviews';
 import { useOpenDialog } from '../../context/DialogContext';
 import { useFormField } from '../../hooks/useFormField';
 import { useStoredRecords } from '../../hooks/useRecordList';
 import RecordFormDialog from '../records/RecordFormDialog';
+import AppText from '../ui/AppText';
 import DateInputField from '../ui/DateInputField';
 import FieldRow from '../ui/FieldRow';
 import LabelledTextInput from '../ui/LabelledTextInput';
@@ -56,6 +58,7 @@ const CriteriaField = ({ canCopy }) => {
 
 const ReviewCycleFormDialog = (props) => {
     const isNew = !props.record;
+    const hasFixedCriteria = !isNew && getCycleProgress(props.record).writtenCount > 0;
     return (
         <RecordFormDialog
             resourceName="review-cycles"
@@ -66,7 +69,13 @@ const ReviewCycleFormDialog = (props) => {
                 <TextInputField name="name" label="Name" />
                 <DateInputField name="dueDate" label="Due date" isClearable />
             </FieldRow>
-            <CriteriaField canCopy={isNew} />
+            {hasFixedCriteria ? (
+                <AppText variant="secondary">
+                    The criteria can’t change, because a review has been submitted.
+                </AppText>
+            ) : (
+                <CriteriaField canCopy={isNew} />
+            )}
             {isNew && (
                 <SwitchField
                     name="includeActiveEmployees"

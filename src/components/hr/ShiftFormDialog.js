@@ -89,13 +89,13 @@ const ShiftFormDialog = (props) => {
             emptyValues={emptyValues}
             {...props}
         >
-            {!record && canChooseEmployee && <EmployeeSelectField />}
+            {!record && canChooseEmployee && <EmployeeSelectField addLabel="Add employee" />}
             <ShiftTimeFields />
             {record && (
                 <TextInputField
                     name="correctionReason"
                     label="Reason"
-                    placeholder="Forgot to clock out"
+                    hint="For example, forgot to clock out. The employee can read it."
                 />
             )}
         </RecordFormDialog>

@@ -17,9 +17,14 @@ const SCORE_LABELS = {
 export const formatHourTotal = (minutes) =>
     `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 
-/** Gives "44 min" or "1 h 44 min". */
-export const formatElapsedTime = (minutes) =>
-    minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+/** Gives "44 min", "1 h" or "1 h 44 min". */
+export const formatElapsedTime = (minutes) => {
+    if (minutes < 60) {
+        return `${minutes} min`;
+    }
+    const hoursText = `${Math.floor(minutes / 60)} h`;
+    return minutes % 60 === 0 ? hoursText : `${hoursText} ${minutes % 60} min`;
+};
 
 export const formatDayCount = (days) =>
     `${formatNumber(days)} ${Math.abs(days) === 1 ? 'day' : 'days'}`;

@@ -1,6 +1,6 @@
 // A whole list screen: toolbar, search, views, a sortable table, and the selected record's detail.
 //
-//   views          [{ value, label, query }]. The route's `view` param chooses one.
+//   views          [{ value, label, query, sort?, emptyHint? }]. The route's `view` param chooses one.
 //   query          Further list parameters, and `filterControls` the controls that set them.
 //   columns        For the full-width table; `getRowProps(record)` for the narrow list.
 //   DetailPane     Receives { record, loadState, onClose }.
@@ -57,9 +57,10 @@ const RecordBrowser = ({
     const canCreate = usePermission(`${resourceName}.create`);
     const importItem = useImportMenuItem(resourceName);
     const [search, setSearch] = useState('');
-    const [sort, setSort] = useState(initialSort ?? resource.defaultSort);
+    const [chosenSort, setChosenSort] = useState(null);
 
     const [view, selectView] = useRouteView(views);
+    const sort = chosenSort ?? view.sort ?? initialSort ?? resource.defaultSort;
     const subset = params?.subset;
     const listQuery = { ...(subset ?? view).query, ...query, search, sort };
     const list = useRecordList(resourceName, listQuery);
@@ -68,15 +69,15 @@ const RecordBrowser = ({
     const isFiltered =
         search !== '' ||
         Boolean(subset?.label) ||
-        view !== views[0] ||
+        (view !== views[0] && !view.emptyHint) ||
         Object.values(query).some(Boolean);
     const addRecord =
         canCreate &&
         addLabel &&
         (() => openRecordForm(resourceName, { initialValues, onSaved: selectRecord }));
 
-    const emptyMessage = isFiltered ? (
-        <EmptyListMessage icon="magnify" message="Nothing matches. Try another search or filter." />
+    const emptyListMessage = view.emptyHint ? (
+        <EmptyListMessage message={view.emptyHint} />
     ) : (
         <EmptyListMessage message={emptyHint} actionLabel={addLabel} onAction={addRecord}>
             {importItem && (
@@ -85,6 +86,11 @@ const RecordBrowser = ({
                 </View>
             )}
         </EmptyListMessage>
+    );
+    const emptyMessage = isFiltered ? (
+        <EmptyListMessage icon="magnify" message="Nothing matches. Try another search or filter." />
+    ) : (
+        emptyListMessage
     );
     const controls = (
         <ListControls
@@ -138,7 +144,7 @@ const RecordBrowser = ({
                         selectedId={selectedId}
                         onSelect={selectRecord}
                         sort={sort}
-                        onSortChange={setSort}
+                        onSortChange={setChosenSort}
                         emptyMessage={emptyMessage}
                     />
                 </ListPane>

@@ -18,7 +18,7 @@ const RecordSelectDialog = ({
     const list = useRecordList(resourceName, { ...query, search });
     const canCreate = usePermission(`${resourceName}.create`);
     const { openRecordForm } = useRecordNavigation();
-    const { getTitle, searchFields } = getResource(resourceName);
+    const { getTitle, getDescription, searchFields } = getResource(resourceName);
 
     const addRecord = () => {
         dialogProps.onClose();
@@ -32,7 +32,11 @@ const RecordSelectDialog = ({
         <OptionListDialog
             options={list.records
                 .filter(({ id }) => !excludedIds.includes(id))
-                .map((record) => ({ value: record.id, label: getTitle(record) }))}
+                .map((record) => ({
+                    value: record.id,
+                    label: getTitle(record),
+                    description: getDescription?.(record),
+                }))}
             loadState={list}
             search={search}
             onSearchChange={setSearch}

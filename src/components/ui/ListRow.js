@@ -36,7 +36,8 @@ const ListRow = ({
             <AppText
                 variant="emphasis"
                 tone={isDestructive && 'danger'}
-                numberOfLines={2}
+                // A row that opens nothing is the only place to read its title.
+                numberOfLines={containerProps.onPress ? 2 : undefined}
                 style={containerProps.isDisabled && styles.dimmed}
             >
                 {title}
@@ -71,7 +72,7 @@ const styles = StyleSheet.create({
     body: { flex: 1, gap: 1 },
     summary: { alignItems: 'flex-end', gap: 1, maxWidth: '60%' },
     dimmed: { opacity: 0.5 },
-    value: { textAlign: 'right' },
+    value: { maxWidth: '100%', textAlign: 'right' },
 });
 
 export default ListRow;

@@ -1,4 +1,5 @@
 // A field that shows `text` and opens a picker. With `onClear`, a chosen value can be removed.
+// `isInvalid` marks a field whose error is shown elsewhere.
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme/tokens';
@@ -14,13 +15,14 @@ const PickerButton = ({
     icon = 'chevron-down',
     onPress,
     onClear,
+    isInvalid,
     ...layoutProps
 }) => {
     const { label, errorMessage } = layoutProps;
     const canClear = Boolean(onClear && text);
     return (
         <FieldLayout {...layoutProps}>
-            <View style={[inputStyles.box, errorMessage && inputStyles.invalid]}>
+            <View style={[inputStyles.box, (errorMessage || isInvalid) && inputStyles.invalid]}>
                 <Pressable
                     role="button"
                     aria-label={label}

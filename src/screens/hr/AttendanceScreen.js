@@ -3,11 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addCalendarDays, parseCalendarDate, serializeCalendarDate } from '@firmstead/domain/dates';
+import { buildShiftTimestamps } from '@firmstead/domain/hr/shifts';
 import { getWeekRange } from '@firmstead/domain/hr/workCalendar';
 import AttendanceGrid from '../../components/hr/AttendanceGrid';
 import AttendanceMetrics from '../../components/hr/AttendanceMetrics';
 import { formatDateRange } from '../../components/hr/hrFormat';
 import MissedClockOutList from '../../components/hr/MissedClockOutList';
+import { DEFAULT_SHIFT_TIMES } from '../../components/hr/ShiftFormDialog';
 import ListControls from '../../components/records/ListControls';
 import TransferMenu from '../../components/records/TransferMenu';
 import DateStepper from '../../components/ui/DateStepper';
@@ -61,7 +63,7 @@ const PeriodStepper = ({ date, range: { from, to }, onChange }) => {
 };
 
 const AttendanceScreen = ({ navigation, route }) => {
-    const { organization, today } = useSession();
+    const { organization, timeZone, today } = useSession();
     const { isCompact } = useWindowSizeClass();
     const { openRoute, openRecordForm } = useRecordNavigation();
     const canRecord = usePermission('attendance.create');
@@ -72,6 +74,15 @@ const AttendanceScreen = ({ navigation, route }) => {
     const view = route.params?.view ?? (isCompact ? 'day' : 'week');
     const hasGrid = view !== 'missed-clock-outs';
     const range = view === 'week' ? getWeekRange(date, organization) : { from: date, to: date };
+
+    const addShift = () =>
+        openRecordForm('attendance', {
+            initialValues:
+                hasGrid && date < today
+                    ? buildShiftTimestamps({ date, ...DEFAULT_SHIFT_TIMES }, timeZone)
+                    : undefined,
+            onSaved: (shift) => setDate(shift.date),
+        });
 
     const actions = (
         <>
@@ -85,12 +96,7 @@ const AttendanceScreen = ({ navigation, route }) => {
                 onPress={() => openRoute('Timesheet')}
             />
             {canRecord && (
-                <ToolbarAction
-                    icon="plus"
-                    label="Add shift"
-                    variant="primary"
-                    onPress={() => openRecordForm('attendance')}
-                />
+                <ToolbarAction icon="plus" label="Add shift" variant="primary" onPress={addShift} />
             )}
         </>
     );

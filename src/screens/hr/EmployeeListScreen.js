@@ -20,7 +20,12 @@ import { formatDate } from '../../utils/dateDisplay';
 
 const STATUS_VIEWS = [
     { value: 'active', label: 'Active', query: ACTIVE_EMPLOYEES_QUERY },
-    { value: 'terminated', label: 'Terminated', query: { status: ['terminated'] } },
+    {
+        value: 'terminated',
+        label: 'Terminated',
+        query: { status: ['terminated'] },
+        emptyHint: 'Nobody has left.',
+    },
     { value: 'all', label: 'All' },
 ];
 
@@ -28,6 +33,7 @@ const NO_SALARY_VIEW = {
     value: 'no-salary',
     label: 'No salary',
     query: EMPLOYEES_WITHOUT_SALARY_QUERY,
+    emptyHint: 'Nobody is missing a salary.',
 };
 
 const HIRE_DATE_COLUMN = {

@@ -13,12 +13,19 @@ import { useSession } from '../../hooks/useSession';
 import { joinDetails } from '../../utils/textFormat';
 
 const buildViews = (today) => [
-    { value: 'pending', label: 'Requested', query: { status: ['pending'] } },
-    { value: 'upcoming', label: 'Upcoming', query: { status: ['approved'], from: today } },
+    { value: 'pending', label: 'Requested', query: { status: ['pending'] }, sort: 'start' },
+    {
+        value: 'upcoming',
+        label: 'Upcoming',
+        query: { status: ['approved'], from: today },
+        sort: 'start',
+        emptyHint: 'Nobody has leave coming up.',
+    },
     {
         value: 'history',
         label: 'History',
         query: { status: ['approved', 'rejected', 'cancelled'] },
+        emptyHint: 'Requests appear here once they’re decided or cancelled.',
     },
 ];
 

@@ -42,14 +42,22 @@ const WorkWeekSection = () => {
     );
 };
 
-const PolicySection = ({ resourceName, title, addLabel, emptyHint, records, getValue }) => {
+const PolicySection = ({
+    resourceName,
+    title,
+    addLabel,
+    emptyHint,
+    records,
+    getValue,
+    onSaved,
+}) => {
     const { openRecordForm } = useRecordNavigation();
     const canEdit = usePermission(`${resourceName}.update`);
     return (
         <ListSection
             title={title}
             actionLabel={addLabel}
-            onAction={canEdit && (() => openRecordForm(resourceName))}
+            onAction={canEdit && (() => openRecordForm(resourceName, { onSaved }))}
         >
             {records.map((record) => (
                 <ActionRow
@@ -57,7 +65,7 @@ const PolicySection = ({ resourceName, title, addLabel, emptyHint, records, getV
                     title={record.name}
                     value={getValue(record)}
                     badge={<SyncBadge record={record} />}
-                    onPress={canEdit && (() => openRecordForm(resourceName, { record }))}
+                    onPress={canEdit && (() => openRecordForm(resourceName, { record, onSaved }))}
                 >
                     <RecordMenu resourceName={resourceName} record={record} />
                 </ActionRow>
@@ -105,6 +113,7 @@ const LeavePolicyScreen = () => {
                             ({ date }) => getCalendarYear(date) === year,
                         )}
                         getValue={({ date }) => formatDate(date, 'EEE d MMM')}
+                        onSaved={({ date }) => setYear(getCalendarYear(date))}
                     />
                 </LoadBoundary>
             </ScrollContent>

@@ -16,9 +16,21 @@ import ScrollContent from '../../components/ui/ScrollContent';
 import TextInputField from '../../components/ui/TextInputField';
 import { useRecord } from '../../hooks/useRecord';
 import { useRecordFormScreen } from '../../hooks/useRecordFormScreen';
+import { useCompleteRecordList } from '../../hooks/useRecordList';
 import { showWriteConfirmation } from '../../utils/confirmations';
 
 const EMPTY_VALUES = { scores: {}, comment: '', status: 'draft' };
+
+const UnreviewedEmployeeField = ({ cycleId }) => {
+    const { records: reviews } = useCompleteRecordList('reviews', { cycleId });
+    return (
+        <EmployeeSelectField
+            hint="Only people who have no review in this cycle are listed."
+            excludedIds={reviews.map(({ employeeId }) => employeeId)}
+            addLabel="Add employee"
+        />
+    );
+};
 
 const ReviewFormScreen = ({ route }) => {
     const { record } = route.params;
@@ -51,7 +63,7 @@ const ReviewFormScreen = ({ route }) => {
                             {cycle?.name}
                         </AppText>
                         <ColumnPair secondColumn={goalsSection}>
-                            {!record && <EmployeeSelectField />}
+                            {!record && <UnreviewedEmployeeField cycleId={review.cycleId} />}
                             <ReviewScoresField criteria={criteria} />
                             <TextInputField name="comment" label="Comments" multiline />
                         </ColumnPair>

@@ -8,9 +8,24 @@ import StatusIndicator from '../../components/ui/StatusIndicator';
 
 const buildViews = (cycleId) => [
     { value: 'all', label: 'All', query: { cycleId } },
-    { value: 'to-write', label: 'To write', query: { cycleId, status: ['draft'] } },
-    { value: 'submitted', label: 'Submitted', query: { cycleId, status: ['submitted'] } },
-    { value: 'acknowledged', label: 'Acknowledged', query: { cycleId, status: ['acknowledged'] } },
+    {
+        value: 'to-write',
+        label: 'To write',
+        query: { cycleId, status: ['draft'] },
+        emptyHint: 'No review is left to write.',
+    },
+    {
+        value: 'submitted',
+        label: 'Submitted',
+        query: { cycleId, status: ['submitted'] },
+        emptyHint: 'No review is waiting to be acknowledged.',
+    },
+    {
+        value: 'acknowledged',
+        label: 'Acknowledged',
+        query: { cycleId, status: ['acknowledged'] },
+        emptyHint: 'No review has been acknowledged yet.',
+    },
 ];
 
 const COLUMNS = [
