@@ -61,6 +61,9 @@ const parseBig = (text, decimalSeparator) => {
     return isNegative ? magnitude.neg() : magnitude;
 };
 
+// Adding 0 turns the -0 of "-0" into 0.
+const convertToNumber = (big) => big.toNumber() + 0;
+
 /** Returns each decimal separator with which `text` is a number: both for "1.234", one for "1.5". */
 export const listDecimalSeparators = (text) =>
     ['.', ','].filter((decimalSeparator) => parseBig(text, decimalSeparator) !== null);
@@ -71,7 +74,7 @@ export const parseDecimal = (text, decimalSeparator) => {
     if (number === null) {
         return { error: `Enter a number like 12${decimalSeparator}5.` };
     }
-    return { value: number.toNumber() + 0 };
+    return { value: convertToNumber(number) };
 };
 
 /** Parses to minor units. A third decimal is an error, never rounded. */
@@ -84,5 +87,5 @@ export const parseAmount = (text, decimalSeparator) => {
     if (!amount.eq(amount.round())) {
         return { error: 'Use at most 2 decimals.' };
     }
-    return { value: amount.toNumber() + 0 };
+    return { value: convertToNumber(amount) };
 };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { parseAmount } from './numberParsing.js';
+import { listDecimalSeparators, parseAmount, parseDecimal } from './numberParsing.js';
 
 test.each([
     ['110', '.', 11000],
@@ -18,6 +18,7 @@ test.each([
     ['BDT 500', '.', 50000],
     ['৳১,২৩৪.৫০', '.', 123450],
     ['￥１，２３４．５０', '.', 123450],
+    ['-0', '.', 0],
     ['.5', '.', 50],
     ['12.', '.', 1200],
     ['1.500', '.', 150],
@@ -51,4 +52,17 @@ test.each([
         });
     });
     fc.assert(property, { seed: 1 });
+});
+
+test('parseDecimal keeps every decimal', () => {
+    expect(parseDecimal('1.234,5678', ',')).toEqual({ value: 1234.5678 });
+});
+
+test.each([
+    ['1.234', ['.', ',']],
+    ['1.5', ['.']],
+    ['1.234,5', [',']],
+    ['abc', []],
+])('listDecimalSeparators of "%s" is %j', (text, expectedSeparators) => {
+    expect(listDecimalSeparators(text)).toEqual(expectedSeparators);
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { dragCard, moveCard } from '../support/boardActions';
-import { createTestMember, createTestOrganization, readBody } from '../support/clients';
+import { createTestMember, createTestOrganization, listItems } from '../support/clients';
 import { createDeal } from '../support/crm';
 import { createCandidate, setCameraPhoto } from '../support/talent';
 import { setUpTestApi } from '../support/testApi';
@@ -9,8 +9,6 @@ import { launchApp, pressButtons, restartApp } from '../support/testApp';
 
 const api = setUpTestApi();
 let admin;
-
-const listRecords = async (resourceName) => (await readBody(admin.get(`/${resourceName}`))).items;
 
 beforeEach(async () => {
     admin = await createTestOrganization(api);
@@ -26,7 +24,7 @@ test('Acceptance check 7: Hiring', async () => {
     await pressButtons('Hire', /Tania Haque/);
 
     expect(await screen.findByText('Employee record')).toBeOnTheScreen();
-    expect(await listRecords('employees')).toMatchObject([
+    expect(await listItems(admin, '/employees')).toMatchObject([
         { name: 'Tania Haque', status: 'active' },
     ]);
 });
@@ -52,8 +50,8 @@ test('an offline deal move, résumé photo and hire each arrive once after a res
     device.link.reconnect();
     await screen.findByText('All changes saved');
 
-    expect(await listRecords('deals')).toMatchObject([{ stage: 'won' }]);
-    expect(await listRecords('invoices')).toMatchObject([{ dealId: deal.id }]);
-    expect(await listRecords('attachments')).toMatchObject([{ ownerId: candidate.id }]);
-    expect(await listRecords('employees')).toMatchObject([{ name: 'Tania Haque' }]);
+    expect(await listItems(admin, '/deals')).toMatchObject([{ stage: 'won' }]);
+    expect(await listItems(admin, '/invoices')).toMatchObject([{ dealId: deal.id }]);
+    expect(await listItems(admin, '/attachments')).toMatchObject([{ ownerId: candidate.id }]);
+    expect(await listItems(admin, '/employees')).toMatchObject([{ name: 'Tania Haque' }]);
 });

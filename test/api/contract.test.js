@@ -10,6 +10,7 @@ import {
     createClient,
     createTestMember,
     createTestOrganization,
+    listItems,
     readBody,
     TEST_PASSWORD,
 } from '../support/clients.js';
@@ -48,8 +49,11 @@ describe.each([
     const signInAsRole = async (role) => {
         const credentials = { email: target.emails[role], password: target.password };
         const tokens = await readBody(createClient(target).post('/auth/login', credentials));
-        const { items } = await readBody(createClient(target, { tokens }).get('/me/memberships'));
-        return createClient(target, { tokens, organization: items[0].organization });
+        const [{ organization }] = await listItems(
+            createClient(target, { tokens }),
+            '/me/memberships',
+        );
+        return createClient(target, { tokens, organization });
     };
 
     beforeAll(async () => {

@@ -1,4 +1,4 @@
-// An API whose writes are rolled back, so that every generated request meets the same records.
+// An API whose writes are rolled back, so that every generated request sees the same records.
 import { randomUUID } from 'node:crypto';
 import pino from 'pino';
 import sql from 'sql-template-tag';
@@ -7,6 +7,7 @@ import { omitUndefined } from '@firmstead/domain/objects';
 import { startHttpServer } from '../../dev/startHttpServer.js';
 import { createApp } from '../../server/src/createApp.js';
 import { createClient } from '../support/clients.js';
+import { TEST_API_CONFIG } from '../support/testApi.js';
 import { hasTextInput } from './routeFields.js';
 
 const addRollback = (database) => ({
@@ -47,12 +48,17 @@ const buildRequest = (client, route, { id, input, file }) => {
 
 /** Call once, after setUpTestApi. Returns `sendRequest(member, route, request)`. */
 export const setUpRollbackApi = ({ database, mailer, getNow }) => {
-    const config = { publicUrl: 'https://firmstead.example', trustedProxyCount: 0 };
     const logger = pino({ level: 'error' });
     let server;
 
     beforeAll(async () => {
-        const app = createApp({ config, database: addRollback(database), mailer, logger, getNow });
+        const app = createApp({
+            config: TEST_API_CONFIG,
+            database: addRollback(database),
+            mailer,
+            logger,
+            getNow,
+        });
         server = await startHttpServer([app]);
     });
     afterAll(() => server.close());

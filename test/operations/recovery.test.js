@@ -51,7 +51,7 @@ const sendPayment = (id, agent) =>
 const listPaymentIds = async () =>
     (await listItems(createClient(server, admin), '/payments', { limit: 500 })).map(({ id }) => id);
 
-const cutConnections = () =>
+const terminateConnections = () =>
     database.queryRows(sql`SELECT pg_terminate_backend(pid, 10000) FROM ${SERVER_CONNECTIONS}`);
 
 const killAndRestartServer = async () => {
@@ -78,7 +78,7 @@ const interruptPayment = async (interrupt, agent) => {
     return responsePromise;
 };
 
-/** Runs `interrupt` amid a burst of payments. Returns each one's `id` and `isAcknowledged`. */
+/** Runs `interrupt` during a burst of payments. Returns each one's `id` and `isAcknowledged`. */
 const interruptPaymentBurst = async (interrupt) => {
     const attempts = Array.from({ length: 60 }, async () => {
         const id = randomUUID();
@@ -92,9 +92,9 @@ const interruptPaymentBurst = async (interrupt) => {
 
 describe.each([
     ['SIGKILL', killAndRestartServer],
-    ['cut database connections', cutConnections],
+    ['terminated database connections', terminateConnections],
 ])('after %s', (description, interrupt) => {
-    test('a payment that had not committed leaves nothing behind', async () => {
+    test('a payment that had not committed is rolled back', async () => {
         await interruptPayment(interrupt);
         await waitUntilHealthy();
 
@@ -113,8 +113,8 @@ describe.each([
     });
 });
 
-test('a write whose database connection is cut gets 503', async () => {
-    const response = await interruptPayment(cutConnections);
+test('a write whose database connection is terminated gets 503', async () => {
+    const response = await interruptPayment(terminateConnections);
 
     expect(describeOutcome(response)).toBe('503 database_unavailable');
 });
@@ -127,7 +127,7 @@ test('every kind of route gets 503 while the database refuses connections', asyn
         maintenanceClient.query(`ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAllowed}`);
     await maintenanceClient.connect();
     await allowConnections(false);
-    await cutConnections();
+    await terminateConnections();
 
     const responses = await Promise.all([
         admin.get('/health'),

@@ -91,8 +91,8 @@ const findOrganizationsWithoutAdmin = ({ database, orgId }) =>
         GROUP BY org_id HAVING NOT bool_or(role = 'admin' AND status = 'active')`);
 
 /** Returns the cases by invariant. An invariant that holds is omitted. */
-export const findViolations = async ({ firm, tablets }) => {
-    const { database, orgId } = firm;
+export const findViolations = async ({ fixture, tablets }) => {
+    const { database, orgId } = fixture;
     const auditEvents = await database.queryRows(
         sql`SELECT record_id, action, new_values FROM audit_events WHERE org_id = ${orgId}`,
     );
@@ -109,8 +109,8 @@ export const findViolations = async ({ firm, tablets }) => {
         unexpectedFailures: tablets.flatMap(findUnexpectedFailures),
         divergentLists: (await Promise.all(tablets.map(findDivergentLists))).flat(),
         ledger: await findLedgerViolations(database, orgId),
-        overdrawnLeave: await findOverdrawnLeave(firm),
-        organizationsWithoutAdmin: await findOrganizationsWithoutAdmin(firm),
+        overdrawnLeave: await findOverdrawnLeave(fixture),
+        organizationsWithoutAdmin: await findOrganizationsWithoutAdmin(fixture),
     };
     return Object.fromEntries(Object.entries(violations).filter(([, cases]) => cases.length > 0));
 };

@@ -1,4 +1,4 @@
-// One run: three tablets take random steps at the same time, then the network heals and they sync.
+// One run: three tablets take random steps at the same time, then the faults stop and they sync.
 // The seed fixes each random stream. The interleaving of real processes still varies between runs.
 import { hasPermission } from '@firmstead/domain/permissions';
 import { ignoreRequestError } from '../../src/services/RequestError';
@@ -27,7 +27,7 @@ import { SIMULATED_RESOURCES, STEPS } from './steps';
 const STEPS_PER_TABLET = 12;
 
 /** Three admins, and records to compete for: two drafts, an unpaid invoice and two leave requests. */
-const createFirm = async (api) => {
+const createFixture = async (api) => {
     const owner = await createTestOrganization(api);
     const partner = await createTestMember(owner, { role: 'admin' });
     const manager = await createLinkedMember(owner, { role: 'admin', salary: 6_200_000 });
@@ -77,25 +77,25 @@ const openTablet = async (member, servers, seed) => {
     return tablet;
 };
 
-const takeRandomSteps = async (tablet, firm) => {
+const takeRandomSteps = async (tablet, fixture) => {
     for (let stepIndex = 0; stepIndex < STEPS_PER_TABLET; stepIndex += 1) {
         if (!isSignedIn(tablet)) {
             await signInAgain(tablet);
         }
         tablet.setNetworkMode('unreliable');
-        await tablet.random.pickItem(STEPS)(tablet, firm);
+        await tablet.random.pickItem(STEPS)(tablet, fixture);
     }
 };
 
 /** The queue must empty through its own retries. */
-const waitUntilQueueIsSent = async (tablet) => {
+const waitUntilQueueIsEmpty = async (tablet) => {
     await waitUntil(() => selectPendingWrites(tablet.getState()).length === 0);
     tablet.setNetworkMode('reliable');
     await tablet.drainNetwork();
     await tablet.dispatch(loadMemberships()).catch(ignoreRequestError);
     if (!isSignedIn(tablet)) {
         await signInAgain(tablet);
-        await waitUntilQueueIsSent(tablet);
+        await waitUntilQueueIsEmpty(tablet);
     }
 };
 
@@ -110,17 +110,17 @@ const closeTablet = async (tablet) => {
     await tablet.closeNetwork();
 };
 
-/** Resolves to the result of `inspectOutcome({ firm, tablets })`. */
+/** Resolves to the result of `inspectOutcome({ fixture, tablets })`. */
 export const runSimulation = async ({ api, servers, seed }, inspectOutcome) => {
-    const firm = await createFirm(api);
+    const fixture = await createFixture(api);
     const tablets = await Promise.all(
-        firm.members.map((member, index) => openTablet(member, servers, `${seed} ${index}`)),
+        fixture.members.map((member, index) => openTablet(member, servers, `${seed} ${index}`)),
     );
     try {
-        await Promise.all(tablets.map((tablet) => takeRandomSteps(tablet, firm)));
-        await Promise.all(tablets.map(waitUntilQueueIsSent));
+        await Promise.all(tablets.map((tablet) => takeRandomSteps(tablet, fixture)));
+        await Promise.all(tablets.map(waitUntilQueueIsEmpty));
         await Promise.all(tablets.map(reloadTablet));
-        return await inspectOutcome({ firm, tablets });
+        return await inspectOutcome({ fixture, tablets });
     } finally {
         await Promise.all(tablets.map(closeTablet));
     }

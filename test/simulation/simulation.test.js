@@ -10,7 +10,7 @@ const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 8);
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
 
 const databaseUrl = setUpScratchDatabase();
-// This API only creates and inspects each firm. The tablets talk to the two processes.
+// This API only creates and inspects each organization. The tablets talk to the two processes.
 const api = setUpTestApi(databaseUrl);
 const startServer = setUpServerProcesses(databaseUrl);
 let servers;

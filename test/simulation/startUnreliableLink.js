@@ -43,8 +43,9 @@ export const startUnreliableLink = async (servers, random) => {
         FAULTS_BY_MODE[mode].forEach(faultInjector.addFault);
     };
 
-    const isDisturbed = (probability) => mode === 'unreliable' && random.getNumber() < probability;
-    const waitRandomly = () => delay(random.getInteger(0, MAX_DELAY_MS));
+    const shouldInjectFault = (probability) =>
+        mode === 'unreliable' && random.getNumber() < probability;
+    const waitRandomDelay = () => delay(random.getInteger(0, MAX_DELAY_MS));
 
     const sendToServer = async ({ method, originalUrl, headers, body }) => {
         const url = random.pickItem(servers).url + originalUrl;
@@ -65,24 +66,24 @@ export const startUnreliableLink = async (servers, random) => {
     };
 
     const forwardRequest = async (request, response) => {
-        if (request.method !== 'GET' && isDisturbed(REPEAT_PROBABILITY)) {
-            trackRequest(waitRandomly().then(() => sendToServer(request)));
+        if (request.method !== 'GET' && shouldInjectFault(REPEAT_PROBABILITY)) {
+            trackRequest(waitRandomDelay().then(() => sendToServer(request)));
         }
         const { status, headers, body } = await trackRequest(sendToServer(request));
-        if (isDisturbed(SLOW_RESPONSE_PROBABILITY)) {
-            await waitRandomly();
+        if (shouldInjectFault(SLOW_RESPONSE_PROBABILITY)) {
+            await waitRandomDelay();
         }
         response.writeHead(status, headers).end(body);
     };
 
-    /** Resolves once the servers have answered every request that was delayed or repeated. */
+    /** Resolves once the servers have responded to every request that was delayed or repeated. */
     const waitUntilDrained = async () => {
         await delay(MAX_DELAY_MS);
         await Promise.all(requestsInFlight);
     };
 
-    const readBody = express.raw({ type: () => true });
-    const server = await startHttpServer([readBody, faultInjector.middleware, forwardRequest]);
+    const parseRawBody = express.raw({ type: () => true });
+    const server = await startHttpServer([parseRawBody, faultInjector.middleware, forwardRequest]);
     setMode('reliable');
     return { ...server, setMode, waitUntilDrained };
 };

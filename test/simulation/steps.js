@@ -1,4 +1,4 @@
-// What can happen on a tablet. Each step receives (tablet, firm). A step ignores the member's role,
+// What can happen on a tablet. Each step receives (tablet, fixture). A step ignores the member's role,
 // as an app does that has yet to learn of a role change.
 import sql from 'sql-template-tag';
 
@@ -27,9 +27,9 @@ const FIRST_MONDAY = '2027-03-01';
 const MAX_COMMAND_ATTEMPTS = 3;
 
 /** Builds a step that acts on a random record which the tablet shows, if one matches. */
-const buildRecordStep = (resourceName, isMatch, runStep) => (tablet, firm) => {
+const buildRecordStep = (resourceName, isMatch, runStep) => (tablet, fixture) => {
     const record = tablet.random.pickItem(tablet.getRecords(resourceName).filter(isMatch));
-    return record && runStep(tablet, record, firm);
+    return record && runStep(tablet, record, fixture);
 };
 
 const isAnyRecord = () => true;
@@ -53,12 +53,12 @@ const repeatCommand = async (tablet, command) => {
     return false;
 };
 
-const addCustomer = (tablet, firm) =>
-    tablet.dispatch(createRecord('customers', { name: `Customer ${firm.takeUniqueNumber()}` }));
+const addCustomer = (tablet, fixture) =>
+    tablet.dispatch(createRecord('customers', { name: `Customer ${fixture.takeUniqueNumber()}` }));
 
-const renameCustomer = buildRecordStep('customers', isAnyRecord, (tablet, customer, firm) =>
+const renameCustomer = buildRecordStep('customers', isAnyRecord, (tablet, customer, fixture) =>
     tablet.dispatch(
-        updateRecord('customers', customer, { name: `Renamed ${firm.takeUniqueNumber()}` }),
+        updateRecord('customers', customer, { name: `Renamed ${fixture.takeUniqueNumber()}` }),
     ),
 );
 
@@ -77,9 +77,9 @@ const issueInvoice = buildRecordStep('invoices', isDraft, (tablet, { id }) =>
     repeatCommand(tablet, { url: `/invoices/${id}/issue`, resourceName: 'invoices' }),
 );
 
-// Two such payments fit within the firm's first invoice, and a third exceeds it.
-const payInvoice = buildRecordStep('invoices', isUnpaid, async (tablet, { id }, firm) => {
-    const amount = 4000 + firm.takeUniqueNumber();
+// Two such payments fit within the fixture's first invoice, and a third exceeds it.
+const payInvoice = buildRecordStep('invoices', isUnpaid, async (tablet, { id }, fixture) => {
+    const amount = 4000 + fixture.takeUniqueNumber();
     const command = {
         url: '/payments',
         targetId: id,
@@ -120,8 +120,8 @@ const approveLeave = buildRecordStep('leave-requests', isPending, (tablet, reque
     tablet.dispatch(updateRecord('leave-requests', request, { status: 'approved' })),
 );
 
-const changeSalary = buildRecordStep('employees', isAnyRecord, (tablet, employee, firm) =>
-    tablet.dispatch(updateRecord('employees', employee, { salary: firm.takeUniqueNumber() })),
+const changeSalary = buildRecordStep('employees', isAnyRecord, (tablet, employee, fixture) =>
+    tablet.dispatch(updateRecord('employees', employee, { salary: fixture.takeUniqueNumber() })),
 );
 
 const changeRole = (tablet, { members }) => {
@@ -146,7 +146,7 @@ const retryFailedWrite = (tablet) => {
     return write && tablet.dispatch(retryWrite(write));
 };
 
-const openList = (tablet) =>
+const loadList = (tablet) =>
     tablet
         .dispatch(loadAllPages(tablet.random.pickItem(SIMULATED_RESOURCES), {}))
         .catch(ignoreRequestError);
@@ -172,11 +172,11 @@ const QUEUED_WRITE_STEPS = [
     changeSalary,
 ];
 
-const workOffline = async (tablet, firm) => {
+const workOffline = async (tablet, fixture) => {
     tablet.setNetworkMode('offline');
     tablet.device.network.emitStatus(false);
     for (let writeCount = tablet.random.getInteger(2, 5); writeCount > 0; writeCount -= 1) {
-        await tablet.random.pickItem(QUEUED_WRITE_STEPS)(tablet, firm);
+        await tablet.random.pickItem(QUEUED_WRITE_STEPS)(tablet, fixture);
     }
     tablet.setNetworkMode('unreliable');
     tablet.device.network.emitStatus(true);
@@ -189,7 +189,7 @@ export const STEPS = [
     postEntry,
     changeRole,
     retryFailedWrite,
-    openList,
+    loadList,
     expireSessionToken,
     restartApp,
     workOffline,

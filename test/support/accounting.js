@@ -4,12 +4,12 @@ import { randomUUID } from 'node:crypto';
 import { buildCreditLine, buildDebitLine } from '@firmstead/domain/accounting/postings';
 import { postJournalEntries } from '../../server/src/modules/accounting/ledger.service.js';
 import { runOrganizationWrite } from '../../server/src/modules/organization/writeTransactions.js';
-import { readBody } from './clients.js';
+import { listItems, readBody } from './clients.js';
 
 /** Returns an object from each account's name to its id. */
 export const getAccountIds = async (client) => {
-    const { items } = await readBody(client.get('/accounts', { limit: 500 }));
-    return Object.fromEntries(items.map((account) => [account.name, account.id]));
+    const accounts = await listItems(client, '/accounts', { limit: 500 });
+    return Object.fromEntries(accounts.map((account) => [account.name, account.id]));
 };
 
 /** Returns an object from each posted account's name to its debit minus its credit. */

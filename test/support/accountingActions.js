@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { CASH_FLOW_CATEGORY_LABELS } from '@firmstead/domain/accounting/accounts';
 import { addCalendarDays } from '@firmstead/domain/dates';
 import { createCustomer, getAccountIds } from './accounting.js';
-import { readBody } from './clients.js';
+import { listItems } from './clients.js';
 
 const FIRST_DATE = '2025-11-01';
 const UNPAID = { status: 'issued,partial' };
@@ -49,7 +49,7 @@ const buildSettlement = (invoice, { dayOffset, balancePercent }) => ({
 
 /** Builds an action on one of the records that match `query`. Without a match it sends nothing. */
 const buildRecordAction = (path, query, sendRequest) => async (fixture, input) => {
-    const { items } = await readBody(fixture.client.get(path, { ...query, sort: 'createdAt' }));
+    const items = await listItems(fixture.client, path, { ...query, sort: 'createdAt' });
     const record = items[input.index % items.length];
     return record && sendRequest({ ...fixture, record, recordPath: `${path}/${record.id}` }, input);
 };

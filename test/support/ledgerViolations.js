@@ -1,4 +1,4 @@
-// Checks an organization's books with SQL of its own, independently of the reports.
+// Checks an organization's ledger with SQL of its own, independently of the reports.
 import sql, { raw } from 'sql-template-tag';
 
 const POSTED_LINES = sql`

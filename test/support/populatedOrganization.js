@@ -5,7 +5,7 @@ import { createTestOrganization, generateEmail, readBody } from './clients.js';
 
 export const POPULATED_SALARY = 7_654_321;
 
-const addPeople = async ({ addRecord, text }) => {
+const addEmployeeRecords = async ({ addRecord, text }) => {
     const { id: employeeId } = await addRecord('employees', {
         name: text,
         hireDate: '2020-01-01',
@@ -42,7 +42,7 @@ const addPeople = async ({ addRecord, text }) => {
     });
 };
 
-const addSales = async ({ admin, addRecord, text }) => {
+const addCustomerRecords = async ({ admin, addRecord, text }) => {
     const { id: customerId } = await addRecord('customers', { name: text });
     await addRecord('contacts', { customerId, name: text });
     await addRecord('interactions', { customerId, type: 'call', summary: text });
@@ -63,7 +63,7 @@ const addSales = async ({ admin, addRecord, text }) => {
     await addRecord('invoices', invoice);
 };
 
-const addBooks = async ({ admin, addRecord, text }) => {
+const addLedgerRecords = async ({ admin, addRecord, text }) => {
     const { Cash: cashId } = await getAccountIds(admin);
     const { id: accountId } = await addRecord('accounts', {
         code: '9900',
@@ -98,7 +98,7 @@ export const createPopulatedOrganization = async (api, text) => {
     };
 
     await addRecord('memberships', { email: generateEmail(), role: 'sales' });
-    for (const addRecords of [addPeople, addSales, addBooks]) {
+    for (const addRecords of [addEmployeeRecords, addCustomerRecords, addLedgerRecords]) {
         await addRecords({ admin, addRecord, text });
     }
     return { admin, records };

@@ -8,6 +8,8 @@ import { createDatabase } from '../../server/src/database/createDatabase.js';
 /** Each test file's clock starts here: Friday 8 January 2027, 10:00 in Dhaka. */
 const TEST_START_TIME = '2027-01-08T10:00:00+06:00';
 
+export const TEST_API_CONFIG = { publicUrl: 'https://firmstead.example', trustedProxyCount: 0 };
+
 const createFakeMailer = () => {
     const mailer = {
         mails: [],
@@ -27,7 +29,6 @@ export const setUpTestApi = (databaseUrl = process.env.TEST_DATABASE_URL) => {
     const logger = pino({ level: 'error' });
     const database = createDatabase(databaseUrl, logger);
     const mailer = createFakeMailer();
-    const config = { publicUrl: 'https://firmstead.example', trustedProxyCount: 0 };
     const defaultClockOffsetMs = Date.parse(TEST_START_TIME) - Date.now();
     let clockOffsetMs = defaultClockOffsetMs;
     let server;
@@ -37,7 +38,7 @@ export const setUpTestApi = (databaseUrl = process.env.TEST_DATABASE_URL) => {
     const setNow = (timestamp) => {
         clockOffsetMs = new Date(timestamp) - Date.now();
     };
-    const app = createApp({ config, database, mailer, logger, getNow });
+    const app = createApp({ config: TEST_API_CONFIG, database, mailer, logger, getNow });
     const api = { app, database, mailer, getNow, setNow };
 
     beforeAll(async () => {

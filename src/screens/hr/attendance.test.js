@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { readSharedFile } from '../../../test/support/attachments';
 import { createTestEmployee, listItems } from '../../../test/support/clients';
 import { createApprovedLeave, createShift, setUpHrFixture } from '../../../test/support/hr';
 import { setUpTestApi } from '../../../test/support/testApi';
@@ -10,15 +11,9 @@ import {
     pressButtons,
     pressTab,
 } from '../../../test/support/testApp';
-import { waitUntil } from '../../../test/support/waitUntil';
 
 const api = setUpTestApi();
 const fixture = setUpHrFixture(api);
-
-const readSharedText = async ({ share, files }) => {
-    await waitUntil(() => share.sharedFiles.length > 0);
-    return files.blobsByUri.get(share.sharedFiles[0].uri).text();
-};
 
 test('the week grid shows leave and absence', async () => {
     await createApprovedLeave(fixture, { start: '2027-01-05', end: '2027-01-05' });
@@ -100,7 +95,8 @@ test('the timesheet exports decimal hours and a column per leave type', async ()
 
     await pressButtons('HR', 'Attendance', 'Timesheet', 'Export CSV');
 
-    expect((await readSharedText(device)).trim().split('\r\n')).toEqual([
+    const { text } = await waitFor(() => readSharedFile(device));
+    expect(text.trim().split('\r\n')).toEqual([
         'Employee,Department,From,To,Hours,Days present,Missed clock-outs,Leave days,Annual leave,Injury leave,Sick leave,Unpaid leave',
         'Arif Hasan,,2027-01-01,2027-01-31,8.25,1,0,3,3,0,0,0',
     ]);
