@@ -31,7 +31,10 @@ const WaitingRow = ({ item }) => {
     const isFirstRecordChanged = useStoredRecord(resourceName, firstRecord?.id)?.syncStatus;
     const hasFirstRecord = firstRecord && !isFirstRecordChanged;
     const hasSubtitle = item.amountField || hasFirstRecord;
-    const label = excludedIds.length > 0 ? 'Your own wait for another manager' : item.subsetLabel;
+    const label =
+        excludedIds.length > 0
+            ? 'Not shown: your own, which another manager decides'
+            : item.subsetLabel;
     const routeParams =
         opensSingleRecord && hasFirstRecord && item.count === 1
             ? { selectedId: firstRecord.id, isPushed: true }

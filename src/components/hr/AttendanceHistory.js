@@ -1,4 +1,4 @@
-// One employee's attendance, a month at a time.
+// One employee's attendance, a month at a time, starting at `initialDate` or today.
 import { useMemo, useState } from 'react';
 
 import { addCalendarMonths, getMonthEnd, getMonthStart } from '@firmstead/domain/dates';
@@ -23,10 +23,10 @@ const getDaySubtitle = ({ shifts, leaveRequest }) => {
     return workedMinutes > 0 ? formatElapsedTime(workedMinutes) : leaveRequest?.typeName;
 };
 
-const AttendanceHistory = ({ employee }) => {
+const AttendanceHistory = ({ employee, initialDate }) => {
     const { today, organization } = useSession();
     const openDialog = useOpenDialog();
-    const [from, setFrom] = useState(getMonthStart(today));
+    const [from, setFrom] = useState(getMonthStart(initialDate ?? today));
     const employees = useMemo(() => [employee], [employee]);
     const { rows, hasAllShifts, ...loadState } = useAttendanceRows(employees, {
         from,

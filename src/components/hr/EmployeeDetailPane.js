@@ -63,6 +63,7 @@ const EmployeeDetailPane = ({ record: employee, loadState, onClose }) => {
         message: `${employee.name} will be deleted for everyone. If they have attendance, leave or other records, use Terminate instead.`,
     });
     const [tab, setTab] = useState('profile');
+    const initialDate = employee.status === 'terminated' ? employee.endDate : today;
 
     return (
         <RecordDetailLayout
@@ -77,10 +78,13 @@ const EmployeeDetailPane = ({ record: employee, loadState, onClose }) => {
             <SegmentedControl options={TABS} value={tab} onChange={setTab} />
             {tab === 'profile' && <EmployeeProfileSection employee={employee} />}
             {tab === 'profile' && canReadMembers && <EmployeeLoginSection employee={employee} />}
-            {tab === 'attendance' && <AttendanceHistory employee={employee} />}
+            {tab === 'attendance' && (
+                <AttendanceHistory employee={employee} initialDate={initialDate} />
+            )}
             {tab === 'leave' && (
                 <LeaveOverview
                     employeeId={employee.id}
+                    initialDate={initialDate}
                     isEditable={canEdit}
                     onSelect={({ id }) => openRoute('Leave', { selectedId: id })}
                 />

@@ -11,6 +11,7 @@ const EmployeeLoginSection = ({ employee }) => {
     const { getRecordLink, openRoute, openRecordForm } = useRecordNavigation();
     const [member] = list.records;
 
+    const isActive = employee.status === 'active';
     const inviteEmployee = () =>
         openRecordForm('memberships', {
             initialValues: { employeeId: employee.id },
@@ -22,13 +23,15 @@ const EmployeeLoginSection = ({ employee }) => {
             <ListSection
                 title="Sign-in"
                 actionLabel="Invite"
-                onAction={!member && employee.status === 'active' && inviteEmployee}
+                onAction={!member && isActive && inviteEmployee}
             >
                 <ListRow
                     icon="shield-account-outline"
                     title={member?.email ?? 'No sign-in'}
                     subtitle={
-                        member ? ROLE_LABELS[member.role] : 'HR records their attendance and leave.'
+                        member
+                            ? ROLE_LABELS[member.role]
+                            : isActive && 'HR records their attendance and leave.'
                     }
                     onPress={getRecordLink('memberships', member?.id)}
                 />

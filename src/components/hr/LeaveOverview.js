@@ -1,4 +1,4 @@
-// One employee's balances, requests and adjustments, a year at a time.
+// One employee's balances, requests and adjustments, a year at a time from `initialDate` or today.
 // `isEditable` adds a manager's actions; `onSelect` receives a request.
 import { useState } from 'react';
 
@@ -18,12 +18,12 @@ import LeaveBalancePanel from './LeaveBalancePanel';
 import { getLeaveStatus } from './statuses';
 import { useLeaveData } from './useLeaveData';
 
-const LeaveOverview = ({ employeeId, isEditable, onSelect }) => {
+const LeaveOverview = ({ employeeId, initialDate, isEditable, onSelect }) => {
     const { today } = useSession();
     const { openRecordForm } = useRecordNavigation();
     const { leaveData, ...loadState } = useLeaveData(employeeId);
     const currentYear = getCalendarYear(today);
-    const [year, setYear] = useState(currentYear);
+    const [year, setYear] = useState(getCalendarYear(initialDate ?? today));
 
     // The current year also lists later leave, so that a new request is always in view.
     const requests = leaveData.requests.filter(

@@ -41,24 +41,29 @@ const TodaySection = ({ employeeId, onOpenHistory }) => {
     const recent = useRecentShifts(employeeId);
     const { shift, title, subtitle } = describeToday(recent, session);
     const missedShift = recent.shifts.find((candidate) => isClockOutMissed(candidate, recent.now));
-    const hasStatus = shift && !shift.syncStatus;
+    const status =
+        shift && !shift.syncStatus && getShiftsStatus([shift], recent.now, session.organization);
+    const notes = [
+        status &&
+            shift.onSite === 'unknown' &&
+            'Firmstead couldn’t tell whether you were on site. Your hours still count.',
+        missedShift &&
+            `You didn’t clock out on ${formatListDate(missedShift.date, session.today)}. Those hours count once HR corrects the shift.`,
+    ];
 
     return (
         <ListSection
             title="Today"
             actionLabel="History"
             onAction={onOpenHistory}
-            footnote={
-                missedShift &&
-                `You didn’t clock out on ${formatListDate(missedShift.date, session.today)}. Those hours count once HR corrects the shift.`
-            }
+            footnote={notes.filter(Boolean).join('\n') || undefined}
         >
             <LoadBoundary loadState={recent}>
                 <ListRow
                     icon="clock-outline"
                     title={title}
                     subtitle={subtitle}
-                    status={hasStatus && getShiftsStatus([shift], recent.now, session.organization)}
+                    status={status}
                     badge={shift && <SyncBadge record={shift} />}
                 />
             </LoadBoundary>

@@ -44,6 +44,18 @@ describe('employees', () => {
         ]);
     });
 
+    test('a former employee’s attendance opens on their last month', async () => {
+        await createTestEmployee(fixture.admin, { name: 'Maya Noor', endDate: '2026-03-31' });
+        await launchApp(fixture.admin);
+        await pressButtons('HR');
+        await pressTab('Terminated');
+        await pressButtons(/Maya Noor/);
+
+        await pressTab('Attendance');
+
+        expect(await screen.findByText('March 2026')).toBeOnTheScreen();
+    });
+
     test('an executive gets a profile without the salary or Edit', async () => {
         await launchApp(await createTestMember(fixture.admin, { role: 'executive' }));
 
