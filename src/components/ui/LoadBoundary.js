@@ -4,8 +4,8 @@ import { describeRequestError } from '../../utils/errorMessages';
 import EmptyListMessage from './EmptyListMessage';
 import LoadingIndicator from './LoadingIndicator';
 
-// No access, and no such record: a retry would get the same response.
-const PERMANENT_STATUSES = [403, 404];
+// No access, no such record, and an invalid query: a retry would get the same response.
+const PERMANENT_STATUSES = [403, 404, 422];
 
 const LoadFailureMessage = ({ error, onRetry }) => {
     useReportLoadFailure();
