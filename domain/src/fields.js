@@ -66,7 +66,12 @@ export const emailSchema = z
     .pipe(z.email('Enter an e-mail address like you@company.com.'));
 
 export const amountSchema = z
-    .int('Enter an amount with at most 2 decimals.')
+    .int({
+        error: ({ input }) =>
+            input === null || input === undefined
+                ? 'Enter an amount.'
+                : 'Enter an amount with at most 2 decimals.',
+    })
     .min(-MAX_AMOUNT, 'That amount is too large.')
     .max(MAX_AMOUNT, 'That amount is too large.');
 

@@ -1,6 +1,6 @@
 // The life cycle that lists, records and reports share.
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useId, useState } from 'react';
+import { NavigationRouteContext, useIsFocused } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useId, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useDevice } from '../context/DeviceContext';
@@ -66,7 +66,9 @@ export const useLoadState = (read, { hasData, loadedAt }) => {
     const dispatch = useDispatch();
     const readId = useId();
     const isFocused = useIsFocused();
-    const isStale = isFocused && hasData && Boolean(read.error && loadedAt);
+    // The banner describes the screen, and not the sidebar's counts or a dialog's options.
+    const isInScreen = useContext(NavigationRouteContext) !== undefined;
+    const isStale = isInScreen && isFocused && hasData && Boolean(read.error && loadedAt);
 
     useEffect(() => {
         if (!isStale) {

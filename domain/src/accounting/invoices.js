@@ -14,7 +14,7 @@ import {
 } from '../fields.js';
 import { filterByEnum, filterById, filterByMaximum, filterByMinimum } from '../filters.js';
 import { MAX_AMOUNT, MAX_LINE_COUNT, MAX_QUANTITY } from '../limits.js';
-import { roundToMinorUnits } from '../money.js';
+import { formatAmount, roundToMinorUnits } from '../money.js';
 
 const DEFAULT_PAYMENT_TERM_DAYS = 30;
 export const UNPAID_INVOICE_STATUSES = ['issued', 'partial'];
@@ -159,6 +159,7 @@ export const invoiceResource = defineResource({
     sortFields: { dueDate: 'date', total: 'number' },
     getTitle: ({ number, customerName }) =>
         number ?? (customerName ? `Draft for ${customerName}` : 'Draft'),
+    getDescription: ({ customerName, balance }) => `${customerName} owes ${formatAmount(balance)}`,
     deriveFields: (invoice, { findRecord, today }) => ({
         dueDate: invoice.dueDate ?? getDefaultDueDate(invoice.issueDate ?? today),
         ...calculateInvoiceTotals(invoice),

@@ -4,10 +4,12 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, Keyboard, StyleSheet, View } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
+import { DialogProvider } from '../../context/DialogContext';
 import { useSession } from '../../hooks/useSession';
 import { useSessionActions } from '../../hooks/useSessionActions';
 import UnlockScreen from '../../screens/auth/UnlockScreen';
 import { colors } from '../../theme/tokens';
+import { hideConfirmation } from '../../utils/confirmations';
 import BrandMark from '../ui/BrandMark';
 
 const BACKGROUND_LOCK_TIMEOUT_MS = 2 * 60 * 1000;
@@ -25,6 +27,8 @@ const BiometricGate = ({ children }) => {
         setIsActive(appState === 'active');
         deactivatedAtRef.current ??= now;
         if (appState !== 'active') {
+            // A toast is drawn above the cover, and may name a record.
+            hideConfirmation();
             return;
         }
         // The absolute value also locks when the device's clock was set back.
@@ -49,7 +53,9 @@ const BiometricGate = ({ children }) => {
             </View>
             {isLocked && (
                 <View style={StyleSheet.absoluteFill}>
-                    <UnlockScreen />
+                    <DialogProvider>
+                        <UnlockScreen />
+                    </DialogProvider>
                 </View>
             )}
             {isLockEnabled && !isActive && !isLocked && (

@@ -1,4 +1,5 @@
 // An attachment's name and upload state. An image opens in the viewer, and a PDF in the share sheet.
+// `onRemove` receives the name.
 import { StyleSheet, View } from 'react-native';
 
 import { getAttachmentUrl } from '@firmstead/domain/attachments/attachments';
@@ -25,7 +26,7 @@ const describeAttachment = ({ attachment, uploadStatus, progress }) => {
     }
     return attachment
         ? `${formatNumber(Math.ceil(attachment.size / BYTES_PER_KILOBYTE))} KB`
-        : 'Connect to open it';
+        : 'Not loaded on this device yet';
 };
 
 const AttachedFileRow = ({ attachmentId, onRemove }) => {
@@ -33,26 +34,28 @@ const AttachedFileRow = ({ attachmentId, onRemove }) => {
     const { shareDownload, isExporting } = useFileExport();
     const openDialog = useOpenDialog();
     const { attachment, localUri, progress } = attachmentState;
+    const name = attachment?.name ?? 'Attached file';
     const url = getAttachmentUrl(attachmentId);
     const isImage = attachment?.contentType?.startsWith('image/');
     const canOpen = isImage || (attachment && !localUri);
 
-    const shareFile = () =>
-        shareDownload({ url, name: attachment.name, type: attachment.contentType });
+    const shareFile = () => shareDownload({ url, name, type: attachment.contentType });
     const openViewer = () =>
-        openDialog(ImageViewerDialog, { name: attachment.name, url, localUri, onShare: shareFile });
+        openDialog(ImageViewerDialog, { name, url, localUri, onShare: shareFile });
 
     return (
         <View style={styles.tile}>
             <ListRow
                 icon={isImage ? 'file-image-outline' : 'file-document-outline'}
-                title={attachment?.name ?? 'Attached file'}
+                title={name}
                 subtitle={isExporting ? 'Downloading' : describeAttachment(attachmentState)}
                 hasChevron={!onRemove}
                 style={styles.row}
                 onPress={canOpen && (isImage ? openViewer : shareFile)}
             />
-            {onRemove && <ToolbarButton icon="close" label="Remove file" onPress={onRemove} />}
+            {onRemove && (
+                <ToolbarButton icon="close" label="Remove file" onPress={() => onRemove(name)} />
+            )}
             {progress !== undefined && (
                 <ProgressIndicator label="Upload" value={progress} style={styles.progress} />
             )}

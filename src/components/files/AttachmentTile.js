@@ -41,10 +41,10 @@ const AttachmentTile = ({
     const upload = useAttachmentUpload({ ownerResource, onChange, onFailure });
     const confirmAction = useConfirmation();
 
-    const confirmRemoval = () =>
+    const confirmRemoval = (fileName) =>
         confirmAction({
             title: `Remove this ${label.toLowerCase()}?`,
-            message: 'The file will be deleted for everyone.',
+            message: `“${fileName}” will be deleted for everyone.`,
             confirmLabel: 'Remove',
             isDestructive: true,
             onConfirm: upload.removeFile,

@@ -1,7 +1,6 @@
 // One audit event: what happened, who did it and when, and the values. `title` names the event.
 import { StyleSheet, View } from 'react-native';
 
-import { listEventFieldNames } from '@firmstead/domain/audit/auditEvents';
 import { useFieldFormatter } from '../../hooks/useFieldFormatter';
 import { colors, spacing } from '../../theme/tokens';
 import { getFieldLabel, isValueSet } from '../../utils/fieldDisplay';
@@ -10,13 +9,7 @@ import AppText from '../ui/AppText';
 import InitialsAvatar from '../ui/InitialsAvatar';
 import RowContainer from '../ui/RowContainer';
 import VectorIcon from '../ui/VectorIcon';
-
-// Fields that the server maintains for itself, and that mean nothing to the user.
-const INTERNAL_FIELD_PATTERN =
-    /^(contentType|dueDay|hasNextOccurrence|ownerResource|size|stageChangedAt|userId|workingDates)$|^(buyer|seller)/;
-
-const listShownFieldNames = (event) =>
-    listEventFieldNames(event).filter((name) => !INTERNAL_FIELD_PATTERN.test(name));
+import { listShownFieldNames } from './auditEventFields';
 
 const describeChanges = (event, formatField) =>
     listShownFieldNames(event)

@@ -15,7 +15,7 @@ const DoneStep = ({ flow: { analysis, file }, definition }) => {
                     tone="success"
                     icon="check-circle-outline"
                     title={`${formatRecordCount(analysis.importedCount, definition.nouns)} imported`}
-                    message={`From ${file.name}`}
+                    message={`from ${file.name}`}
                 />
                 <MessagesSection
                     title="Good to know"

@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         padding: spacing.xl,
     },
-    text: { textAlign: 'center' },
+    text: { alignSelf: 'stretch', textAlign: 'center' },
     bar: { width: 260 },
 });
 

@@ -35,7 +35,7 @@ const COLUMNS_BY_RESOURCE = {
             flex: 1.4,
         }),
         buildColumn('Contact', 'contactName'),
-        buildColumn('E-mail', 'email'),
+        buildColumn('E-mail', 'email', { flex: 1.4 }),
         buildColumn('Phone', 'phone', PHONE),
     ],
     employees: [
@@ -57,12 +57,12 @@ const COLUMNS_BY_RESOURCE = {
     ],
     journal: [
         buildColumn('Date', 'date', DATE),
-        buildColumn('Memo', 'memo', { flex: 1.4 }),
-        buildColumn('Account', 'account', { flex: 3.5 }),
+        buildColumn('Memo', 'memo', WIDE),
+        buildColumn('Account', 'account', WIDE),
         ...SIDE_COLUMNS,
     ],
     invoices: [
-        buildColumn('Number', 'number'),
+        buildColumn('Number', 'number', { flex: 1.6 }),
         buildColumn('Customer', 'buyerName', WIDE),
         buildColumn('Issued', 'issueDate', DATE),
         buildColumn('Due', 'dueDate', DATE),

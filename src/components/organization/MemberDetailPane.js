@@ -46,7 +46,9 @@ const MemberDetailPane = ({ record: member, loadState, onClose }) => {
     const confirmRemoval = () =>
         confirmAction({
             title: isInvitation ? `Revoke the invitation to ${name}?` : `Remove ${name}?`,
-            message: `They won’t be able to open ${organization.name}. Records they made stay.`,
+            message: isInvitation
+                ? `They won’t be able to join ${organization.name}.`
+                : `They won’t be able to open ${organization.name}. Records they made stay.`,
             confirmLabel: removeLabel,
             isDestructive: true,
             onConfirm: async () => {

@@ -1,5 +1,7 @@
 // A record's detail pane: its header, scrolling `children`, and a `footer`.
 // `subtitle` is text or elements; `menuItems` go to OverflowMenu; `onEdit` adds the Edit button.
+import { StyleSheet } from 'react-native';
+
 import { getResource } from '@firmstead/domain/resources';
 import AppText from '../ui/AppText';
 import ScrollContent from '../ui/ScrollContent';
@@ -34,7 +36,9 @@ const RecordDetailLayout = ({
                 }
             >
                 {typeof subtitle === 'string' ? (
-                    <AppText variant="secondary">{subtitle}</AppText>
+                    <AppText variant="secondary" style={styles.subtitle}>
+                        {subtitle}
+                    </AppText>
                 ) : (
                     subtitle
                 )}
@@ -44,5 +48,9 @@ const RecordDetailLayout = ({
         {footer}
     </>
 );
+
+const styles = StyleSheet.create({
+    subtitle: { maxWidth: '100%' },
+});
 
 export default RecordDetailLayout;

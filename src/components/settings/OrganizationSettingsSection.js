@@ -4,6 +4,7 @@ import { useConfirmation } from '../../hooks/useConfirmation';
 import { usePermission } from '../../hooks/usePermission';
 import { useSession } from '../../hooks/useSession';
 import { useSessionActions } from '../../hooks/useSessionActions';
+import { useIsOffline } from '../../hooks/useSyncStatus';
 import SyncBadge from '../sync/SyncBadge';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
@@ -14,6 +15,7 @@ const OrganizationSettingsSection = () => {
     const { organization, membership } = useSession();
     const { leaveOrganization, openOrganization } = useSessionActions();
     const canEdit = usePermission('organizations.updateProfile');
+    const isOffline = useIsOffline();
     const confirmAction = useConfirmation();
     const openDialog = useOpenDialog();
 
@@ -58,6 +60,8 @@ const OrganizationSettingsSection = () => {
             <ListRow
                 icon="exit-run"
                 title="Leave this firm"
+                subtitle={isOffline && 'Needs a connection'}
+                isDisabled={isOffline}
                 hasChevron={false}
                 onPress={confirmLeaving}
             />

@@ -26,13 +26,13 @@ const BANNERS_BY_STATUS = {
 const SyncBanner = () => {
     const navigation = useNavigation();
     const route = useRoute();
-    const { timeZone, today } = useSession();
+    const { organization, timeZone, today } = useSession();
     const { connectionStatus, isStorageFull, staleLoadTime, failedWrites } = useSyncStatus();
     const { resumeSync } = useSyncActions();
     const hasLoadFailure = useHasLoadFailure();
 
     const { icon, title, advice } = BANNERS_BY_STATUS[connectionStatus];
-    // Above a failed load, the time would be that of a filter's options or the sidebar's counts.
+    // Above a failed load, the time would be that of other data, such as a filter's options.
     const ageText =
         staleLoadTime &&
         !hasLoadFailure &&
@@ -55,7 +55,7 @@ const SyncBanner = () => {
                     tone="warning"
                     icon={icon}
                     title={title}
-                    message={[ageText, advice].filter(Boolean).join(' ')}
+                    message={[ageText, organization && advice].filter(Boolean).join(' ')}
                     actionLabel="Retry"
                     onAction={resumeSync}
                 />

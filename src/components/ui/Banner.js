@@ -1,4 +1,5 @@
-// A tinted message. `isFullWidth` is for directly under the toolbar.
+// A tinted message. `isFullWidth` is for directly under the toolbar. `isSpread` moves the
+// message to the right edge, away from the title.
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { radii, sizes, spacing, toneColors } from '../../theme/tokens';
@@ -13,6 +14,7 @@ const Banner = ({
     actionLabel,
     onAction,
     isFullWidth,
+    isSpread,
 }) => {
     if (!title && !message) {
         return null;
@@ -28,7 +30,7 @@ const Banner = ({
             ]}
         >
             <VectorIcon name={icon} size={18} color={toneColors[tone].text} />
-            <View style={styles.body}>
+            <View style={[styles.body, isSpread && styles.spreadBody]}>
                 {title ? (
                     <AppText variant="label" tone={tone} style={styles.text}>
                         {title}
@@ -65,7 +67,8 @@ const styles = StyleSheet.create({
     },
     fullWidth: { borderRadius: 0, paddingHorizontal: 20 },
     body: { columnGap: 6, flex: 1, flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 11 },
-    text: { flexShrink: 1 },
+    spreadBody: { justifyContent: 'space-between' },
+    text: { flexShrink: 1, maxWidth: '100%' },
     action: {
         alignItems: 'flex-end',
         justifyContent: 'center',

@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.xl,
         paddingVertical: 48,
     },
-    message: { maxWidth: 440, textAlign: 'center' },
+    message: { maxWidth: 440, textAlign: 'center', width: '100%' },
 });
 
 export default EmptyListMessage;

@@ -38,6 +38,12 @@ const OptionListDialog = ({
         />
     );
 
+    const emptyMessage = search ? (
+        <EmptyListMessage icon="magnify" message="Nothing matches that search." />
+    ) : (
+        <EmptyListMessage message="Nothing to choose from yet." />
+    );
+
     return (
         <DialogLayout
             title={title}
@@ -58,15 +64,7 @@ const OptionListDialog = ({
                                 keyExtractor={(option) => String(option.value)}
                                 renderItem={({ item }) => renderOption(item)}
                                 ItemSeparatorComponent={RowSeparator}
-                                ListEmptyComponent={
-                                    <EmptyListMessage
-                                        message={
-                                            search
-                                                ? 'Nothing matches that search.'
-                                                : 'Nothing to choose from yet.'
-                                        }
-                                    />
-                                }
+                                ListEmptyComponent={emptyMessage}
                                 keyboardShouldPersistTaps="handled"
                                 maintainVisibleContentPosition={{ disabled: true }}
                                 onEndReached={() => loadState.loadNextPage?.(options.length)}
@@ -76,7 +74,9 @@ const OptionListDialog = ({
                 </>
             ) : (
                 <ScrollView style={styles.shortList}>
-                    <ListSection>{options.map(renderOption)}</ListSection>
+                    <ListSection>
+                        {options.length > 0 ? options.map(renderOption) : emptyMessage}
+                    </ListSection>
                 </ScrollView>
             )}
         </DialogLayout>

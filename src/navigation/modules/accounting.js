@@ -1,6 +1,10 @@
 import { hasRolePermission } from '@firmstead/domain/permissions';
 import AccountFormDialog from '../../components/accounting/accounts/AccountFormDialog';
 import ObligationFormDialog from '../../components/accounting/obligations/ObligationFormDialog';
+import {
+    NewCreditNoteDialog,
+    NewPaymentDialog,
+} from '../../components/accounting/settlements/SettlementInvoiceDialog';
 import AccountLedgerScreen from '../../screens/accounting/AccountLedgerScreen';
 import AccountTreeScreen from '../../screens/accounting/AccountTreeScreen';
 import BudgetFormScreen from '../../screens/accounting/BudgetFormScreen';
@@ -92,6 +96,8 @@ export const accountingModule = {
         accounts: { dialog: AccountFormDialog },
         journal: { routeName: 'JournalForm' },
         invoices: { routeName: 'InvoiceForm' },
+        payments: { dialog: NewPaymentDialog },
+        'credit-notes': { dialog: NewCreditNoteDialog },
         budgets: { routeName: 'BudgetForm' },
         obligations: { dialog: ObligationFormDialog },
     },

@@ -20,14 +20,19 @@ import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 const VIEWS = [
     { value: 'active', label: 'Active', query: { archived: false } },
     { value: 'cash', label: 'Cash', query: { isCash: true } },
-    { value: 'archived', label: 'Archived', query: { archived: true } },
+    {
+        value: 'archived',
+        label: 'Archived',
+        query: { archived: true },
+        emptyHint: 'To archive an account that you no longer use, open it and choose Edit account.',
+    },
 ];
 
-const renderTreeRow = (row) =>
+const renderTreeRow = (row, isCompact) =>
     row.heading ? (
         <TableHeader columns={[{ title: row.heading }]} />
     ) : (
-        <AccountTreeRow account={row} />
+        <AccountTreeRow account={row} isCompact={isCompact} />
     );
 
 const AccountTreeScreen = ({ navigation, route }) => {
@@ -38,6 +43,12 @@ const AccountTreeScreen = ({ navigation, route }) => {
     const view = VIEWS.find(({ value }) => value === route.params?.view) ?? VIEWS[0];
     const list = useCompleteRecordList('accounts', { ...view.query, search });
 
+    const emptyMessage =
+        view.emptyHint && search === '' ? (
+            <EmptyListMessage message={view.emptyHint} />
+        ) : (
+            <EmptyListMessage icon="magnify" message="No accounts match." />
+        );
     const controls = (
         <ListControls
             searchPlaceholder="Search accounts"
@@ -70,12 +81,10 @@ const AccountTreeScreen = ({ navigation, route }) => {
                 <LoadBoundary loadState={list}>
                     <VirtualList
                         rows={buildAccountTreeRows(list.records)}
-                        renderRow={renderTreeRow}
+                        renderRow={(row) => renderTreeRow(row, isCompact)}
                         loadState={list}
                         getItemType={(row) => (row.heading ? 'heading' : 'account')}
-                        ListEmptyComponent={
-                            <EmptyListMessage icon="magnify" message="No accounts match." />
-                        }
+                        ListEmptyComponent={emptyMessage}
                     />
                 </LoadBoundary>
             </ListPane>

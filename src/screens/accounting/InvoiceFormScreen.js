@@ -9,9 +9,9 @@ import { useDraftFormScreen } from '../../components/accounting/useDraftFormScre
 import RecordSelectField from '../../components/records/RecordSelectField';
 import DateInputField from '../../components/ui/DateInputField';
 import FieldRow from '../../components/ui/FieldRow';
-import FooterBar from '../../components/ui/FooterBar';
 import NumberInputField from '../../components/ui/NumberInputField';
 import ScreenForm from '../../components/ui/ScreenForm';
+import ScreenFormFooter from '../../components/ui/ScreenFormFooter';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ScrollContent from '../../components/ui/ScrollContent';
 import TextInputField from '../../components/ui/TextInputField';
@@ -85,9 +85,10 @@ const InvoiceFormScreen = ({ route }) => {
                     <InvoiceLinesEditor />
                 </ScreenForm>
             </ScrollContent>
-            <FooterBar
+            <ScreenFormFooter
+                form={form}
                 hint={canIssue ? issueHint : 'An accountant will find the draft and issue it.'}
-                errorMessage={form.errorMessage}
+
                 actions={[
                     form.saveDraftAction,
                     canIssue && { ...form.postAction, label: 'Issue', isDisabled: isOffline },

@@ -28,14 +28,30 @@ const BALANCE_COLUMN = {
 
 const buildViews = (today) => [
     { value: 'all', label: 'All' },
-    { value: 'draft', label: 'Draft', query: { status: ['draft'] } },
-    { value: 'unpaid', label: 'Unpaid', query: { status: UNPAID_INVOICE_STATUSES } },
+    {
+        value: 'draft',
+        label: 'Draft',
+        query: { status: ['draft'] },
+        emptyHint: 'No invoice is waiting to be issued.',
+    },
+    {
+        value: 'unpaid',
+        label: 'Unpaid',
+        query: { status: UNPAID_INVOICE_STATUSES },
+        emptyHint: 'No invoice is unpaid.',
+    },
     {
         value: 'overdue',
         label: 'Overdue',
         query: { status: UNPAID_INVOICE_STATUSES, dueTo: addCalendarDays(today, -1) },
+        emptyHint: 'No invoice is overdue.',
     },
-    { value: 'paid', label: 'Paid', query: { status: ['paid'] } },
+    {
+        value: 'paid',
+        label: 'Paid',
+        query: { status: ['paid'] },
+        emptyHint: 'No invoice is fully paid yet.',
+    },
 ];
 
 const buildColumns = (today) => [

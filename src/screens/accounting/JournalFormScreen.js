@@ -10,8 +10,8 @@ import { useDraftFormScreen } from '../../components/accounting/useDraftFormScre
 import Banner from '../../components/ui/Banner';
 import DateInputField from '../../components/ui/DateInputField';
 import FieldRow from '../../components/ui/FieldRow';
-import FooterBar from '../../components/ui/FooterBar';
 import ScreenForm from '../../components/ui/ScreenForm';
+import ScreenFormFooter from '../../components/ui/ScreenFormFooter';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ScrollContent from '../../components/ui/ScrollContent';
 import TextInputField from '../../components/ui/TextInputField';
@@ -26,6 +26,7 @@ const ImbalanceBanner = () => {
     return (
         difference > 0 && (
             <Banner
+                isSpread
                 title={findPostingError(lines)}
                 message={`${shortSide} are short by ${formatAmount(difference)}`}
             />
@@ -40,9 +41,10 @@ const JournalFormFooter = ({ form }) => {
         ? 'You can post once the entry balances.'
         : 'A posted entry can be reversed, but not edited.';
     return (
-        <FooterBar
+        <ScreenFormFooter
+            form={form}
             hint={isOffline ? 'Posting needs a connection. You can save a draft.' : onlineHint}
-            errorMessage={form.errorMessage}
+
             actions={[
                 form.saveDraftAction,
                 {

@@ -9,8 +9,18 @@ import { joinDetails } from '../../utils/textFormat';
 
 const VIEWS = [
     { value: 'all', label: 'All' },
-    { value: 'draft', label: 'Draft', query: { status: ['draft'] } },
-    { value: 'posted', label: 'Posted', query: { status: ['posted', 'reversed'] } },
+    {
+        value: 'draft',
+        label: 'Draft',
+        query: { status: ['draft'] },
+        emptyHint: 'No entry is waiting to be posted.',
+    },
+    {
+        value: 'posted',
+        label: 'Posted',
+        query: { status: ['posted', 'reversed'] },
+        emptyHint: 'Nothing has been posted yet.',
+    },
 ];
 
 const COLUMNS = [

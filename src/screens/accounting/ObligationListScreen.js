@@ -11,11 +11,17 @@ import StatusIndicator from '../../components/ui/StatusIndicator';
 import { useSession } from '../../hooks/useSession';
 import { toneColors } from '../../theme/tokens';
 import { formatDate, formatListDate } from '../../utils/dateDisplay';
+import { joinDetails } from '../../utils/textFormat';
 
 const VIEWS = [
     { value: 'unfiled', label: 'To file', query: { status: UNFILED_OBLIGATION_STATUSES } },
-    { value: 'filed', label: 'Filed', query: { status: ['filed'] } },
-    { value: 'all', label: 'All' },
+    {
+        value: 'filed',
+        label: 'Filed',
+        query: { status: ['filed'] },
+        emptyHint: 'Nothing has been filed yet.',
+    },
+    { value: 'all', label: 'All', emptyHint: 'There are no filings yet.' },
 ];
 
 const renderStatus = ({ isHighlighted, ...status }) =>
@@ -48,7 +54,10 @@ const ObligationListScreen = () => {
         const status = getObligationStatus(obligation, today);
         return {
             title: obligation.title,
-            subtitle: `Due ${formatListDate(obligation.dueDate, today)}`,
+            subtitle: joinDetails([
+                `Due ${formatListDate(obligation.dueDate, today)}`,
+                obligation.attachmentId && 'document attached',
+            ]),
             status,
             style: status.isHighlighted && { backgroundColor: toneColors[status.tone].tint },
         };

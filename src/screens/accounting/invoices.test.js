@@ -135,3 +135,24 @@ test('a keystroke in a 60-line invoice re-renders one input', async () => {
 
     expect(await listRerenderedInputs('Unit price, item 30')).toEqual(['Unit price, item 30']);
 });
+
+test('the payment list records a payment for a chosen invoice', async () => {
+    await createTaxedInvoice(admin, { customerId });
+    await launchApp(admin);
+    await pressButtons('Accounting', 'Invoices');
+    await pressMenuItem('All payments', 'Payments');
+
+    await pressButtons('Record payment', /Padma Textiles owes 110.00/);
+    await screen.findByText('Payment for INV-00001');
+    await pressButtons('Record payment');
+
+    expect(await screen.findByText('Payment recorded')).toBeOnTheScreen();
+});
+
+test('the form’s footer reports a field error', async () => {
+    await launchApp(admin);
+
+    await pressButtons('Accounting', 'Invoices', 'New invoice', 'Issue');
+
+    expect(await screen.findByText('Correct the marked fields first.')).toBeOnTheScreen();
+});

@@ -22,7 +22,13 @@ const AccountSetupScreen = () => {
         defaultValues: { name: user.name ?? '', password: '' },
         onSubmit: async ({ name, password }) => {
             await runCommand({ method: 'PATCH', url: '/me', body: { name } });
-            finishPasswordReset(await runCommand({ url: '/me/password', body: { password } }));
+            finishPasswordReset(
+                await runCommand({
+                    url: '/me/password',
+                    body: { password },
+                    confirmation: 'Password saved',
+                }),
+            );
         },
     });
 

@@ -11,7 +11,7 @@ import { useSessionActions } from '../../hooks/useSessionActions';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 const SignInCodeScreen = ({ navigation, route }) => {
-    const { email = 'your address', code: linkCode, purpose } = route.params;
+    const { email, code: linkCode, purpose = 'sign_in' } = route.params;
     const { signInWithCode } = useSessionActions();
     const form = useValidatedForm({
         schema: signInCodeSchema,
@@ -29,10 +29,13 @@ const SignInCodeScreen = ({ navigation, route }) => {
         }
     }, [linkCode]);
 
+    // A link opens this screen without the request screen under it; popTo then adds that screen.
+    const openLinkRequest = () => navigation.popTo('SignInLink', { purpose, email: email ?? '' });
+
     return (
         <AuthLayout
             title="Check your e-mail"
-            subtitle={`We sent a link and a code to ${email}. Open the link on this device, or type the code.`}
+            subtitle={`We sent a link and a code to ${email ?? 'your address'}. Open the link on this device, or type the code.`}
         >
             <Form form={form}>
                 <TextInputField
@@ -49,7 +52,7 @@ const SignInCodeScreen = ({ navigation, route }) => {
             </Form>
             <Banner message={form.errorMessage} />
             <ActionButton label="Continue" isBusy={form.isSubmitting} onPress={form.submitForm} />
-            <ActionButton label="Get a new code" variant="secondary" onPress={navigation.goBack} />
+            <ActionButton label="Get a new code" variant="secondary" onPress={openLinkRequest} />
         </AuthLayout>
     );
 };

@@ -13,12 +13,14 @@ import { useDevice } from '../../context/DeviceContext';
 import { useBiometricLock } from '../../hooks/useBiometricLock';
 import { useSession } from '../../hooks/useSession';
 import { useSessionActions } from '../../hooks/useSessionActions';
+import { useSignOut } from '../../hooks/useSignOut';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 const UnlockScreen = () => {
     const { keychain } = useDevice();
     const { user } = useSession();
-    const { setBiometricLock, setLocked, signInWithPassword, signOutUser } = useSessionActions();
+    const { setBiometricLock, setLocked, signInWithPassword } = useSessionActions();
+    const confirmSignOut = useSignOut();
     const { biometryName } = useBiometricLock();
     const [isInvalidated, setIsInvalidated] = useState(false);
 
@@ -71,7 +73,7 @@ const UnlockScreen = () => {
                         onPress={unlockWithBiometrics}
                     />
                 )}
-                <TextLink label="Sign out" onPress={signOutUser} />
+                <TextLink label="Sign out" onPress={confirmSignOut} />
             </AuthLayout>
         </WindowFrame>
     );

@@ -3,7 +3,13 @@ import { addSeconds } from 'date-fns/addSeconds';
 
 import { createTestOrganization, TEST_PASSWORD } from '../../../test/support/clients';
 import { setUpTestApi } from '../../../test/support/testApi';
-import { fillFields, pressButtons, renderApp, restartApp } from '../../../test/support/testApp';
+import {
+    fillFields,
+    pressButtons,
+    pressLink,
+    renderApp,
+    restartApp,
+} from '../../../test/support/testApp';
 import { createTestDevice, emitAppState } from '../../../test/support/testDevice';
 import { storeSession } from '../../../test/support/testStore';
 
@@ -92,4 +98,13 @@ test('app state "inactive" renders the privacy overlay', async () => {
     await changeAppState('inactive');
 
     expect(screen.getByLabelText('Firmstead is hidden')).toBeOnTheScreen();
+});
+
+test('"Sign out" on the lock screen asks first', async () => {
+    device.keychain.biometricOutcome = 'cancelled';
+    await restartApp(device);
+
+    await pressLink('Sign out');
+
+    expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
 });

@@ -103,3 +103,14 @@ test('a link that arrives while the app runs signs in', async () => {
 
     expect(await screen.findByText('Choose a firm')).toBeOnTheScreen();
 });
+
+test('"Get a new code" after an expired reset link opens the reset form', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce(
+        'firmstead://sign-in?code=OLD&purpose=reset_password',
+    );
+    await launchSignedOut();
+
+    await pressButtons('Get a new code');
+
+    expect(await screen.findByText('Reset your password')).toBeOnTheScreen();
+});

@@ -9,7 +9,6 @@ import AuditLogFilters from '../../components/history/AuditLogFilters';
 import TransferMenu from '../../components/records/TransferMenu';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
-import { joinDetails } from '../../utils/textFormat';
 
 const ACTIONS_WITHOUT_RECORD = ['delete', 'import'];
 
@@ -18,7 +17,7 @@ const getEventTitle = ({ action, resource, recordTitle }) => {
         action === 'import'
             ? IMPORT_DEFINITIONS[resource].nouns[1]
             : getResource(resource).label.toLowerCase();
-    return joinDetails([`${AUDIT_ACTION_LABELS[action]} ${noun}`, recordTitle]);
+    return [`${AUDIT_ACTION_LABELS[action]} ${noun}`, recordTitle].filter(Boolean).join(': ');
 };
 
 const AuditLogScreen = () => {

@@ -121,8 +121,8 @@ test('filters the audit log by action', async () => {
 
     await pressButtons('Settings', /Audit log/, 'Action', 'Deleted');
 
-    expect(await screen.findByText('Deleted employee · Ann Lee')).toBeOnTheScreen();
-    expect(screen.queryByText('Added employee · Ann Lee')).not.toBeOnTheScreen();
+    expect(await screen.findByText('Deleted employee: Ann Lee')).toBeOnTheScreen();
+    expect(screen.queryByText('Added employee: Ann Lee')).not.toBeOnTheScreen();
 });
 
 test('shares the archive from Settings', async () => {

@@ -12,7 +12,12 @@ const { getTitle } = membershipResource;
 
 const VIEWS = [
     { value: 'all', label: 'All', query: { status: ['active', 'invited'] } },
-    { value: 'invited', label: 'Invitations', query: { status: ['invited'] } },
+    {
+        value: 'invited',
+        label: 'Invitations',
+        query: { status: ['invited'] },
+        emptyHint: 'No invitation is waiting for an answer.',
+    },
 ];
 
 const MemberListScreen = () => {

@@ -1,7 +1,7 @@
 import { COUNTRY_CODES, organizationResource } from '@firmstead/domain/organization/organizations';
 import RegionalFields from '../../components/organization/RegionalFields';
-import FooterBar from '../../components/ui/FooterBar';
 import ScreenForm from '../../components/ui/ScreenForm';
+import ScreenFormFooter from '../../components/ui/ScreenFormFooter';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ScrollContent from '../../components/ui/ScrollContent';
 import SelectInputField from '../../components/ui/SelectInputField';
@@ -43,9 +43,10 @@ const OrganizationCreateScreen = () => {
                     <RegionalFields />
                 </ScreenForm>
             </ScrollContent>
-            <FooterBar
+            <ScreenFormFooter
+                form={form}
                 hint={isOffline && 'Creating a firm needs a connection.'}
-                errorMessage={form.errorMessage}
+
                 actions={[
                     {
                         label: 'Create firm',

@@ -19,12 +19,14 @@ import { useMemberships } from '../../hooks/useMemberships';
 import { useSession } from '../../hooks/useSession';
 import { useSessionActions } from '../../hooks/useSessionActions';
 import { useSignOut } from '../../hooks/useSignOut';
+import { useIsOffline } from '../../hooks/useSyncStatus';
 
 const OrganizationPickerScreen = ({ navigation }) => {
     const { user } = useSession();
     const { memberships, ...loadState } = useMemberships();
     const { acceptInvitation, leaveOrganization, openOrganization } = useSessionActions();
     const { runAction, isRunning, errorMessage } = useAction();
+    const isOffline = useIsOffline();
     const confirmAction = useConfirmation();
     const confirmSignOut = useSignOut();
     const openDialog = useOpenDialog();
@@ -36,6 +38,7 @@ const OrganizationPickerScreen = ({ navigation }) => {
     const confirmDecline = (invitation) =>
         confirmAction({
             title: `Decline the invitation to ${invitation.organization.name}?`,
+            message: 'You’ll need a new invitation to join.',
             confirmLabel: 'Decline',
             isDestructive: true,
             onConfirm: () => leaveOrganization(invitation),
@@ -51,11 +54,12 @@ const OrganizationPickerScreen = ({ navigation }) => {
                     <ToolbarButton
                         icon="close"
                         label="Decline"
+                        isDisabled={isOffline}
                         onPress={() => confirmDecline(invitation)}
                     />
                     <ActionButton
                         label="Join"
-                        isDisabled={isRunning}
+                        isDisabled={isRunning || isOffline}
                         onPress={() => runAction(() => acceptInvitation(invitation))}
                     />
                 </>
@@ -93,12 +97,15 @@ const OrganizationPickerScreen = ({ navigation }) => {
             <ScrollContent loadState={loadState} isNarrow>
                 <LoadBoundary loadState={loadState}>
                     {invitations.length > 0 && (
-                        <ListSection title="Invitations">
+                        <ListSection
+                            title="Invitations"
+                            footnote={isOffline && 'Answering needs a connection.'}
+                        >
                             {invitations.map(renderInvitation)}
                         </ListSection>
                     )}
                     {activeMemberships.length > 0 && (
-                        <ListSection title="Your firms">
+                        <ListSection title="Your firms" footnote={`Signed in as ${user.email}`}>
                             {activeMemberships.map(renderMembership)}
                         </ListSection>
                     )}
@@ -106,19 +113,23 @@ const OrganizationPickerScreen = ({ navigation }) => {
                         <EmptyListMessage
                             icon="domain"
                             message={`Create your firm, or ask its admin to invite ${user.email}.`}
-                            actionLabel="Create a firm"
-                            onAction={openCreateForm}
-                        />
+                        >
+                            <ActionButton
+                                label="Create a firm"
+                                icon="plus"
+                                onPress={openCreateForm}
+                            />
+                        </EmptyListMessage>
                     )}
                 </LoadBoundary>
             </ScrollContent>
             <FooterBar
                 errorMessage={errorMessage}
                 actions={[
-                    {
+                    memberships.length > 0 && {
                         label: 'Create a firm',
                         icon: 'plus',
-                        variant: memberships.length > 0 ? 'secondary' : 'primary',
+                        variant: 'secondary',
                         onPress: openCreateForm,
                     },
                 ]}

@@ -1,6 +1,7 @@
 // One account of flattenTree, indented by its depth, with its own balance.
 import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatAmount } from '@firmstead/domain/money';
 import { useRecordNavigation } from '../../../hooks/useRecordNavigation';
@@ -9,9 +10,10 @@ import SyncBadge from '../../sync/SyncBadge';
 import AppText from '../../ui/AppText';
 import ListRow from '../../ui/ListRow';
 
-const AccountTreeRow = ({ account }) => {
+const AccountTreeRow = ({ account, isCompact }) => {
     const { getRecordLink } = useRecordNavigation();
     const isEmptyParent = account.hasChildren && account.balance === 0;
+    const indent = account.depth * (isCompact ? spacing.sm : spacing.lg);
 
     return (
         <ListRow
@@ -19,7 +21,7 @@ const AccountTreeRow = ({ account }) => {
                 <AppText
                     variant="secondary"
                     isNumeric
-                    style={{ marginLeft: account.depth * spacing.lg }}
+                    style={[styles.code, { marginLeft: indent }]}
                 >
                     {account.code}
                 </AppText>
@@ -31,6 +33,11 @@ const AccountTreeRow = ({ account }) => {
         />
     );
 };
+
+const styles = StyleSheet.create({
+    // A long code wraps, so that the name stays visible.
+    code: { maxWidth: '20%' },
+});
 
 // flattenTree copies every account on each search keystroke, so the props are compared by value.
 export default memo(AccountTreeRow, isEqual);

@@ -7,12 +7,12 @@ import { useOpenDialog } from '../../../context/DialogContext';
 import { formatPeriodMonth } from '../../../documents/accounting/periodFormat';
 import { buildAmountColumn } from '../../../documents/accounting/reportLines';
 import { MAX_FONT_SCALE } from '../../../theme/tokens';
-import FooterBar from '../../ui/FooterBar';
 import FrozenColumnList from '../../ui/FrozenColumnList';
 import FrozenColumnRow from '../../ui/FrozenColumnRow';
 import GridCell from '../../ui/GridCell';
 import ListPane from '../../ui/ListPane';
 import ScreenForm from '../../ui/ScreenForm';
+import ScreenFormFooter from '../../ui/ScreenFormFooter';
 import { buildAccountTreeRows } from '../accounts/accountTreeRows';
 import { isLargeAmount } from '../amountColumn';
 import BudgetAccountRow from './BudgetAccountRow';
@@ -78,9 +78,10 @@ const BudgetEditor = (props) => {
                     footer={<BudgetTotalRow accounts={accounts} months={months} />}
                 />
             </ListPane>
-            <FooterBar
+            <ScreenFormFooter
+                form={form}
                 hint="Tap an account to spread a yearly amount."
-                errorMessage={form.errorMessage}
+
                 actions={[
                     {
                         label: 'Copy last year',

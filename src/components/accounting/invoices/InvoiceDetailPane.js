@@ -17,9 +17,10 @@ import InvoiceSettlementsSection from './InvoiceSettlementsSection';
 import { useInvoiceMenuItems } from './useInvoiceMenuItems';
 
 const describeDates = ({ status, issueDate, dueDate }) =>
-    status === 'draft'
-        ? `due ${formatDate(dueDate)}`
-        : joinDetails([`issued ${formatDate(issueDate)}`, `due ${formatDate(dueDate)}`]);
+    joinDetails([
+        issueDate && `${status === 'draft' ? 'dated' : 'issued'} ${formatDate(issueDate)}`,
+        `due ${formatDate(dueDate)}`,
+    ]);
 
 const InvoiceDetailPane = ({ record: invoice, loadState, onClose }) => {
     const { organization, today } = useSession();

@@ -21,7 +21,13 @@ const InvoiceSettlementsSection = ({ invoice, settlementType }) => {
         joinDetails([formatDate(date), !isCompact && `entry ${entryNumber}`]);
 
     if (records.length === 0) {
-        return invoice[settlementType.invoiceField] > 0 && <LoadBoundary loadState={loadState} />;
+        return (
+            invoice[settlementType.invoiceField] > 0 && (
+                <ListSection title={title}>
+                    <LoadBoundary loadState={loadState} />
+                </ListSection>
+            )
+        );
     }
     return (
         <ListSection title={title}>

@@ -11,7 +11,7 @@ const JournalLineRow = ({ line }) => {
     const { getRecordLink } = useRecordNavigation();
     return (
         <DebitCreditRow
-            title={account && getAccountTitle(account)}
+            title={account ? getAccountTitle(account) : 'Account not loaded'}
             debit={line.debit}
             credit={line.credit}
             onPress={getRecordLink('accounts', line.accountId)}

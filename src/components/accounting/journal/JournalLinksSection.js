@@ -16,6 +16,12 @@ const SETTLEMENT_LINKS = {
     },
 };
 
+// An automatic entry has no Reverse button of its own.
+const REVERSAL_HINTS = {
+    invoice: 'To undo this entry, void the invoice.',
+    payment: 'To undo this entry, reverse the payment.',
+};
+
 const JournalLinksSection = ({ entry }) => {
     const settlementLink = SETTLEMENT_LINKS[entry.sourceType];
     const links = [
@@ -42,7 +48,14 @@ const JournalLinksSection = ({ entry }) => {
 
     return (
         links.length > 0 && (
-            <ListSection title="Related">
+            <ListSection
+                title="Related"
+                footnote={
+                    entry.status === 'posted' &&
+                    !entry.reversalOf &&
+                    REVERSAL_HINTS[entry.sourceType]
+                }
+            >
                 {links.map((link) => (
                     <RecordLinkRow key={link.id} {...link} />
                 ))}

@@ -22,6 +22,9 @@ import PeriodControls from './PeriodControls';
 
 const NARROW_AMOUNT_COLUMN = { ...AMOUNT_COLUMN, width: 124 };
 
+// A balance also needs room for a minus sign.
+const WIDE_AMOUNT_COLUMN = { ...AMOUNT_COLUMN, width: 160 };
+
 const hasLargeAmount = ({ debit, credit, balance }) => [debit, credit, balance].some(isLargeAmount);
 
 const buildColumns = ([debitTitle, creditTitle], amountColumn) => [
@@ -67,7 +70,7 @@ const MovementListRow = ({ movement, onPress }) => (
 const RunningBalancePane = ({ report, movements, sideTitles, period, onPeriodChange }) => {
     const { isCompact, isExpanded } = useWindowSizeClass();
     const { getRecordLink } = useRecordNavigation();
-    const amountColumn = movements.some(hasLargeAmount) ? AMOUNT_COLUMN : NARROW_AMOUNT_COLUMN;
+    const amountColumn = movements.some(hasLargeAmount) ? WIDE_AMOUNT_COLUMN : NARROW_AMOUNT_COLUMN;
     const columns = buildColumns(sideTitles, amountColumn);
 
     const renderMovement = (movement) => {

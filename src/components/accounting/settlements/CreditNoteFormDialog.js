@@ -21,7 +21,7 @@ const getDialogProps = (invoice, kind) =>
               initialValues: { kind, amount: null, reason: '' },
           };
 
-const CreditNoteFormDialog = ({ invoice, kind, onClose }) => (
+const CreditNoteFormDialog = ({ invoice, kind = 'credit', onClose }) => (
     <SettlementFormDialog
         invoice={invoice}
         resource={creditNoteResource}

@@ -24,11 +24,16 @@ const SettlementBrowser = ({ settlementType, DetailPane }) => (
     <RecordBrowser
         resourceName={settlementType.resourceName}
         title={settlementType.title}
+        addLabel={settlementType.addLabel}
         emptyHint={settlementType.emptyHint}
         columns={buildColumns(settlementType)}
         getRowProps={(settlement) => ({
             title: settlement.customerName,
-            subtitle: joinDetails([settlement.invoiceNumber, formatDate(settlement.date)]),
+            subtitle: joinDetails([
+                settlement.number,
+                settlement.invoiceNumber,
+                formatDate(settlement.date),
+            ]),
             value: formatAmount(settlement.amount),
             status: settlementType.getStatus?.(settlement),
         })}

@@ -39,7 +39,7 @@ const SettlementFormDialog = ({
         },
     });
 
-    const balanceText = `${invoice.customerName} owes ${formatAmount(invoice.balance)}.`;
+    const balanceText = `${invoice.customerName} owes ${formatAmount(invoice.balance)} on it.`;
     return (
         <OnlineFormDialog
             form={form}

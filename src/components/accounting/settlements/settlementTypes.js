@@ -7,7 +7,8 @@ export const PAYMENT_TYPE = {
     invoiceField: 'paidAmount',
     title: 'Payments',
     icon: 'bank-transfer-in',
-    emptyHint: 'Open an issued invoice to record a payment.',
+    addLabel: 'Record payment',
+    emptyHint: 'Record what customers pay on their invoices.',
     getLabel: ({ method }) => method ?? 'Payment',
     getStatus: ({ reversalDate }) => reversalDate && { label: 'Reversed', tone: 'warning' },
 };
@@ -17,6 +18,7 @@ export const CREDIT_NOTE_TYPE = {
     invoiceField: 'creditedAmount',
     title: 'Credit notes',
     icon: 'file-undo-outline',
-    emptyHint: 'Open an unpaid invoice to credit it or write it off.',
+    addLabel: 'Add credit note',
+    emptyHint: 'Reduce what a customer owes on an invoice.',
     getLabel: ({ kind, number }) => `${CREDIT_NOTE_KIND_LABELS[kind]} ${number}`,
 };
