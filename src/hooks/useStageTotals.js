@@ -1,7 +1,8 @@
 import { filterRecords } from '@firmstead/domain/listQuery';
 import { getResource } from '@firmstead/domain/resources';
 import { calculateStageTotal } from '@firmstead/domain/stages';
-import { selectStoredRecords } from '../store/cache.slice';
+import { selectListLoad, selectStoredRecords } from '../store/cache.slice';
+import { getPrefetchKey } from '../store/reads.thunks';
 import { useComputedResponse } from './useComputedResponse';
 import { useFocusedSelector } from './useFocusedSelector';
 import { useStoredRecords } from './useRecordList';
@@ -24,8 +25,12 @@ export const useStageTotals = (resourceName, query) => {
         Object.values(confirmedRecordsById),
         query,
     );
+    const prefetch = useFocusedSelector((state) =>
+        selectListLoad(state, getPrefetchKey(resourceName)),
+    );
+    const isLoaded = Boolean(data || prefetch?.isComplete);
 
     const getTotal = (stage) =>
         calculateStageTotal(stage, { serverTotals: data?.items, confirmedRecords, records });
-    return { getTotal, isLoaded: Boolean(data), error, refreshData };
+    return { getTotal, isLoaded, error: isLoaded ? undefined : error, refreshData };
 };

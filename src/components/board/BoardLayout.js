@@ -38,8 +38,6 @@ const BoardLayout = ({
 
     const hasCards = stages.some(({ value }) => getTotal(value).count > 0);
     const isEmpty = isLoaded && !hasCards;
-    // Offline, each column reports whether its own list is stored.
-    const boardError = !hasCards && error?.code !== 'offline' && error;
     const addRecord =
         canCreate &&
         (() => openRecordForm(resourceName, { initialValues: omitUndefined(filters) }));
@@ -82,7 +80,7 @@ const BoardLayout = ({
             <Banner message={moves.errorMessage} isFullWidth />
             {!hasToolbarControls && <View style={styles.controlRow}>{controls}</View>}
             {isEmpty && emptyMessage}
-            <LoadBoundary loadState={{ error: boardError, refreshData }}>
+            <LoadBoundary loadState={{ error: !hasCards && error, refreshData }}>
                 <StageBoard query={query} getTotal={getTotal} {...boardProps} />
             </LoadBoundary>
         </ScreenLayout>

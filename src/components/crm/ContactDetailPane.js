@@ -20,7 +20,12 @@ const ContactDetailPane = ({ record: contact, loadState, onClose }) => {
         >
             <ContactDetailsSection person={contact} />
             <ListSection title="Customer">
-                <RecordLinkRow resourceName="customers" id={contact.customerId} icon="domain" />
+                <RecordLinkRow
+                    resourceName="customers"
+                    id={contact.customerId}
+                    fallbackTitle={contact.customerName}
+                    icon="domain"
+                />
             </ListSection>
         </RecordDetailLayout>
     );

@@ -96,7 +96,16 @@ const CustomerDetailPane = ({ record: customer, onClose }) => {
             getGroupTitle={tab.getGroupTitle}
             loadState={list}
             emptyMessage={<EmptyListMessage message={tab.emptyHint} />}
-            footer={<FooterBar actions={actions} />}
+            footer={
+                <FooterBar
+                    hint={
+                        customer.archived &&
+                        isAllowed('customers.update') &&
+                        'Restore this customer to add anything new.'
+                    }
+                    actions={actions}
+                />
+            }
         >
             <MetricPanel metrics={metrics.filter(Boolean)} />
             <SegmentedControl options={tabOptions} value={tabValue} onChange={setTabValue} />

@@ -14,7 +14,7 @@ import ListSection from '../ui/ListSection';
 import MetricPanel from '../ui/MetricPanel';
 import { describeDealDate, getDealStatus } from './dealDisplay';
 import DealInvoiceDialog from './DealInvoiceDialog';
-import InvoiceRow from './InvoiceRow';
+import DealInvoicesSection from './DealInvoicesSection';
 import { useDealMoves } from './useDealMoves';
 
 const DealDetailPane = ({ record: deal, loadState, onClose }) => {
@@ -24,11 +24,14 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
     const canEdit = usePermission('deals.update');
     const canInvoice = usePermission('invoices.create') && deal.stage === 'won';
     const moves = useDealMoves();
-    const { records: invoices } = useCompleteRecordList('invoices', { dealId: deal.id });
+    const invoices = useCompleteRecordList('invoices', { dealId: deal.id });
     const deleteItem = useDeleteMenuItem('deals', deal, onClose, {
-        disabledReason: invoices.length > 0 && 'It has an invoice',
+        disabledReason: (deal.hasInvoice || invoices.records.length > 0) && 'It has an invoice',
     });
 
+    // `hasInvoice` does not count a draft that is still in the write queue.
+    const isInvoiced =
+        deal.hasInvoice || invoices.records.some(({ syncStatus }) => syncStatus === 'pending');
     const metrics = [
         { label: `Value, ${session.organization.currency}`, value: formatAmount(deal.value) },
         {
@@ -44,8 +47,8 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
             onPress: () => moves.chooseStage(deal),
         },
         canInvoice && {
-            label: deal.hasInvoice ? 'Invoice again' : 'Create invoice',
-            variant: deal.hasInvoice ? 'secondary' : 'primary',
+            label: isInvoiced ? 'Invoice again' : 'Create invoice',
+            variant: isInvoiced ? 'secondary' : 'primary',
             onPress: () => openDialog(DealInvoiceDialog, { deal }),
         },
     ];
@@ -63,15 +66,14 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
         >
             <MetricPanel metrics={metrics} />
             <ListSection title="Customer">
-                <RecordLinkRow resourceName="customers" id={deal.customerId} icon="domain" />
+                <RecordLinkRow
+                    resourceName="customers"
+                    id={deal.customerId}
+                    fallbackTitle={deal.customerName}
+                    icon="domain"
+                />
             </ListSection>
-            {invoices.length > 0 && (
-                <ListSection title="Invoices">
-                    {invoices.map((invoice) => (
-                        <InvoiceRow key={invoice.id} record={invoice} />
-                    ))}
-                </ListSection>
-            )}
+            <DealInvoicesSection title="Invoices" deal={deal} list={invoices} />
         </RecordDetailLayout>
     );
 };

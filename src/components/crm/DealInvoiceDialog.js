@@ -9,16 +9,15 @@ import RecordFormDialog from '../records/RecordFormDialog';
 import AmountInputField from '../ui/AmountInputField';
 import DateInputField from '../ui/DateInputField';
 import FieldRow from '../ui/FieldRow';
-import ListSection from '../ui/ListSection';
 import NumberInputField from '../ui/NumberInputField';
 import TextInputField from '../ui/TextInputField';
-import InvoiceRow from './InvoiceRow';
+import DealInvoicesSection from './DealInvoicesSection';
 
 const DealInvoiceDialog = ({ deal, onClose }) => {
     const { organization, today } = useSession();
     const { getRecordLink } = useRecordNavigation();
     const canIssue = usePermission('invoices.post');
-    const { records: invoices } = useCompleteRecordList('invoices', { dealId: deal.id });
+    const invoices = useCompleteRecordList('invoices', { dealId: deal.id });
     const nextStep = canIssue
         ? 'You can issue the draft next.'
         : 'An accountant will find the draft and issue it.';
@@ -32,7 +31,11 @@ const DealInvoiceDialog = ({ deal, onClose }) => {
     return (
         <RecordFormDialog
             resourceName="invoices"
-            title={invoices.length > 0 ? 'Create another invoice?' : 'Create an invoice?'}
+            title={
+                deal.hasInvoice || invoices.records.length > 0
+                    ? 'Create another invoice?'
+                    : 'Create an invoice?'
+            }
             message={`“${deal.title}” for ${deal.customerName} is won. ${nextStep}`}
             cancelLabel="Not now"
             submitLabel="Save draft"
@@ -41,17 +44,12 @@ const DealInvoiceDialog = ({ deal, onClose }) => {
             onSaved={canIssue ? openInvoice : undefined}
             onClose={onClose}
         >
-            {invoices.length > 0 && (
-                <ListSection title="Already invoiced">
-                    {invoices.map((invoice) => (
-                        <InvoiceRow
-                            key={invoice.id}
-                            record={invoice}
-                            onPress={() => closeAndOpenInvoice(invoice)}
-                        />
-                    ))}
-                </ListSection>
-            )}
+            <DealInvoicesSection
+                title="Already invoiced"
+                deal={deal}
+                list={invoices}
+                onOpen={closeAndOpenInvoice}
+            />
             <TextInputField name="lines.0.desc" label="Description" />
             <FieldRow>
                 <AmountInputField

@@ -11,7 +11,7 @@ export const useCustomerMenuItems = (customer, { hasHistory, onDeleted }) => {
     const confirmAction = useConfirmation();
     const canEdit = usePermission('customers.update');
     const deleteItem = useDeleteMenuItem('customers', customer, onDeleted, {
-        disabledReason: hasHistory && 'It has history, so archive it instead',
+        disabledReason: hasHistory && 'It has history, so it can only be archived',
         dependentsLabel: 'contacts',
     });
     const archiveLabel = customer.archived ? 'Restore' : 'Archive';

@@ -8,18 +8,20 @@ import { useOpenGoals } from './useGoals';
 const GoalsSection = ({ goals, loadState, emptyHint, ...sectionProps }) => {
     const openGoals = useOpenGoals();
     return (
-        <LoadBoundary loadState={loadState}>
-            <ListSection title="Goals" {...sectionProps}>
-                {goals.map((goal) => (
-                    <GoalRow
-                        key={goal.id}
-                        goal={goal}
-                        onPress={() => openGoals({ selectedId: goal.id })}
-                    />
-                ))}
-                {goals.length === 0 && <HintRow text={emptyHint} />}
-            </ListSection>
-        </LoadBoundary>
+        <ListSection title="Goals" {...sectionProps}>
+            {goals.map((goal) => (
+                <GoalRow
+                    key={goal.id}
+                    goal={goal}
+                    onPress={() => openGoals({ selectedId: goal.id })}
+                />
+            ))}
+            {goals.length === 0 && (
+                <LoadBoundary loadState={loadState}>
+                    <HintRow text={emptyHint} />
+                </LoadBoundary>
+            )}
+        </ListSection>
     );
 };
 

@@ -21,34 +21,42 @@ const StrategiesSection = ({ goalId }) => {
     const { records: strategies, ...loadState } = useCompleteRecordList('strategies', { goalId });
 
     return (
-        <LoadBoundary loadState={loadState}>
-            <ListSection
-                title="Strategies"
-                actionLabel="Add strategy"
-                onAction={() => openRecordForm('strategies', { initialValues: { goalId } })}
-            >
-                {strategies.map((strategy) => (
-                    <RowContainer key={strategy.id} style={styles.row}>
-                        <View style={styles.body}>
-                            <RichText html={strategy.text} />
+        <ListSection
+            title="Strategies"
+            actionLabel="Add strategy"
+            onAction={() => openRecordForm('strategies', { initialValues: { goalId } })}
+        >
+            {strategies.map((strategy) => (
+                <RowContainer key={strategy.id} style={styles.row}>
+                    <View style={styles.body}>
+                        <RichText html={strategy.text} />
+                        <View style={styles.captionLine}>
                             <AppText variant="caption">
                                 Added {formatPastInstant(strategy.createdAt, session)}
                             </AppText>
+                            <SyncBadge record={strategy} />
                         </View>
-                        <SyncBadge record={strategy} />
-                        <RecordMenu resourceName="strategies" record={strategy} />
-                    </RowContainer>
-                ))}
-                {strategies.length === 0 && (
+                    </View>
+                    <RecordMenu resourceName="strategies" record={strategy} />
+                </RowContainer>
+            ))}
+            {strategies.length === 0 && (
+                <LoadBoundary loadState={loadState}>
                     <HintRow text="Note how you plan to reach this goal." />
-                )}
-            </ListSection>
-        </LoadBoundary>
+                </LoadBoundary>
+            )}
+        </ListSection>
     );
 };
 
 const styles = StyleSheet.create({
     row: { alignItems: 'flex-start', gap: spacing.xs, paddingRight: spacing.xs },
+    captionLine: {
+        alignItems: 'center',
+        columnGap: spacing.sm,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+    },
     body: { flex: 1, gap: spacing.sm, paddingVertical: spacing.xs },
 });
 

@@ -40,12 +40,14 @@ const AssignmentDetailPane = ({ record: assignment, loadState, onClose }) => {
                 <RecordLinkRow
                     resourceName="courses"
                     id={assignment.courseId}
+                    fallbackTitle={assignment.courseTitle}
                     icon="school-outline"
                     subtitle={formatCourseHours(assignment.courseHours)}
                 />
                 <RecordLinkRow
                     resourceName="employees"
                     id={assignment.employeeId}
+                    fallbackTitle={assignment.employeeName}
                     icon="account-outline"
                 />
             </ListSection>

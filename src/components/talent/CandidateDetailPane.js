@@ -62,6 +62,7 @@ const CandidateDetailPane = ({ record: candidate, loadState, onClose }) => {
                 <RecordLinkRow
                     resourceName="openings"
                     id={candidate.openingId}
+                    fallbackTitle={candidate.openingTitle}
                     icon="briefcase-outline"
                     subtitle="Opening"
                 />
@@ -69,6 +70,7 @@ const CandidateDetailPane = ({ record: candidate, loadState, onClose }) => {
                     <RecordLinkRow
                         resourceName="employees"
                         id={candidate.employeeId}
+                        fallbackTitle={candidate.name}
                         icon="badge-account-outline"
                         subtitle="Employee record"
                     />

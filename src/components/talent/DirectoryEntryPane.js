@@ -26,24 +26,24 @@ const DirectoryEntryPane = ({ record: employee, loadState }) => {
             subtitle={joinDetails([employee.jobTitle, employee.department])}
             status={getEmployeeStatus(employee, today)}
         >
-            <LoadBoundary loadState={assignments}>
-                <ListSection
-                    title="Training"
-                    actionLabel="Assign course"
-                    onAction={employee.status === 'active' && assignCourse}
-                >
-                    {assignments.records.map((assignment) => (
-                        <AssignmentRow
-                            key={assignment.id}
-                            title={assignment.courseTitle}
-                            assignment={assignment}
-                        />
-                    ))}
-                    {assignments.records.length === 0 && (
+            <ListSection
+                title="Training"
+                actionLabel="Assign course"
+                onAction={employee.status === 'active' && assignCourse}
+            >
+                {assignments.records.map((assignment) => (
+                    <AssignmentRow
+                        key={assignment.id}
+                        title={assignment.courseTitle}
+                        assignment={assignment}
+                    />
+                ))}
+                {assignments.records.length === 0 && (
+                    <LoadBoundary loadState={assignments}>
                         <HintRow text="No course is assigned yet." />
-                    )}
-                </ListSection>
-            </LoadBoundary>
+                    </LoadBoundary>
+                )}
+            </ListSection>
         </RecordDetailLayout>
     );
 };

@@ -1,5 +1,6 @@
 // Sets the route's `openingId` param, which limits the candidates shown.
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { useOpenDialog } from '../../context/DialogContext';
 import { useReferencedRecord } from '../../hooks/useRecord';
@@ -18,6 +19,7 @@ const OpeningFilter = ({ openingId }) => {
             isLabelHidden
             placeholder="All openings"
             text={opening?.title}
+            style={styles.filter}
             onPress={() =>
                 openDialog(RecordSelectDialog, {
                     title: 'Opening',
@@ -30,5 +32,9 @@ const OpeningFilter = ({ openingId }) => {
         />
     );
 };
+
+const styles = StyleSheet.create({
+    filter: { maxWidth: '100%', minWidth: 170 },
+});
 
 export default OpeningFilter;

@@ -20,7 +20,10 @@ import {
     pressMenuItem,
     pressRadio,
     pressTab,
+    renderApp,
 } from '../../../test/support/testApp';
+import { createTestDevice } from '../../../test/support/testDevice';
+import { storeSession } from '../../../test/support/testStore';
 
 const api = setUpTestApi();
 let admin;
@@ -60,7 +63,7 @@ describe('customers', () => {
 
         await pressButtons('More actions');
 
-        expect(await screen.findByRole('menuitem', { name: /archive it instead/ })).toBeDisabled();
+        expect(await screen.findByRole('menuitem', { name: /only be archived/ })).toBeDisabled();
     });
 
     test("a contact's impossible phone number is rejected before any request", async () => {
@@ -190,6 +193,20 @@ describe('deals', () => {
         await pressButtons('Not now');
 
         expect(await getDeal(deal)).toMatchObject({ stage: 'won', hasInvoice: false });
+    });
+
+    test('the prompt reports an earlier invoice even when the invoices fail to load', async () => {
+        const deal = await createDeal(sales, { customerId });
+        await createDraftInvoice(sales, { customerId, dealId: deal.id });
+        const device = await createTestDevice(api);
+        device.link.addFault({ kind: 'status', pathPrefix: '/invoices' });
+        await storeSession(device, sales);
+        await renderApp(device);
+        await pressButtons('CRM', 'Deals');
+
+        await moveCard(deal, 'Won');
+
+        expect(await findHeading('Create another invoice?')).toBeOnTheScreen();
     });
 
     test('keeping Won in an edit conflict opens the prompt', async () => {

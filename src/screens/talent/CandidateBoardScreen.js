@@ -12,7 +12,7 @@ const CandidateBoardScreen = ({ route }) => {
             resourceName="candidates"
             title="Candidates"
             addLabel="Add candidate"
-            emptyHint="Add a candidate, then hold and drag their card from stage to stage."
+            emptyHint="Add a candidate, then hold and drag them between stages."
             listRouteName="CandidateList"
             filters={{ openingId }}
             filterControls={<OpeningFilter openingId={openingId} />}
