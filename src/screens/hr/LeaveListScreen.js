@@ -62,7 +62,7 @@ const LeaveListScreen = () => {
 
     const getRowProps = (request) => ({
         title: request.employeeName,
-        subtitle: joinDetails([request.typeName, formatDateRange(request, today)]),
+        subtitle: joinDetails([formatDateRange(request, today), request.typeName]),
         value: formatDayCount(getLeaveDates(request, calendar).length),
         status: getLeaveStatus(request),
     });
