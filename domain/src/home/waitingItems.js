@@ -16,12 +16,6 @@ import { buildDueAssignmentsQuery } from '../talent/training.js';
 
 const DAYS_PER_WEEK = 7;
 
-const INVOICE_ITEM = {
-    resourceName: 'invoices',
-    permission: 'invoices.update',
-    routeName: 'Invoices',
-};
-
 export const WAITING_ITEMS = [
     {
         name: 'reviewsToAcknowledge',
@@ -77,19 +71,23 @@ export const WAITING_ITEMS = [
         previewSort: '-hireDate',
     },
     {
-        ...INVOICE_ITEM,
         name: 'draftInvoices',
+        resourceName: 'invoices',
         buildQuery: () => ({ status: ['draft'] }),
+        permission: 'invoices.post',
+        routeName: 'Invoices',
         view: 'draft',
         amountField: 'total',
     },
     {
-        ...INVOICE_ITEM,
         name: 'overdueInvoices',
+        resourceName: 'invoices',
         buildQuery: ({ today }) => ({
             status: UNPAID_INVOICE_STATUSES,
             dueTo: addCalendarDays(today, -1),
         }),
+        permission: 'invoices.update',
+        routeName: 'Invoices',
         view: 'overdue',
         amountField: 'balance',
     },

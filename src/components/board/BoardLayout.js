@@ -44,7 +44,11 @@ const BoardLayout = ({
     const emptyMessage = search ? (
         <EmptyListMessage icon="magnify" message="Nothing matches that search." />
     ) : (
-        <EmptyListMessage message={emptyHint} actionLabel={addLabel} onAction={addRecord} />
+        <EmptyListMessage
+            message={addRecord ? emptyHint : undefined}
+            actionLabel={addLabel}
+            onAction={addRecord}
+        />
     );
     // At the narrowest expanded width, the toolbar has room for the search box only.
     const hasToolbarControls = isExpanded && !filterControls;

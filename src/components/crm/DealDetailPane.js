@@ -23,6 +23,7 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
     const { openRecordForm } = useRecordNavigation();
     const canEdit = usePermission('deals.update');
     const canInvoice = usePermission('invoices.create') && deal.stage === 'won';
+    const canLogInteraction = usePermission('interactions.create');
     const moves = useDealMoves();
     const invoices = useCompleteRecordList('invoices', { dealId: deal.id });
     const deleteItem = useDeleteMenuItem('deals', deal, onClose, {
@@ -32,6 +33,8 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
     // `hasInvoice` does not count a draft that is still in the write queue.
     const isInvoiced =
         deal.hasInvoice || invoices.records.some(({ syncStatus }) => syncStatus === 'pending');
+    const logInteraction = () =>
+        openRecordForm('interactions', { initialValues: { customerId: deal.customerId } });
     const metrics = [
         { label: `Value, ${session.organization.currency}`, value: formatAmount(deal.value) },
         {
@@ -65,7 +68,11 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
             footer={<FooterBar errorMessage={moves.errorMessage} actions={actions} />}
         >
             <MetricPanel metrics={metrics} />
-            <ListSection title="Customer">
+            <ListSection
+                title="Customer"
+                actionLabel="Log interaction"
+                onAction={canLogInteraction && logInteraction}
+            >
                 <RecordLinkRow
                     resourceName="customers"
                     id={deal.customerId}

@@ -13,7 +13,7 @@ export const GOAL_STATUSES = {
 const MARKER_TEXT = 'The mark shows where progress should be today.';
 
 const EXPLANATIONS_BY_STATUS = {
-    on_track: `${MARKER_TEXT} This goal has reached it, so it’s on track.`,
+    on_track: `${MARKER_TEXT} This goal isn’t behind, so it’s on track.`,
     at_risk: `${MARKER_TEXT} This goal is behind by ${AT_RISK_MARGIN_POINTS} points or less, so it’s at risk.`,
     off_track: `${MARKER_TEXT} This goal is behind by more than ${AT_RISK_MARGIN_POINTS} points, so it’s off track.`,
 };

@@ -52,10 +52,12 @@ const WaitingRow = ({ item }) => {
 };
 
 const WaitingSection = ({ waitingItems }) => {
-    const { openRecordForm } = useRecordNavigation();
+    const { getRecordLink, openRecordForm } = useRecordNavigation();
     const firstSteps = useComputedResponse('/first-steps');
     const steps = firstSteps.data?.items ?? [];
     const { items } = waitingItems;
+    const startFirstStep = (resourceName) =>
+        openRecordForm(resourceName, { onSaved: ({ id }) => getRecordLink(resourceName, id)() });
 
     return (
         <LoadBoundary loadState={combineLoadStates(waitingItems, firstSteps)}>
@@ -67,7 +69,7 @@ const WaitingSection = ({ waitingItems }) => {
                     <ListRow
                         key={resourceName}
                         {...FIRST_STEP_DISPLAYS[resourceName]}
-                        onPress={() => openRecordForm(resourceName)}
+                        onPress={() => startFirstStep(resourceName)}
                     />
                 ))}
                 {items.length + steps.length === 0 && (

@@ -12,9 +12,13 @@ import { MISSED_CLOCK_OUT_STATUS } from './statuses';
 const MissedClockOutList = ({ search }) => {
     const session = useSession();
     const list = useRecordList('attendance', { isClockOutMissed: true, search });
-    const { openRecordForm } = useRecordNavigation();
+    const { openRoute, openRecordForm } = useRecordNavigation();
     const canCorrect = usePermission('attendance.update');
 
+    const selectShift = (shift) =>
+        canCorrect
+            ? openRecordForm('attendance', { record: shift })
+            : openRoute('Employees', { selectedId: shift.employeeId });
     const getRowProps = (shift) => ({
         leading: <InitialsAvatar name={shift.employeeName} />,
         title: shift.employeeName,
@@ -31,7 +35,7 @@ const MissedClockOutList = ({ search }) => {
             list={list}
             isNarrow
             getRowProps={getRowProps}
-            onSelect={canCorrect && ((record) => openRecordForm('attendance', { record }))}
+            onSelect={selectShift}
             emptyMessage={<EmptyListMessage icon="clock-check-outline" message={emptyText} />}
         />
     );

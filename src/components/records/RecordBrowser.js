@@ -67,26 +67,26 @@ const RecordBrowser = ({
     const records = list.records.filter(({ id }) => !subset?.excludedIds?.includes(id));
     const isNarrow = windowSize.isNarrow || Boolean(selectedId);
     const isFiltered =
-        search !== '' ||
-        Boolean(subset?.label) ||
-        (view !== views[0] && !view.emptyHint) ||
-        Object.values(query).some(Boolean);
+        search !== '' || Boolean(subset?.label) || Object.values(query).some(Boolean);
     const addRecord =
         canCreate &&
         addLabel &&
         (() => openRecordForm(resourceName, { initialValues, onSaved: selectRecord }));
 
-    const emptyListMessage = view.emptyHint ? (
-        <EmptyListMessage message={view.emptyHint} />
-    ) : (
-        <EmptyListMessage message={emptyHint} actionLabel={addLabel} onAction={addRecord}>
-            {importItem && (
-                <View>
-                    <TextLink label="Import from a spreadsheet" onPress={importItem.onPress} />
-                </View>
-            )}
-        </EmptyListMessage>
-    );
+    // `emptyHint` invites adding a record, which suits neither a later view nor a read-only role.
+    const isReadOnly = Boolean(addLabel) && !canCreate;
+    const emptyListMessage =
+        view !== views[0] || isReadOnly ? (
+            <EmptyListMessage message={view.emptyHint} />
+        ) : (
+            <EmptyListMessage message={emptyHint} actionLabel={addLabel} onAction={addRecord}>
+                {importItem && (
+                    <View>
+                        <TextLink label="Import from a spreadsheet" onPress={importItem.onPress} />
+                    </View>
+                )}
+            </EmptyListMessage>
+        );
     const emptyMessage = isFiltered ? (
         <EmptyListMessage icon="magnify" message="Nothing matches. Try another search or filter." />
     ) : (

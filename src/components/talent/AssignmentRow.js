@@ -20,7 +20,7 @@ const AssignmentRow = ({ title, assignment, onComplete }) => {
         >
             {onComplete && !assignment.completedAt && (
                 <ToolbarButton
-                    icon="check-circle-outline"
+                    icon="checkbox-blank-circle-outline"
                     label={`Mark ${assignment.employeeName} complete`}
                     color={colors.accent}
                     onPress={() => onComplete(assignment)}

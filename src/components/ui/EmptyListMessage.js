@@ -6,7 +6,13 @@ import ActionButton from './ActionButton';
 import AppText from './AppText';
 import VectorIcon from './VectorIcon';
 
-const EmptyListMessage = ({ icon = 'inbox-outline', message, actionLabel, onAction, children }) => (
+const EmptyListMessage = ({
+    icon = 'inbox-outline',
+    message = 'Nothing is here right now.',
+    actionLabel,
+    onAction,
+    children,
+}) => (
     <View style={styles.container}>
         <VectorIcon name={icon} size={32} color={colors.faintIcon} />
         <AppText tone="neutral" style={styles.message}>

@@ -43,7 +43,11 @@ const BudgetScreen = ({ navigation, route }) => {
             }
             emptyMessage={
                 <EmptyListMessage
-                    message="Plan this year’s income and expenses, then compare them with the books."
+                    message={
+                        editBudget
+                            ? 'Plan this year’s income and expenses, then compare them with the books.'
+                            : 'This year has no budget yet.'
+                    }
                     actionLabel="Add budget"
                     onAction={editBudget}
                 />

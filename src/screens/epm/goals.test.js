@@ -121,7 +121,7 @@ test('an employee’s goal explains its status', async () => {
 
     await pressButtons('Grow');
 
-    expect(await screen.findByText(/has reached it, so it’s on track/)).toBeOnTheScreen();
+    expect(await screen.findByText(/isn’t behind, so it’s on track/)).toBeOnTheScreen();
 });
 
 test('a review shows the employee’s goals', async () => {

@@ -75,6 +75,16 @@ test('Home shows one Retry when nothing has loaded', async () => {
     await waitFor(() => expect(screen.getAllByText(/^Something went wrong/)).toHaveLength(1));
 });
 
+test('a first step opens the record that it saves', async () => {
+    await launchApp(await createTestOrganization(api));
+
+    await pressButtons('Add your first customer');
+    await fillFields({ Name: 'Padma' });
+    await pressButtons('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Padma' })).toBeOnTheScreen();
+});
+
 test('Show all widens a list that Home has narrowed', async () => {
     await launchApp((await createHomeFixture(api)).admin);
 
@@ -135,7 +145,8 @@ test('a first step leaves Home once it is done', async () => {
 
     await pressButtons('Add your first customer');
     await fillFields({ Name: 'Padma' });
-    await pressButtons('Save');
+    await pressButtons('Save', 'Back');
+    await screen.findByText('Write your first invoice');
 
     await waitFor(() =>
         expect(screen.queryByText('Add your first customer')).not.toBeOnTheScreen(),

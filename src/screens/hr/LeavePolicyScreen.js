@@ -70,7 +70,7 @@ const PolicySection = ({
                     <RecordMenu resourceName={resourceName} record={record} />
                 </ActionRow>
             ))}
-            {records.length === 0 && <HintRow text={emptyHint} />}
+            {records.length === 0 && <HintRow text={canEdit ? emptyHint : 'None yet.'} />}
         </ListSection>
     );
 };

@@ -186,6 +186,14 @@ describe('leave', () => {
 });
 
 describe('reviews', () => {
+    test('an empty list does not ask an executive to add a cycle', async () => {
+        await launchApp(await createTestMember(fixture.admin, { role: 'executive' }));
+
+        await pressButtons('HR', 'Reviews');
+
+        expect(await screen.findByText('Nothing is here right now.')).toBeOnTheScreen();
+    });
+
     test('a new cycle copies the criteria of an earlier one', async () => {
         await createReviewCycle(fixture.admin, {
             name: 'Mid-year',

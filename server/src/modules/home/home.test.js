@@ -23,7 +23,7 @@ const EXPECTATIONS = [
     },
     { role: 'hr', tiles: ['headcount', 'goalsOnTrack'], items: HR_ITEMS },
     { role: 'accountant', tiles: ['cashBalance'], items: [...INVOICE_ITEMS, 'filingsDue'] },
-    { role: 'sales', tiles: ['openDealsValue'], items: [...INVOICE_ITEMS, 'dealsToInvoice'] },
+    { role: 'sales', tiles: ['openDealsValue'], items: ['overdueInvoices', 'dealsToInvoice'] },
     { role: 'talent', tiles: [], items: ['staffTrainingDue'] },
     { role: 'executive', tiles: ALL_TILES, items: [] },
     { role: 'employee', tiles: [], items: ['reviewsToAcknowledge', 'ownTrainingDue'] },
