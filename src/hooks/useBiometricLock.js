@@ -1,10 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useDevice } from '../context/DeviceContext';
+import { RequestError } from '../services/RequestError';
 import { showConfirmation } from '../utils/confirmations';
 import { useConfirmation } from './useConfirmation';
 import { useSession } from './useSession';
 import { useSessionActions } from './useSessionActions';
+
+export const LOCK_FAILURE_MESSAGE =
+    'The lock wasn’t turned on. Try again, or check the device’s settings.';
 
 /** `biometryName` is, for example, "Face ID"; it is null when the device has no enrolment. */
 export const useBiometricLock = () => {
@@ -42,6 +46,15 @@ export const useBiometricOffer = () => {
     const { biometryName, enableLock } = useBiometricLock();
     const confirmAction = useConfirmation();
 
+    const acceptOffer = async () => {
+        if (!(await enableLock())) {
+            throw new RequestError({
+                code: 'biometric_lock_failed',
+                fieldErrors: { biometricLock: LOCK_FAILURE_MESSAGE },
+            });
+        }
+    };
+
     const showOffer = useEffectEvent(() => {
         setBiometricLock('disabled');
         confirmAction({
@@ -50,7 +63,7 @@ export const useBiometricOffer = () => {
                 'Firmstead will ask for it when you open the app. You can change this in Settings.',
             cancelLabel: 'Not now',
             confirmLabel: 'Turn on',
-            onConfirm: enableLock,
+            onConfirm: acceptOffer,
         });
     });
 

@@ -18,7 +18,7 @@ import FooterBar from '../ui/FooterBar';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import MemberAccessDialog from './MemberAccessDialog';
-import { getMemberStatus } from './memberStatus';
+import { getMemberStatus, isInvitationExpired } from './memberStatus';
 
 const MemberDetailPane = ({ record: member, loadState, onClose }) => {
     const { clock } = useDevice();
@@ -33,6 +33,7 @@ const MemberDetailPane = ({ record: member, loadState, onClose }) => {
     const url = `/memberships/${member.id}`;
     const name = membershipResource.getTitle(member);
     const isInvitation = member.status === 'invited';
+    const isExpired = isInvitation && isInvitationExpired(member, clock.getNow());
     const role = ROLE_OPTIONS.find(({ value }) => value === member.role);
 
     const resendInvitation = async () => {
@@ -101,7 +102,13 @@ const MemberDetailPane = ({ record: member, loadState, onClose }) => {
             ]}
             footer={footer}
         >
-            {isInvitation && !member.invitationSentAt && (
+            {isExpired && (
+                <Banner
+                    tone="warning"
+                    message="This invitation has expired. Resend it to renew it."
+                />
+            )}
+            {isInvitation && !isExpired && !member.invitationSentAt && (
                 <Banner
                     title="The e-mail couldn’t be sent."
                     message="Resend it, or ask them to sign in with this address to find the invitation."

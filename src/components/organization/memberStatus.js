@@ -1,3 +1,6 @@
+export const isInvitationExpired = (invitation, now) =>
+    new Date(invitation.invitationExpiresAt) <= now;
+
 /** Returns StatusIndicator's props for a membership at the instant `now`. */
 export const getMemberStatus = (membership, now) => {
     if (membership.status !== 'invited') {
@@ -5,7 +8,7 @@ export const getMemberStatus = (membership, now) => {
             ? { label: 'Active', tone: 'success' }
             : { label: 'Removed' };
     }
-    if (new Date(membership.invitationExpiresAt) <= now) {
+    if (isInvitationExpired(membership, now)) {
         return { label: 'Expired', tone: 'neutral' };
     }
     return membership.invitationSentAt

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Switch } from 'react-native-paper';
 
-import { useBiometricLock } from '../../hooks/useBiometricLock';
+import { LOCK_FAILURE_MESSAGE, useBiometricLock } from '../../hooks/useBiometricLock';
 import ListRow from '../ui/ListRow';
 
 const BiometricLockRow = () => {
@@ -18,11 +18,7 @@ const BiometricLockRow = () => {
         <ListRow
             icon="fingerprint"
             title="Biometric lock"
-            subtitle={
-                hasFailed
-                    ? 'The lock wasn’t turned on. Try again, or check the device’s settings.'
-                    : description
-            }
+            subtitle={hasFailed ? LOCK_FAILURE_MESSAGE : description}
             trailing={
                 <Switch
                     aria-label="Biometric lock"

@@ -90,7 +90,9 @@ const InvoiceFormScreen = ({ route }) => {
                 hint={canIssue ? issueHint : 'An accountant will find the draft and issue it.'}
 
                 actions={[
-                    form.saveDraftAction,
+                    canIssue
+                        ? form.saveDraftAction
+                        : { ...form.saveDraftAction, variant: 'primary' },
                     canIssue && { ...form.postAction, label: 'Issue', isDisabled: isOffline },
                 ]}
             />

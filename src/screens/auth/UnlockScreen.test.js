@@ -108,3 +108,12 @@ test('"Sign out" on the lock screen asks first', async () => {
 
     expect(await screen.findByText('Sign out?')).toBeOnTheScreen();
 });
+
+test('the offer says when the lock could not be turned on', async () => {
+    await restartAndEnterPassword('invalidated');
+    device.keychain.biometricOutcome = 'cancelled';
+
+    await pressButtons('Turn on');
+
+    expect(await screen.findByText(/The lock wasn’t turned on/)).toBeOnTheScreen();
+});

@@ -31,7 +31,7 @@ const AccountCell = ({ account, onFill }) => {
             text={getAccountTitle(account)}
             caption={formatAmount(yearlyAmount)}
             label={`${account.name}, year: ${formatAmount(yearlyAmount)}`}
-            indent={account.depth * spacing.md}
+            indent={account.depth * spacing.sm}
             onPress={openSpreadDialog}
         />
     );

@@ -1,4 +1,5 @@
 // The records that a journal entry came from or led to.
+import { usePermission } from '../../../hooks/usePermission';
 import RecordLinkRow from '../../records/RecordLinkRow';
 import ListSection from '../../ui/ListSection';
 import { CREDIT_NOTE_TYPE, PAYMENT_TYPE } from '../settlements/settlementTypes';
@@ -23,6 +24,8 @@ const REVERSAL_HINTS = {
 };
 
 const JournalLinksSection = ({ entry }) => {
+    const canPost = usePermission('journal.post');
+    const isReversible = canPost && entry.status === 'posted' && !entry.reversalOf;
     const settlementLink = SETTLEMENT_LINKS[entry.sourceType];
     const links = [
         { ...settlementLink, id: settlementLink && entry.sourceId },
@@ -50,11 +53,7 @@ const JournalLinksSection = ({ entry }) => {
         links.length > 0 && (
             <ListSection
                 title="Related"
-                footnote={
-                    entry.status === 'posted' &&
-                    !entry.reversalOf &&
-                    REVERSAL_HINTS[entry.sourceType]
-                }
+                footnote={isReversible && REVERSAL_HINTS[entry.sourceType]}
             >
                 {links.map((link) => (
                     <RecordLinkRow key={link.id} {...link} />

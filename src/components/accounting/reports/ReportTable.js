@@ -33,9 +33,15 @@ const estimateTextWidth = ({ columns, rows }, columnIndex, { characterWidth }) =
         columns[columnIndex].title.length * TITLE_CHARACTER_WIDTH,
     );
 
+// A table with more columns than the window has room for uses the smaller text.
+const selectDensity = ({ isCompact, isExpanded }, columnCount) => {
+    const maxRegularColumnCount = isExpanded ? 6 : 4;
+    return isCompact || columnCount > maxRegularColumnCount ? COMPACT_DENSITY : REGULAR_DENSITY;
+};
+
 const ReportTable = ({ table, loadState }) => {
     const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-    const density = useWindowSizeClass().isCompact ? COMPACT_DENSITY : REGULAR_DENSITY;
+    const density = selectDensity(useWindowSizeClass(), table.columns.length);
     const columns = useMemo(
         () =>
             table.columns.map((column, index) => ({

@@ -30,8 +30,7 @@ const SettlementBrowser = ({ settlementType, DetailPane }) => (
         getRowProps={(settlement) => ({
             title: settlement.customerName,
             subtitle: joinDetails([
-                settlement.number,
-                settlement.invoiceNumber,
+                settlement.number ?? settlement.invoiceNumber,
                 formatDate(settlement.date),
             ]),
             value: formatAmount(settlement.amount),
