@@ -21,9 +21,10 @@ const RecordSelectDialog = ({
     const { getTitle, getDescription, searchFields } = getResource(resourceName);
 
     const addRecord = () => {
+        const titleField = searchFields.includes('name') ? 'name' : searchFields[0];
         dialogProps.onClose();
         openRecordForm(resourceName, {
-            initialValues: { [searchFields[0]]: search },
+            initialValues: { [titleField]: search },
             onSaved: (record) => dialogProps.onSelect(record.id),
         });
     };

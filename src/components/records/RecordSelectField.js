@@ -18,6 +18,8 @@ const RecordSelectField = ({
     const { value, setValue, errorMessage } = useFormField(name);
     const record = useReferencedRecord(resourceName, value);
     const openDialog = useOpenDialog();
+    const { label, getTitle } = getResource(resourceName);
+    const unloadedText = value ? `${label} not loaded` : undefined;
     const dialogProps = {
         title: buttonProps.label,
         resourceName,
@@ -30,7 +32,7 @@ const RecordSelectField = ({
 
     return (
         <PickerButton
-            text={record && getResource(resourceName).getTitle(record)}
+            text={record ? getTitle(record) : unloadedText}
             errorMessage={errorMessage}
             onPress={() => openDialog(RecordSelectDialog, dialogProps)}
             onClear={isClearable && (() => setValue(null))}

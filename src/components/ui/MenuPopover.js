@@ -33,6 +33,10 @@ const MenuPopover = ({ anchorRef, onDismiss, children }) => {
     useHardwareBack(onDismiss);
 
     const updatePosition = async () => {
+        // A rotation can unmount the anchor before the portal has removed this layer.
+        if (!anchorRef.current) {
+            return;
+        }
         const [anchor, layer] = await Promise.all(
             [anchorRef.current, layerRef.current].map(measureView),
         );

@@ -156,3 +156,13 @@ test('the form’s footer reports a field error', async () => {
 
     expect(await screen.findByText('Correct the marked fields first.')).toBeOnTheScreen();
 });
+
+test('an account added from a picker is named after the search text', async () => {
+    await launchApp(admin);
+    await pressButtons('Accounting', 'Journal', 'New entry', 'Account, line 1');
+    await fillFields({ Search: 'Courier' });
+
+    await pressButtons('Add account');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Courier');
+});

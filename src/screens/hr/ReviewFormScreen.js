@@ -8,9 +8,9 @@ import EmployeeSelectField from '../../components/hr/EmployeeSelectField';
 import ReviewScoresField from '../../components/hr/ReviewScoresField';
 import AppText from '../../components/ui/AppText';
 import ColumnPair from '../../components/ui/ColumnPair';
-import FooterBar from '../../components/ui/FooterBar';
 import LoadBoundary from '../../components/ui/LoadBoundary';
 import ScreenForm from '../../components/ui/ScreenForm';
+import ScreenFormFooter from '../../components/ui/ScreenFormFooter';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ScrollContent from '../../components/ui/ScrollContent';
 import TextInputField from '../../components/ui/TextInputField';
@@ -69,13 +69,14 @@ const ReviewFormScreen = ({ route }) => {
                         </ColumnPair>
                     </ScrollContent>
                 </ScreenForm>
-                <FooterBar
+                <ScreenFormFooter
+                    form={form}
                     hint={
                         unscoredCount > 0
                             ? `Score ${formatCount(unscoredCount, 'more criterion', 'more criteria')} to submit.`
                             : 'Once you submit, the employee can read it.'
                     }
-                    errorMessage={form.errorMessage}
+
                     actions={[
                         {
                             label: 'Save draft',
