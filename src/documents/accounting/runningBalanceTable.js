@@ -33,7 +33,7 @@ export const convertStatementRowToMovement = (row) => {
         ...row,
         id: `${row.type}/${row.sourceId}`,
         reference: row.invoiceNumber,
-        description: detail ? `${label} · ${detail}` : label,
+        description: detail ? `${label}, ${detail}` : label,
         debit: Math.max(row.amount, 0),
         credit: Math.max(-row.amount, 0),
         resourceName,
