@@ -49,6 +49,8 @@ const detectFileType = async (content) => {
 const removeImageMetadata = async (content) => {
     // Loaded on first use, to save memory in a process that receives no image.
     const { default: sharp } = await import('sharp');
+    // No image is decoded twice, so libvips's cache would only hold memory.
+    sharp.cache(false);
     return sharp(content, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_IMAGE_PIXELS })
         .jpeg({ quality: JPEG_QUALITY, force: false })
         .toBuffer()
