@@ -4,6 +4,7 @@ import { useOpenDialog } from '../../context/DialogContext';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeleteMenuItem } from '../../hooks/useDeleteMenuItem';
 import { usePermission } from '../../hooks/usePermission';
+import { useStoredRecords } from '../../hooks/useRecordList';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useRecordWrites } from '../../hooks/useRecordWrites';
 import { useSession } from '../../hooks/useSession';
@@ -11,6 +12,7 @@ import { showWriteConfirmation } from '../../utils/confirmations';
 import { convertLabelsToOptions } from '../../utils/options';
 import { joinDetails } from '../../utils/textFormat';
 import RecordDetailLayout from '../records/RecordDetailLayout';
+import RecordSelectDialog from '../records/RecordSelectDialog';
 import SegmentedControl from '../ui/SegmentedControl';
 import AttendanceHistory from './AttendanceHistory';
 import EmployeeLoginSection from './EmployeeLoginSection';
@@ -53,6 +55,24 @@ const useEmploymentMenuItem = (employee) => {
           };
 };
 
+/** Returns the handler that asks for a cycle and opens a new review in it, or false. */
+const useAddReview = (employee) => {
+    const { openRecordForm } = useRecordNavigation();
+    const openDialog = useOpenDialog();
+    const canAdd = usePermission('reviews.create') && employee.status === 'active';
+    const reviews = useStoredRecords('reviews', { employeeId: employee.id });
+    const selectCycle = () =>
+        openDialog(RecordSelectDialog, {
+            title: 'In which review cycle?',
+            resourceName: 'review-cycles',
+            excludedIds: reviews.map(({ cycleId }) => cycleId),
+            message: 'Cycles in which they have no review yet. Start a new one under HR › Reviews.',
+            onSelect: (cycleId) =>
+                openRecordForm('reviews', { initialValues: { cycleId, employeeId: employee.id } }),
+        });
+    return canAdd && selectCycle;
+};
+
 const EmployeeDetailPane = ({ record: employee, loadState, onClose }) => {
     const { today } = useSession();
     const { openRoute, openRecordForm } = useRecordNavigation();
@@ -62,6 +82,7 @@ const EmployeeDetailPane = ({ record: employee, loadState, onClose }) => {
     const deleteItem = useDeleteMenuItem('employees', employee, onClose, {
         message: `${employee.name} will be deleted for everyone. If they have attendance, leave or other records, use Terminate instead.`,
     });
+    const addReview = useAddReview(employee);
     const [tab, setTab] = useState('profile');
     const initialDate = employee.status === 'terminated' ? employee.endDate : today;
 
@@ -93,6 +114,7 @@ const EmployeeDetailPane = ({ record: employee, loadState, onClose }) => {
                 <EmployeeReviewsSection
                     query={{ employeeId: employee.id }}
                     emptyHint="No reviews yet. They start from a review cycle."
+                    onAdd={addReview}
                     onSelect={({ id }) => openRoute('Reviews', { selectedId: id })}
                 />
             )}

@@ -8,11 +8,11 @@ import LoadBoundary from '../ui/LoadBoundary';
 import { formatAverageScore } from './hrFormat';
 import { getReviewStatus } from './statuses';
 
-const EmployeeReviewsSection = ({ query, emptyHint, onSelect }) => {
+const EmployeeReviewsSection = ({ query, emptyHint, onAdd, onSelect }) => {
     const { records: reviews, ...loadState } = useCompleteRecordList('reviews', query);
     return (
         <LoadBoundary loadState={loadState}>
-            <ListSection>
+            <ListSection title={onAdd && 'Reviews'} actionLabel="Add review" onAction={onAdd}>
                 {reviews.map((review) => (
                     <ListRow
                         key={review.id}

@@ -1,4 +1,6 @@
 // Tells a member without an employee record whom to ask. An admin links or adds their own.
+import { useState } from 'react';
+
 import { ACTIVE_EMPLOYEES_QUERY } from '@firmstead/domain/hr/employees';
 import { useOpenDialog } from '../../context/DialogContext';
 import { useAction } from '../../hooks/useAction';
@@ -21,6 +23,8 @@ const UnlinkedMemberMessage = () => {
     const runCommand = useCommand();
     const openDialog = useOpenDialog();
     const isOffline = useIsOffline();
+    // Kept so that a failed link is retried without adding a second employee.
+    const [addedEmployeeId, setAddedEmployeeId] = useState(null);
     const canLink = usePermission('memberships.update');
 
     if (!canLink) {
@@ -47,7 +51,10 @@ const UnlinkedMemberMessage = () => {
     const addOwnRecord = () =>
         openRecordForm('employees', {
             initialValues: { name: user.name ?? '' },
-            onSaved: (employee) => linkEmployee(employee.id),
+            onSaved: ({ id }) => {
+                setAddedEmployeeId(id);
+                linkEmployee(id);
+            },
         });
     const selectOwnRecord = () =>
         openDialog(RecordSelectDialog, {
@@ -63,10 +70,10 @@ const UnlinkedMemberMessage = () => {
             message="Add yourself as an employee to clock in, request leave and see your reviews."
         >
             <ActionButton
-                label="Add myself"
+                label={addedEmployeeId && errorMessage ? 'Try again' : 'Add myself'}
                 isBusy={isRunning}
                 isDisabled={isOffline}
-                onPress={addOwnRecord}
+                onPress={addedEmployeeId ? () => linkEmployee(addedEmployeeId) : addOwnRecord}
             />
             <ActionButton
                 label="I’m already on the list"

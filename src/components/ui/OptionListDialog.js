@@ -14,6 +14,7 @@ import VectorIcon from './VectorIcon';
 
 const OptionListDialog = ({
     title,
+    message,
     options,
     value,
     search,
@@ -47,6 +48,7 @@ const OptionListDialog = ({
     return (
         <DialogLayout
             title={title}
+            message={message}
             actions={[{ label: 'Cancel', variant: 'secondary', onPress: onClose }, extraAction]}
             onDismiss={onClose}
         >

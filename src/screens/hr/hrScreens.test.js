@@ -194,6 +194,21 @@ describe('reviews', () => {
         expect(await screen.findByText('Nothing is here right now.')).toBeOnTheScreen();
     });
 
+    test('a review is added from its employee’s Reviews tab', async () => {
+        await createReviewCycle(fixture.admin);
+        await launchApp(fixture.admin);
+        await pressButtons('HR', /Arif Hasan/);
+        await pressTab('Reviews');
+
+        await pressLink('Add review');
+        await pressButtons('Mid-year', 'Save draft');
+
+        await screen.findByText('Draft saved');
+        expect(await listItems(fixture.admin, '/reviews')).toMatchObject([
+            { cycleName: 'Mid-year', employeeName: 'Arif Hasan' },
+        ]);
+    });
+
     test('a new cycle copies the criteria of an earlier one', async () => {
         await createReviewCycle(fixture.admin, {
             name: 'Mid-year',

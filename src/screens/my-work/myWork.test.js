@@ -225,3 +225,12 @@ test('an admin who adds themselves can clock in', async () => {
 
     expect(await screen.findByRole('button', { name: 'Clock in' })).toBeOnTheScreen();
 });
+
+test('a failed link is retried without the employee form', async () => {
+    const device = await launchApp(fixture.admin);
+    device.link.addFault({ kind: 'status', status: 500, method: 'PATCH', count: 1 });
+
+    await pressButtons('Time clock', 'Add myself', 'Save', 'Try again');
+
+    expect(await screen.findByRole('button', { name: 'Clock in' })).toBeOnTheScreen();
+});
