@@ -1,4 +1,4 @@
-// The demo firm's accounting. It returns `accountIds`, from each account's name to its id.
+// The demo firm's accounting. `accountIds` maps each account's name to its id.
 import { findChartOfAccounts } from '../../server/src/modules/accounting/accounts.repository.js';
 import { seedBudgets } from './seedBudgets.js';
 import { seedLedger } from './seedLedger.js';
@@ -10,5 +10,4 @@ export const seedAccounting = async (demo) => {
     await seedLedger({ ...demo, accountIds });
     await seedBudgets({ ...demo, accountIds });
     await seedObligations(demo);
-    return { accountIds };
 };

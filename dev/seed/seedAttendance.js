@@ -1,4 +1,4 @@
-// Everyone's shifts, with the odd absence, site visit and missed clock-out.
+// Every employee's shifts, with random absences, off-site clock-ins and missed clock-outs.
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { addCalendarDays } from '@firmstead/domain/dates';

@@ -2,7 +2,7 @@
 import { spreadYearlyAmount } from '@firmstead/domain/accounting/budgets';
 import { getFiscalYear } from '@firmstead/domain/accounting/fiscalYears';
 import { createBudget } from '../../server/src/modules/accounting/budgets.service.js';
-import { convertThousands } from './seedLedger.js';
+import { convertThousands } from './convertThousands.js';
 
 // Thousands of taka, for the last and the current fiscal year.
 const YEARLY_BUDGETS = {

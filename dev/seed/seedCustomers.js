@@ -1,6 +1,6 @@
 import { createContact } from '../../server/src/modules/crm/contacts.service.js';
 import { customerRepository } from '../../server/src/modules/crm/customers.repository.js';
-import { buildContactDetails } from './buildContactDetails.js';
+import { buildContactDetails } from './contactDetails.js';
 
 const DEMO_CUSTOMERS = [
     { name: 'Delta Cold Storage', industry: 'Logistics', address: 'Plot 9, Tejgaon\nDhaka 1208' },

@@ -4,6 +4,7 @@ import { MINOR_UNITS_PER_UNIT } from '@firmstead/domain/money';
 import { createEmployee } from '../../server/src/modules/hr/employees.service.js';
 import { findCurrentMemberships } from '../../server/src/modules/organization/memberships.repository.js';
 import { updateMembership } from '../../server/src/modules/organization/memberships.service.js';
+import { buildPhone } from './contactDetails.js';
 
 // Each row is [name, jobTitle, salary, months since hire, months since leaving?]. A department's
 // first employee manages the others, and reports to the first employee of the first department.
@@ -60,7 +61,7 @@ const buildEmployee = ({ today, random }, row) => {
         salary: salary && salary * MINOR_UNITS_PER_UNIT,
         hireDate: pickPastDate(hiredMonthCount),
         endDate: leftMonthCount ? pickPastDate(leftMonthCount) : null,
-        phone: `01700 ${random.getInteger(100_000, 999_999)}`,
+        phone: buildPhone(random),
     };
 };
 

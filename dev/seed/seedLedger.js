@@ -13,6 +13,7 @@ import {
     createPayment,
     reversePayment,
 } from '../../server/src/modules/accounting/payments.service.js';
+import { convertThousands } from './convertThousands.js';
 
 const BANK = 'Bank, current';
 const INVOICE_DAYS = [2, 7, 13, 19, 25];
@@ -84,8 +85,6 @@ const MONTHLY_ENTRIES = [
 
 const PAYROLL_ENTRY = { day: 28, memo: 'Payroll', debit: 'Salaries and wages', credit: BANK };
 
-export const convertThousands = (thousands) => thousands * 1000 * 100;
-
 const buildEntry = ({ memo, debit, credit, thousands }, date, accountIds) => ({
     date,
     memo,
@@ -97,8 +96,8 @@ const buildEntry = ({ memo, debit, credit, thousands }, date, accountIds) => ({
 });
 
 const buildPayroll = ({ employees }, date) => {
-    const staff = employees.filter((employee) => isEmployedDuring(employee, date, date));
-    return { ...PAYROLL_ENTRY, thousands: sumField(staff, 'salary') / convertThousands(1) };
+    const paidEmployees = employees.filter((employee) => isEmployedDuring(employee, date, date));
+    return { ...PAYROLL_ENTRY, thousands: sumField(paidEmployees, 'salary') / convertThousands(1) };
 };
 
 const buildInvoice = ({ customers, random, startDate }, date) => {

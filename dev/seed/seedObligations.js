@@ -1,12 +1,7 @@
 // Filings in every state: filed with a receipt, overdue, due soon and due later.
-import sharp from 'sharp';
-
 import { addCalendarDays, addCalendarMonths } from '@firmstead/domain/dates';
 import { createObligation } from '../../server/src/modules/accounting/obligations.service.js';
-import {
-    createAttachment,
-    prepareAttachment,
-} from '../../server/src/modules/attachments/attachments.service.js';
+import { createImageAttachment } from './createImageAttachment.js';
 
 const OPEN_OBLIGATIONS = [
     { title: 'Fire safety certificate', dayOffset: -4, recurrence: 'yearly' },
@@ -25,9 +20,11 @@ const RECEIPT_SVG = `
 
 /** Filing the last return creates the next, which is due within a week. */
 const fileLastVatReturn = async (context) => {
-    const content = await sharp(Buffer.from(RECEIPT_SVG)).png().toBuffer();
-    const upload = { ownerResource: 'obligations', file: { name: 'Filing receipt.png', content } };
-    const attachment = await createAttachment(context, await prepareAttachment(context, upload));
+    const attachment = await createImageAttachment(context, {
+        ownerResource: 'obligations',
+        name: 'Filing receipt.png',
+        svg: RECEIPT_SVG,
+    });
     await createObligation(context, {
         title: 'VAT return',
         dueDate: context.today,

@@ -1,15 +1,10 @@
 // Open jobs with candidates in every stage, and a closed one for each recently hired employee.
-import sharp from 'sharp';
-
 import { addCalendarDays } from '@firmstead/domain/dates';
-import {
-    createAttachment,
-    prepareAttachment,
-} from '../../server/src/modules/attachments/attachments.service.js';
 import { candidateRepository } from '../../server/src/modules/talent/candidates.repository.js';
 import { createCandidate } from '../../server/src/modules/talent/candidates.service.js';
 import { openingRepository } from '../../server/src/modules/talent/openings.repository.js';
-import { buildContactDetails } from './buildContactDetails.js';
+import { buildContactDetails } from './contactDetails.js';
+import { createImageAttachment } from './createImageAttachment.js';
 
 const RECRUITING_DAY_COUNT = 35;
 
@@ -51,13 +46,12 @@ const buildResumeSvg = ({ name, email, phone }, jobTitle) => `
         <text x="80" y="475">Diploma in civil engineering</text>
     </svg>`;
 
-const createResume = async (context, person, jobTitle) => {
-    const content = await sharp(Buffer.from(buildResumeSvg(person, jobTitle)))
-        .png()
-        .toBuffer();
-    const upload = { ownerResource: 'candidates', file: { name: `${person.name}.png`, content } };
-    return createAttachment(context, await prepareAttachment(context, upload));
-};
+const createResume = (context, person, jobTitle) =>
+    createImageAttachment(context, {
+        ownerResource: 'candidates',
+        name: `${person.name}.png`,
+        svg: buildResumeSvg(person, jobTitle),
+    });
 
 const createOpening = ({ runAsRole }, endDate, fields) =>
     runAsRole('talent', addCalendarDays(endDate, -RECRUITING_DAY_COUNT), (context) =>

@@ -3,7 +3,7 @@ import { addCalendarDays, getLaterDate } from '@firmstead/domain/dates';
 import { invoiceRepository } from '../../server/src/modules/accounting/invoices.repository.js';
 import { createDeal, updateDeal } from '../../server/src/modules/crm/deals.service.js';
 import { createInteraction } from '../../server/src/modules/crm/interactions.service.js';
-import { convertThousands } from './seedLedger.js';
+import { convertThousands } from './convertThousands.js';
 
 const INVOICES_PER_WON_DEAL = 4;
 const SALES_CYCLE_DAY_COUNT = 21;
