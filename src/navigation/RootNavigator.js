@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { Portal } from 'react-native-paper';
 
 import BiometricGate from '../components/auth/BiometricGate';
+import UnusedLinkNotice from '../components/auth/UnusedLinkNotice';
 import WindowFrame from '../components/ui/WindowFrame';
 import { useDevice } from '../context/DeviceContext';
 import { DialogProvider } from '../context/DialogContext';
@@ -59,6 +60,7 @@ const RootNavigator = () => {
                             <WindowFrame>
                                 <Stage />
                             </WindowFrame>
+                            {session.user && <UnusedLinkNotice />}
                         </DialogProvider>
                     </ModulesContext>
                 </Portal.Host>

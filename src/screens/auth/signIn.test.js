@@ -9,7 +9,13 @@ import {
     TEST_PASSWORD,
 } from '../../../test/support/clients';
 import { readSignInCode, setUpTestApi } from '../../../test/support/testApi';
-import { fillFields, pressButtons, pressLink, renderApp } from '../../../test/support/testApp';
+import {
+    fillFields,
+    launchApp,
+    pressButtons,
+    pressLink,
+    renderApp,
+} from '../../../test/support/testApp';
 import { createTestDevice, emitLink } from '../../../test/support/testDevice';
 
 const NEW_PASSWORD = 'a newly chosen password';
@@ -102,6 +108,30 @@ test('a link that arrives while the app runs signs in', async () => {
     await act(async () => emitLink(url));
 
     expect(await screen.findByText('Choose a firm')).toBeOnTheScreen();
+});
+
+test('a link that arrives while signed in names the current user', async () => {
+    const url = await requestMagicLink();
+    const admin = await createTestOrganization(api);
+    await launchApp(admin);
+
+    await act(async () => emitLink(url));
+
+    expect(
+        screen.getByText(`signed in as ${admin.user.email}`, { exact: false }),
+    ).toBeOnTheScreen();
+});
+
+test('a link that arrived while signed in works after signing out', async () => {
+    const url = await requestMagicLink('reset_password');
+    await launchApp(await createTestOrganization(api));
+    await act(async () => emitLink(url));
+    await pressButtons('Sign out', 'Sign out');
+    await screen.findByLabelText('Password');
+
+    await act(async () => emitLink(url));
+
+    expect(await screen.findByText('Choose a new password')).toBeOnTheScreen();
 });
 
 test('"Get a new code" after an expired reset link opens the reset form', async () => {
