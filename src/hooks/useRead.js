@@ -10,7 +10,8 @@ import { resumeSync } from '../store/sync.thunks';
 
 /**
  * Dispatches `createThunk()` while the screen is focused: at first, and again when `key` changes or
- * the data is invalidated. A null `key` loads nothing.
+ * the data is invalidated. A null `key` loads nothing. The result's `loadedAt` is the time of the
+ * latest successful read of `key`, also after a later one has failed.
  */
 export const useRead = (key, createThunk, { delayMs = 0 } = {}) => {
     const device = useDevice();
@@ -23,10 +24,12 @@ export const useRead = (key, createThunk, { delayMs = 0 } = {}) => {
     const [isRefreshing, setIsRefreshing] = useState(false);
 
     const runRead = useEffectEvent(async () => {
+        const startedAt = device.clock.getNow().toISOString();
         try {
-            return { key, result: await dispatch(createThunk()) };
+            return { key, result: await dispatch(createThunk()), loadedAt: startedAt };
         } catch (error) {
-            return { key, error: convertToRequestError(error, device) };
+            const loadedAt = outcome.key === key ? outcome.loadedAt : undefined;
+            return { key, error: convertToRequestError(error, device), loadedAt };
         }
     });
 
@@ -54,8 +57,8 @@ export const useRead = (key, createThunk, { delayMs = 0 } = {}) => {
     };
 
     const isSettled = outcome.key === key;
-    const { result, error } = isSettled ? outcome : {};
-    return { result, error, isSettled, isRefreshing, refreshData };
+    const { result, error, loadedAt } = isSettled ? outcome : {};
+    return { result, error, loadedAt, isSettled, isRefreshing, refreshData };
 };
 
 /**

@@ -38,7 +38,8 @@ export const useRecord = (resourceName, id) => {
 
     const prefetch = useSelector((state) => selectListLoad(state, getPrefetchKey(resourceName)));
     const hasData = !id || Boolean(record);
-    return { ...useLoadState(read, { hasData, loadedAt: prefetch?.loadedAt }), record };
+    const loadedAt = read.loadedAt ?? prefetch?.loadedAt;
+    return { ...useLoadState(read, { hasData, loadedAt }), record };
 };
 
 /** Returns a record that is only referred to, and loads it only when it is not stored. */

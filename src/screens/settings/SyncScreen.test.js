@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createCustomer, createPostedEntry } from '../../../test/support/accounting';
 import { createTestOrganization } from '../../../test/support/clients';
@@ -53,6 +53,17 @@ describe('reading without a connection', () => {
             await screen.findByText(/Showing what was loaded on 8 Jan at 9:4\d/),
         ).toBeOnTheScreen();
         expect(screen.getByText('Padma')).toBeOnTheScreen();
+    });
+
+    test('an open record shows the time of its own latest load', async () => {
+        api.setNow('2027-01-08T09:52:00+06:00');
+        await createCustomer(admin, { name: 'Jamuna' });
+        await pressButtons('Home', 'CRM', 'Jamuna');
+        await screen.findByRole('heading', { name: 'Jamuna' });
+        device.link.addFault({ kind: 'status', pathPrefix: '/customers/' });
+        await act(async () => device.network.emitStatus(true));
+
+        expect(await screen.findByText(/Showing what was loaded at 9:5\d/)).toBeOnTheScreen();
     });
 
     test('search filters the stored records', async () => {
