@@ -8,6 +8,8 @@ import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useHistoryMenuItem } from '../../hooks/useTransferMenuItems';
+import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
+import { spacing } from '../../theme/tokens';
 import { formatDate, formatPastInstant, formatTime } from '../../utils/dateDisplay';
 import SyncBadge from '../sync/SyncBadge';
 import DialogLayout from '../ui/DialogLayout';
@@ -20,6 +22,7 @@ import { getShiftsStatus } from './statuses';
 
 const ShiftRow = ({ shift, onCorrect, onClose }) => {
     const { clock } = useDevice();
+    const { isCompact } = useWindowSizeClass();
     const { organization, timeZone, today } = useSession();
     const deleteItem = useDeleteMenuItem('attendance', shift, onClose, {
         message: `${shift.employeeName}’s shift from ${formatTime(shift.clockIn, timeZone)} on ${formatDate(shift.date)} will be deleted for everyone.`,
@@ -36,31 +39,32 @@ const ShiftRow = ({ shift, onCorrect, onClose }) => {
         shift.correctionReason && `Corrected: ${shift.correctionReason}`,
     ];
     return (
-        <ListRow
-            title={formatShiftTimes(shift, timeZone)}
-            subtitle={details.filter(Boolean).join('\n')}
-            status={getShiftsStatus([shift], clock.getNow(), organization)}
-            badge={<SyncBadge record={shift} />}
-            trailing={
-                <View style={styles.buttons}>
-                    <ToolbarButton {...historyItem} onPress={openHistory} />
-                    {deleteItem && (
-                        <>
-                            <ToolbarButton
-                                icon="pencil-outline"
-                                label="Correct shift"
-                                onPress={onCorrect}
-                            />
-                            <ToolbarButton
-                                icon={deleteItem.icon}
-                                label="Delete shift"
-                                onPress={deleteItem.onPress}
-                            />
-                        </>
-                    )}
-                </View>
-            }
-        />
+        <View style={!isCompact && styles.wideShift}>
+            <ListRow
+                title={formatShiftTimes(shift, timeZone)}
+                subtitle={details.filter(Boolean).join('\n')}
+                status={getShiftsStatus([shift], clock.getNow(), organization)}
+                badge={<SyncBadge record={shift} />}
+                style={isCompact ? styles.compactRow : styles.wideRow}
+            />
+            <View style={styles.buttons}>
+                <ToolbarButton {...historyItem} onPress={openHistory} />
+                {deleteItem && (
+                    <>
+                        <ToolbarButton
+                            icon="pencil-outline"
+                            label="Correct shift"
+                            onPress={onCorrect}
+                        />
+                        <ToolbarButton
+                            icon={deleteItem.icon}
+                            label="Delete shift"
+                            onPress={deleteItem.onPress}
+                        />
+                    </>
+                )}
+            </View>
+        </View>
     );
 };
 
@@ -129,7 +133,10 @@ const AttendanceDayDialog = ({ employee, day, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-    buttons: { flexDirection: 'row', marginHorizontal: -10 },
+    wideShift: { alignItems: 'center', flexDirection: 'row' },
+    wideRow: { flex: 1, paddingRight: spacing.xs },
+    compactRow: { paddingBottom: 0 },
+    buttons: { flexDirection: 'row', justifyContent: 'flex-end', paddingRight: spacing.xs },
 });
 
 export default AttendanceDayDialog;
