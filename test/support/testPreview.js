@@ -3,8 +3,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
-import { dropDatabase, replaceDatabaseName } from '../../dev/databases.js';
 import { launchBrowser, openPreviewPage, signInToDemoFirm } from '../../dev/preview/browser.js';
+import { setUpScratchDatabase } from './scratchDatabase.js';
 
 // Metro's first build of the bundle happens within this.
 const START_TIMEOUT_MS = 400_000;
@@ -20,13 +20,18 @@ const readPreviewUrl = async (devProcess) => {
 
 /** Call once at the top of a test file. Returns `openPage(role, viewport)`, which signs in. */
 export const setUpTestPreview = () => {
-    const databaseUrl = replaceDatabaseName(
-        process.env.TEST_DATABASE_URL,
-        `firmstead_preview_${process.pid}_${Date.now()}`,
-    );
     let devProcess;
     let browser;
     let url;
+
+    // afterAll hooks run in declaration order, and the API must exit before its database is dropped.
+    afterAll(async () => {
+        await browser.close();
+        if (devProcess.kill()) {
+            await once(devProcess, 'exit');
+        }
+    });
+    const databaseUrl = setUpScratchDatabase();
 
     beforeAll(async () => {
         browser = await launchBrowser();
@@ -45,14 +50,6 @@ export const setUpTestPreview = () => {
     }, START_TIMEOUT_MS);
 
     afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
-
-    afterAll(async () => {
-        await browser.close();
-        if (devProcess.kill()) {
-            await once(devProcess, 'exit');
-        }
-        await dropDatabase(databaseUrl);
-    });
 
     return async (role, viewport) => {
         const page = await openPreviewPage(browser, { url, viewport });
