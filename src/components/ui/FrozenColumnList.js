@@ -1,6 +1,6 @@
 // A virtualized grid that scrolls sideways under its first column. `columns` have a `title`, and
-// all but the first a `width`. `renderRow` and `footer` give FrozenColumnRows.
-// Other props go to VirtualList.
+// all but the first a `width`. The first gets its optional `minWidth` as far as one other column
+// still fits. `renderRow` and `footer` give FrozenColumnRows. Other props go to VirtualList.
 import { useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
@@ -17,13 +17,16 @@ const MIN_FROZEN_WIDTH = 126;
 // The frozen column's width when the other columns do not fit, by window size class.
 const OVERFLOW_FROZEN_WIDTHS = { compact: 150, regular: 260 };
 
-const calculateColumnLayout = ([, ...scrollingColumns], viewportWidth, isCompact) => {
+const calculateColumnLayout = (columns, viewportWidth, isCompact) => {
+    const [{ minWidth = 0 }, ...scrollingColumns] = columns;
     const scrollingWidth = sumField(scrollingColumns, 'width');
     const remainingWidth = viewportWidth - scrollingWidth;
     const isScrollable = remainingWidth < MIN_FROZEN_WIDTH;
-    const frozenWidth = isScrollable
-        ? OVERFLOW_FROZEN_WIDTHS[isCompact ? 'compact' : 'regular']
-        : remainingWidth;
+    const overflowWidth = Math.max(
+        OVERFLOW_FROZEN_WIDTHS[isCompact ? 'compact' : 'regular'],
+        Math.min(minWidth, viewportWidth - (scrollingColumns[0]?.width ?? 0)),
+    );
+    const frozenWidth = isScrollable ? overflowWidth : remainingWidth;
     return {
         scrollingColumns,
         isScrollable,

@@ -15,6 +15,7 @@ import ScreenFormFooter from '../../components/ui/ScreenFormFooter';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ScrollContent from '../../components/ui/ScrollContent';
 import TextInputField from '../../components/ui/TextInputField';
+import { useFontScale } from '../../hooks/useFontScale';
 import { usePermission } from '../../hooks/usePermission';
 import { useSession } from '../../hooks/useSession';
 import { useIsOffline } from '../../hooks/useSyncStatus';
@@ -25,6 +26,7 @@ const INCOME_ACCOUNTS = { type: ['income'], archived: false };
 const InvoiceFormScreen = ({ route }) => {
     const { today } = useSession();
     const isOffline = useIsOffline();
+    const fontScale = useFontScale();
     const canIssue = usePermission('invoices.post');
     const incomeAccountTitle = useSystemAccountTitle('income');
     const form = useDraftFormScreen({
@@ -48,7 +50,7 @@ const InvoiceFormScreen = ({ route }) => {
         <ScreenLayout title={route.params?.record ? 'Edit draft invoice' : 'New invoice'}>
             <ScrollContent>
                 <ScreenForm form={form}>
-                    <FieldRow minFieldWidth={280}>
+                    <FieldRow minFieldWidth={280 * fontScale}>
                         <RecordSelectField
                             name="customerId"
                             label="Customer"
@@ -56,7 +58,7 @@ const InvoiceFormScreen = ({ route }) => {
                             query={ACTIVE_CUSTOMERS}
                             addLabel="Add customer"
                         />
-                        <FieldRow>
+                        <FieldRow minFieldWidth={150 * fontScale}>
                             <DateInputField
                                 name="issueDate"
                                 label="Issue date"
@@ -66,7 +68,7 @@ const InvoiceFormScreen = ({ route }) => {
                             <DateInputField name="dueDate" label="Due date" />
                         </FieldRow>
                     </FieldRow>
-                    <FieldRow minFieldWidth={280}>
+                    <FieldRow minFieldWidth={280 * fontScale}>
                         <TextInputField name="note" label="Note to the customer" />
                         <FieldRow>
                             <NumberInputField name="taxRate" label="Tax rate, %" />
@@ -88,7 +90,6 @@ const InvoiceFormScreen = ({ route }) => {
             <ScreenFormFooter
                 form={form}
                 hint={canIssue ? issueHint : 'An accountant will find the draft and issue it.'}
-
                 actions={[
                     canIssue
                         ? form.saveDraftAction

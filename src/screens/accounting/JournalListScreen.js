@@ -29,7 +29,7 @@ const COLUMNS = [
     { title: 'Date', width: 104, sortField: 'date', renderCell: ({ date }) => formatDate(date) },
     {
         title: 'Status',
-        width: 88,
+        width: 96,
         renderCell: (entry) => <StatusIndicator {...getEntryStatus(entry)} />,
     },
     { ...AMOUNT_COLUMN, title: 'Amount', renderCell: ({ total }) => formatAmount(total) },

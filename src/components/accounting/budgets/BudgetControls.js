@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatFiscalYear, getFiscalYear } from '@firmstead/domain/accounting/fiscalYears';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useSession } from '../../../hooks/useSession';
 import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
 import { spacing } from '../../../theme/tokens';
@@ -13,6 +14,7 @@ const VIEWS = [
     { value: 'budget', label: 'Budget' },
     { value: 'variance', label: 'Variance' },
 ];
+const GROUP_WIDTH = 340;
 const FUTURE_YEAR_COUNT = 2;
 const SELECTABLE_YEAR_COUNT = 12;
 
@@ -25,7 +27,8 @@ const buildYearOptions = (today, fiscalStartMonth) =>
 const BudgetControls = ({ view, fiscalYear, onChange, children }) => {
     const { organization, today } = useSession();
     const { isCompact } = useWindowSizeClass();
-    const groupStyle = isCompact ? styles.compactGroup : styles.group;
+    const fontScale = useFontScale();
+    const groupStyle = { width: isCompact ? '100%' : GROUP_WIDTH * fontScale };
 
     return (
         <View style={styles.controls}>
@@ -53,8 +56,6 @@ const BudgetControls = ({ view, fiscalYear, onChange, children }) => {
 
 const styles = StyleSheet.create({
     controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-    group: { width: 340 },
-    compactGroup: { width: '100%' },
     views: { flexGrow: 1 },
 });
 

@@ -1,12 +1,11 @@
 // The grid of accounts by fiscal month, with the actions that fill and save it.
 import { useCallback, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 
 import { useOpenDialog } from '../../../context/DialogContext';
 import { formatPeriodMonth } from '../../../documents/accounting/periodFormat';
 import { buildAmountColumn } from '../../../documents/accounting/reportLines';
-import { MAX_FONT_SCALE } from '../../../theme/tokens';
+import { useFontScale } from '../../../hooks/useFontScale';
 import FrozenColumnList from '../../ui/FrozenColumnList';
 import FrozenColumnRow from '../../ui/FrozenColumnRow';
 import GridCell from '../../ui/GridCell';
@@ -22,28 +21,30 @@ import { convertToFormAmounts, getRowFieldName, useBudgetForm } from './useBudge
 
 const MONTH_COLUMN_WIDTH = 138;
 const WIDE_MONTH_COLUMN_WIDTH = 182;
+const WIDE_ACCOUNT_COLUMN_WIDTH = 208;
 
-const buildColumns = (months, width) => [
-    { title: 'Account and year total' },
-    ...months.map((month) => ({ ...buildAmountColumn(formatPeriodMonth(month)), width })),
-];
-
-const useMonthColumnWidth = (form) => {
-    const { fontScale } = useWindowDimensions();
+const useColumns = (form, months) => {
+    const fontScale = useFontScale();
     // With `compute`, a keystroke re-renders the grid only when the result changes.
     const hasLargeAmount = useWatch({
         control: form.methods.control,
         name: 'amounts',
         compute: (amounts) => Object.values(amounts).flat().some(isLargeAmount),
     });
-    const width = hasLargeAmount ? WIDE_MONTH_COLUMN_WIDTH : MONTH_COLUMN_WIDTH;
-    return width * Math.min(fontScale, MAX_FONT_SCALE);
+    return useMemo(() => {
+        const minWidth = hasLargeAmount ? WIDE_ACCOUNT_COLUMN_WIDTH : 0;
+        const width = (hasLargeAmount ? WIDE_MONTH_COLUMN_WIDTH : MONTH_COLUMN_WIDTH) * fontScale;
+        return [
+            { title: 'Account and year total', minWidth },
+            ...months.map((month) => ({ ...buildAmountColumn(formatPeriodMonth(month)), width })),
+        ];
+    }, [months, hasLargeAmount, fontScale]);
 };
 
 const BudgetEditor = (props) => {
     const { months, fiscalYear } = props.year;
     const { form, accounts } = useBudgetForm(props);
-    const columnWidth = useMonthColumnWidth(form);
+    const columns = useColumns(form, months);
     const openDialog = useOpenDialog();
     const { setValue } = form.methods;
 
@@ -65,7 +66,6 @@ const BudgetEditor = (props) => {
             <BudgetAccountRow key={row.id} account={row} months={months} onFill={fillRow} />
         );
     const rows = useMemo(() => buildAccountTreeRows(accounts), [accounts]);
-    const columns = useMemo(() => buildColumns(months, columnWidth), [months, columnWidth]);
 
     return (
         <ScreenForm form={form}>
@@ -81,7 +81,6 @@ const BudgetEditor = (props) => {
             <ScreenFormFooter
                 form={form}
                 hint="Tap an account to spread a yearly amount."
-
                 actions={[
                     {
                         label: 'Copy last year',

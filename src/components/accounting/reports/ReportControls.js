@@ -1,4 +1,5 @@
 // Chooses the report, its period and, for profit and loss, the columns to compare.
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
 import SegmentedControl from '../../ui/SegmentedControl';
 import SelectInput from '../../ui/SelectInput';
@@ -19,11 +20,14 @@ const ReportControls = ({
     onPeriodChange,
     onComparisonChange,
 }) => {
-    const { isCompact } = useWindowSizeClass();
+    const { isCompact, isMedium } = useWindowSizeClass();
+    const fontScale = useFontScale();
+    // On a medium window, the reports' names fit side by side only at the default text size.
+    const isSelectorCollapsed = isCompact || (isMedium && fontScale > 1);
     const selectorProps = { options: REPORTS, value: report.value, onChange: onReportChange };
     return (
         <>
-            {isCompact ? (
+            {isSelectorCollapsed ? (
                 <SelectInput label="Report" isLabelHidden {...selectorProps} />
             ) : (
                 <SegmentedControl {...selectorProps} />

@@ -2,11 +2,10 @@
 // Here a row may add `link` ({ routeName, params }) and `tone`; a column `period` and `hasTone`.
 import isEqual from 'fast-deep-equal';
 import { memo, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { formatCell } from '../../../documents/tableDocument';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useWindowSizeClass } from '../../../hooks/useWindowSizeClass';
-import { MAX_FONT_SCALE } from '../../../theme/tokens';
 import FrozenColumnList from '../../ui/FrozenColumnList';
 import ReportRow from './ReportRow';
 
@@ -40,7 +39,7 @@ const selectDensity = ({ isCompact, isExpanded }, columnCount) => {
 };
 
 const ReportTable = ({ table, loadState }) => {
-    const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+    const fontScale = useFontScale();
     const density = selectDensity(useWindowSizeClass(), table.columns.length);
     const columns = useMemo(
         () =>
