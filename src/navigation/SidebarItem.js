@@ -53,7 +53,8 @@ const styles = StyleSheet.create({
         paddingHorizontal: 10,
     },
     railItem: { justifyContent: 'center', minHeight: 52 },
-    railCount: { position: 'absolute', right: 0, top: 0 },
+    // Anchored at its bottom edge, so that a larger badge grows away from the icon.
+    railCount: { bottom: '55%', position: 'absolute', right: -spacing.xs },
     section: { paddingLeft: 42 },
     pressed: { backgroundColor: colors.pressedSurface },
     selected: { backgroundColor: colors.accentTint },

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { useDevice } from '../../context/DeviceContext';
 import { useOpenDialog } from '../../context/DialogContext';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
@@ -21,7 +22,7 @@ import { formatHourTotal, formatShiftTimes } from './hrFormat';
 import { getDayStatus } from './statuses';
 
 const DAY_COLUMN_WIDTH = 100;
-const HOURS_COLUMN = { title: 'Hours', width: 72, isNumeric: true };
+const HOURS_COLUMN_WIDTH = 72;
 
 const DayCell = ({ employee, day, organization }) => {
     const openDialog = useOpenDialog();
@@ -88,14 +89,18 @@ const AttendanceRow = memo(({ row: { employee, days, workedMinutes }, dates }) =
     );
 });
 
-const buildColumns = (dates) => [
+const buildColumns = (dates, fontScale) => [
     { title: 'Employee' },
-    ...dates.map((date) => ({ title: formatDate(date, 'EEE d'), width: DAY_COLUMN_WIDTH })),
-    HOURS_COLUMN,
+    ...dates.map((date) => ({
+        title: formatDate(date, 'EEE d'),
+        width: DAY_COLUMN_WIDTH * fontScale,
+    })),
+    { title: 'Hours', width: HOURS_COLUMN_WIDTH * fontScale, isNumeric: true },
 ];
 
 const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
-    const columns = useMemo(() => buildColumns(dates), [dates]);
+    const fontScale = useFontScale();
+    const columns = useMemo(() => buildColumns(dates, fontScale), [dates, fontScale]);
     return (
         <LoadBoundary loadState={loadState}>
             {rows.length === 0 ? (

@@ -70,7 +70,7 @@ const ListRow = ({
 
 const styles = StyleSheet.create({
     body: { flex: 1, gap: 1 },
-    summary: { alignItems: 'flex-end', gap: 1, maxWidth: '60%' },
+    summary: { alignItems: 'flex-end', gap: 1, maxWidth: '65%' },
     dimmed: { opacity: 0.5 },
     value: { maxWidth: '100%', textAlign: 'right' },
 });

@@ -27,6 +27,7 @@ const SegmentedControl = ({ options, value, onChange, style }) => (
                     <AppText
                         variant="status"
                         numberOfLines={1}
+                        adjustsFontSizeToFit
                         style={isSelected && styles.selectedLabel}
                     >
                         {option.label}

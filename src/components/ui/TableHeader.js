@@ -10,7 +10,11 @@ const TableHeader = ({ columns, sort, onSortChange }) => {
     const renderTitle = (column) => {
         const { title, sortField } = column;
         const text = (
-            <AppText variant="column" numberOfLines={1}>
+            <AppText
+                variant="column"
+                numberOfLines={2}
+                style={[styles.title, column.isNumeric && styles.numericTitle]}
+            >
                 {title}
             </AppText>
         );
@@ -46,6 +50,8 @@ const styles = StyleSheet.create({
         minHeight: 38,
         paddingHorizontal: spacing.lg,
     },
+    title: { flexShrink: 1 },
+    numericTitle: { textAlign: 'right' },
     sortButton: { gap: spacing.xs, minHeight: sizes.touchTarget },
 });
 
