@@ -8,7 +8,9 @@ import AppText from '../ui/AppText';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import LoadBoundary from '../ui/LoadBoundary';
+import LoadingIndicator from '../ui/LoadingIndicator';
 
+const TITLE = 'Chart of accounts';
 const ACCOUNT_COUNT = 10;
 
 const ChartOfAccountsSection = () => {
@@ -25,10 +27,17 @@ const ChartOfAccountsSection = () => {
         )
         .slice(0, ACCOUNT_COUNT);
 
+    if (loadState.isLoading) {
+        return (
+            <ListSection title={TITLE}>
+                <LoadingIndicator />
+            </ListSection>
+        );
+    }
     return (
         <LoadBoundary loadState={loadState}>
             <ListSection
-                title="Chart of accounts"
+                title={TITLE}
                 actionLabel={`All ${accounts.length} accounts`}
                 onAction={() => navigation.navigate('Accounts')}
             >

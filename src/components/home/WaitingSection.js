@@ -9,7 +9,10 @@ import HintRow from '../ui/HintRow';
 import ListRow from '../ui/ListRow';
 import ListSection from '../ui/ListSection';
 import LoadBoundary from '../ui/LoadBoundary';
+import LoadingIndicator from '../ui/LoadingIndicator';
 import { WAITING_ITEM_DISPLAYS } from './waitingItemDisplay';
+
+const TITLE = 'Waiting for you';
 
 const FIRST_STEP_DISPLAYS = {
     employees: { icon: 'account-plus-outline', title: 'Add your first employee' },
@@ -59,9 +62,17 @@ const WaitingSection = ({ waitingItems }) => {
     const startFirstStep = (resourceName) =>
         openRecordForm(resourceName, { onSaved: ({ id }) => getRecordLink(resourceName, id)() });
 
+    const loadState = combineLoadStates(waitingItems, firstSteps);
+    if (loadState.isLoading && !loadState.error) {
+        return (
+            <ListSection title={TITLE}>
+                <LoadingIndicator />
+            </ListSection>
+        );
+    }
     return (
-        <LoadBoundary loadState={combineLoadStates(waitingItems, firstSteps)}>
-            <ListSection title="Waiting for you">
+        <LoadBoundary loadState={loadState}>
+            <ListSection title={TITLE}>
                 {items.map((item) => (
                     <WaitingRow key={item.name} item={item} />
                 ))}
