@@ -6,7 +6,7 @@ import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { sizes, spacing } from '../../theme/tokens';
 import ToolbarButton from '../ui/ToolbarButton';
 
-const NUMBER_FIELD_WIDTH = 172;
+const NUMBER_FIELD_WIDTH = 180;
 
 /** The TableHeader columns that line up with a LineEditorLayout on a wide window. */
 export const buildLineEditorColumns = (mainTitle, ...numberTitles) => [

@@ -44,13 +44,13 @@ const DayCell = ({ employee, day, organization }) => {
     );
 };
 
-const EmployeeCell = ({ employee, isExpanded, onPress }) => (
+const EmployeeCell = ({ employee, hasAvatar, onPress }) => (
     <Pressable
         role="link"
         onPress={onPress}
         style={({ pressed }) => [styles.cell, pressed && styles.pressed]}
     >
-        {isExpanded ? (
+        {hasAvatar ? (
             <NameCell name={employee.name} subtitle={employee.jobTitle} />
         ) : (
             <AppText variant="emphasis" numberOfLines={2} style={styles.name}>
@@ -64,13 +64,14 @@ const EmployeeCell = ({ employee, isExpanded, onPress }) => (
 const AttendanceRow = memo(({ row: { employee, days, workedMinutes }, dates }) => {
     const { organization } = useSession();
     const { isExpanded } = useWindowSizeClass();
+    const fontScale = useFontScale();
     const { getRecordLink } = useRecordNavigation();
     return (
         <FrozenColumnRow
             frozenCell={
                 <EmployeeCell
                     employee={employee}
-                    isExpanded={isExpanded}
+                    hasAvatar={isExpanded && fontScale <= 1}
                     onPress={getRecordLink('employees', employee.id)}
                 />
             }

@@ -44,7 +44,7 @@ const buildColumns = (today, calendar) => [
     },
     {
         title: 'Status',
-        width: 92,
+        width: 108,
         renderCell: (request) => <StatusIndicator {...getLeaveStatus(request)} />,
     },
     {

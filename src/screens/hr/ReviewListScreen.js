@@ -37,10 +37,10 @@ const COLUMNS = [
     { title: 'Cycle', renderCell: ({ cycleName }) => cycleName },
     {
         title: 'Status',
-        width: 116,
+        width: 136,
         renderCell: (review) => <StatusIndicator {...getReviewStatus(review)} />,
     },
-    { title: 'Average', width: 72, isNumeric: true, renderCell: formatAverageScore },
+    { title: 'Average', width: 80, isNumeric: true, renderCell: formatAverageScore },
 ];
 
 const getRowProps = (review) => ({
