@@ -1,5 +1,6 @@
 import { getCycleProgress } from '@firmstead/domain/hr/reviews';
 import { useDeleteMenuItem } from '../../hooks/useDeleteMenuItem';
+import { useFontScale } from '../../hooks/useFontScale';
 import { usePermission } from '../../hooks/usePermission';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
 import { formatDate } from '../../utils/dateDisplay';
@@ -10,7 +11,11 @@ import ListSection from '../ui/ListSection';
 import MetricPanel from '../ui/MetricPanel';
 import CycleProgress from './CycleProgress';
 
+// Fits “Acknowledged”, which cannot wrap.
+const MIN_METRIC_WIDTH = 112;
+
 const ReviewCycleDetailPane = ({ record: cycle, loadState, onClose }) => {
+    const fontScale = useFontScale();
     const { openRoute, openRecordForm } = useRecordNavigation();
     const canEdit = usePermission('review-cycles.update');
     const deleteItem = useDeleteMenuItem('review-cycles', cycle, onClose, {
@@ -58,7 +63,7 @@ const ReviewCycleDetailPane = ({ record: cycle, loadState, onClose }) => {
             }
         >
             <CycleProgress cycle={cycle} />
-            <MetricPanel metrics={metrics} />
+            <MetricPanel metrics={metrics} minColumnWidth={MIN_METRIC_WIDTH * fontScale} />
             <ListSection title="Criteria" footnote="Each is scored from 1 to 5.">
                 {cycle.criteria.map((criterion) => (
                     <ListRow key={criterion} title={criterion} />

@@ -1,7 +1,6 @@
 // One panel of figures, which wraps when narrow. A metric is { label, value, caption?, tone?, onPress? }.
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useFontScale } from '../../hooks/useFontScale';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { colors, panelStyle, spacing, textStyles } from '../../theme/tokens';
 import AppText from './AppText';
@@ -16,7 +15,6 @@ const estimateTextWidth = (text, variant) => text.length * textStyles[variant].f
 
 const MetricPanel = ({ metrics, minColumnWidth = 0 }) => {
     const { isCompact } = useWindowSizeClass();
-    const fontScale = useFontScale();
     const hasLongValue = metrics.some(
         ({ value }) => String(value).length > MAX_COMPACT_VALUE_LENGTH,
     );
@@ -25,10 +23,7 @@ const MetricPanel = ({ metrics, minColumnWidth = 0 }) => {
         Math.min(estimateTextWidth(label, 'secondary'), MAX_LABEL_WIDTH),
         estimateTextWidth(String(value), valueVariant),
     ]);
-    const flexBasis = Math.max(
-        minColumnWidth,
-        Math.max(...textWidths) * fontScale + COLUMN_PADDING,
-    );
+    const flexBasis = Math.max(minColumnWidth, Math.max(...textWidths) + COLUMN_PADDING);
 
     return (
         <View style={styles.panel}>

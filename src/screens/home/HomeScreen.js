@@ -10,12 +10,16 @@ import BrandMark from '../../components/ui/BrandMark';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import SearchInput from '../../components/ui/SearchInput';
 import ToolbarButton from '../../components/ui/ToolbarButton';
+import { useFontScale } from '../../hooks/useFontScale';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useSession } from '../../hooks/useSession';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import { spacing } from '../../theme/tokens';
 
+const WIDE_SEARCH_WIDTH = 340;
+
 const HomeScreen = ({ navigation }) => {
+    const fontScale = useFontScale();
     const { membership, organization } = useSession();
     const { isCompact } = useWindowSizeClass();
     // null while the search is closed, which hides its box on a compact window.
@@ -44,7 +48,9 @@ const HomeScreen = ({ navigation }) => {
             />
         </>
     );
-    const wideActions = placeholder && <SearchInput {...searchProps} style={styles.wideSearch} />;
+    const wideActions = placeholder && (
+        <SearchInput {...searchProps} style={{ width: WIDE_SEARCH_WIDTH * fontScale }} />
+    );
 
     return (
         <ScreenLayout
@@ -61,7 +67,6 @@ const HomeScreen = ({ navigation }) => {
 };
 
 const styles = StyleSheet.create({
-    wideSearch: { width: 340 },
     compactSearch: {
         marginBottom: spacing.xs,
         marginHorizontal: spacing.lg,
