@@ -1,4 +1,4 @@
-// The industries, and the leave types and KPI names that each one starts with.
+// The industries, and the leave types and KPIs that each one starts with.
 
 export const INDUSTRY_LABELS = {
     automotive: 'Automotive',
@@ -9,43 +9,49 @@ export const INDUSTRY_LABELS = {
     other: 'Other',
 };
 
-export const KPI_NAMES_BY_INDUSTRY = {
+export const KPIS_BY_INDUSTRY = {
     automotive: [
-        'Vehicles sold',
-        'Workshop utilization',
-        'First-time fix rate',
-        'Days in stock',
-        'Parts revenue',
+        { name: 'Vehicles sold', direction: 'increase' },
+        { name: 'Workshop utilization', direction: 'increase' },
+        { name: 'First-time fix rate', direction: 'increase' },
+        { name: 'Days in stock', direction: 'decrease' },
+        { name: 'Parts revenue', direction: 'increase' },
     ],
     construction: [
-        'Projects delivered on time',
-        'Bid win rate',
-        'Lost-time incidents',
-        'Cost overrun',
-        'Safety training completed',
+        { name: 'Projects delivered on time', direction: 'increase' },
+        { name: 'Bid win rate', direction: 'increase' },
+        { name: 'Lost-time incidents', direction: 'decrease' },
+        { name: 'Cost overrun', direction: 'decrease' },
+        { name: 'Safety training completed', direction: 'increase' },
     ],
     consumer_goods: [
-        'Sell-through rate',
-        'Gross margin',
-        'Orders delivered in full',
-        'Return rate',
-        'New outlets',
+        { name: 'Sell-through rate', direction: 'increase' },
+        { name: 'Gross margin', direction: 'increase' },
+        { name: 'Orders delivered in full', direction: 'increase' },
+        { name: 'Return rate', direction: 'decrease' },
+        { name: 'New outlets', direction: 'increase' },
     ],
     healthcare: [
-        'Patients seen',
-        'Average waiting time',
-        'Patient satisfaction',
-        'Missed appointments',
-        'Claims paid first time',
+        { name: 'Patients seen', direction: 'increase' },
+        { name: 'Average waiting time', direction: 'decrease' },
+        { name: 'Patient satisfaction', direction: 'increase' },
+        { name: 'Missed appointments', direction: 'decrease' },
+        { name: 'Claims paid first time', direction: 'increase' },
     ],
     manufacturing: [
-        'Units produced',
-        'First-pass yield',
-        'Machine downtime',
-        'On-time delivery',
-        'Scrap rate',
+        { name: 'Units produced', direction: 'increase' },
+        { name: 'First-pass yield', direction: 'increase' },
+        { name: 'Machine downtime', direction: 'decrease' },
+        { name: 'On-time delivery', direction: 'increase' },
+        { name: 'Scrap rate', direction: 'decrease' },
     ],
-    other: ['Revenue', 'New customers', 'Customer retention', 'Days to get paid', 'Staff turnover'],
+    other: [
+        { name: 'Revenue', direction: 'increase' },
+        { name: 'New customers', direction: 'increase' },
+        { name: 'Customer retention', direction: 'increase' },
+        { name: 'Days to get paid', direction: 'decrease' },
+        { name: 'Staff turnover', direction: 'decrease' },
+    ],
 };
 
 const COMMON_LEAVE_TYPES = [

@@ -1,8 +1,8 @@
-// The industry's KPI names that match the goal form's title so far. Pressing one fills in the title.
+// The industry's KPIs that match the goal form's title so far. Pressing one sets title and direction.
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { KPI_NAMES_BY_INDUSTRY } from '@firmstead/domain/organization/industries';
+import { KPIS_BY_INDUSTRY } from '@firmstead/domain/organization/industries';
 import { foldText } from '@firmstead/domain/text';
 import { useSession } from '../../hooks/useSession';
 import { colors, sizes, spacing } from '../../theme/tokens';
@@ -12,27 +12,30 @@ const KpiSuggestions = () => {
     const { industry } = useSession().organization;
     const { setValue } = useFormContext();
     const title = useWatch({ name: 'title' });
-    const names = KPI_NAMES_BY_INDUSTRY[industry].filter(
-        (name) => name !== title && foldText(name).includes(foldText(title.trim())),
+    const kpis = KPIS_BY_INDUSTRY[industry].filter(
+        ({ name }) => name !== title && foldText(name).includes(foldText(title.trim())),
     );
-    if (names.length === 0) {
+    if (kpis.length === 0) {
         return null;
     }
 
+    const selectKpi = ({ name, direction }) => {
+        setValue('direction', direction, { shouldDirty: true });
+        setValue('title', name, { shouldDirty: true, shouldValidate: true });
+    };
+
     return (
         <View style={styles.chips}>
-            {names.map((name) => (
+            {kpis.map((kpi) => (
                 <Pressable
-                    key={name}
+                    key={kpi.name}
                     role="button"
                     accessibilityHint="Uses this as the title"
-                    onPress={() =>
-                        setValue('title', name, { shouldDirty: true, shouldValidate: true })
-                    }
+                    onPress={() => selectKpi(kpi)}
                     style={({ pressed }) => [styles.chip, pressed && styles.pressed]}
                 >
                     <AppText variant="status" tone="accent">
-                        {name}
+                        {kpi.name}
                     </AppText>
                 </Pressable>
             ))}

@@ -4,13 +4,7 @@ import { listItems } from '../../../test/support/clients';
 import { createGoal, HALF_TIME } from '../../../test/support/epm';
 import { createHrFixture, createReview } from '../../../test/support/hr';
 import { setUpTestApi } from '../../../test/support/testApi';
-import {
-    fillFields,
-    launchApp,
-    pressButtons,
-    pressLink,
-    pressTab,
-} from '../../../test/support/testApp';
+import { fillFields, launchApp, pressButtons, pressLink } from '../../../test/support/testApp';
 
 const api = setUpTestApi();
 let admin;
@@ -47,11 +41,10 @@ test('a value updated offline changes its objective’s status', async () => {
     expect(await findRow('Grow')).toHaveTextContent(/At risk/);
 });
 
-test('creates a Reduce goal from a suggested KPI name', async () => {
+test('a suggested KPI that should decrease creates a Reduce goal', async () => {
     await openGoals();
 
     await pressButtons('Add goal', 'Lost-time incidents');
-    await pressTab('Reduce');
     await fillFields({ 'Starting value': '4', 'Current value': '1', Target: '0' });
     await pressButtons('Save');
 
