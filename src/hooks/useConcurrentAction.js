@@ -9,13 +9,15 @@ export const useConcurrentAction = () => {
     const device = useDevice();
     const [errorMessage, setErrorMessage] = useState(null);
 
+    const clearError = () => setErrorMessage(null);
+
     const runAction = async (task) => {
-        setErrorMessage(null);
+        clearError();
         try {
             await task();
         } catch (error) {
             setErrorMessage(describeRequestError(convertToRequestError(error, device)));
         }
     };
-    return { runAction, errorMessage };
+    return { runAction, errorMessage, clearError };
 };

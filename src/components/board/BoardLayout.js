@@ -81,7 +81,12 @@ const BoardLayout = ({
 
     return (
         <ScreenLayout title={title} actions={actions}>
-            <Banner message={moves.errorMessage} isFullWidth />
+            <Banner
+                message={moves.errorMessage}
+                actionLabel="Dismiss"
+                isFullWidth
+                onAction={moves.clearError}
+            />
             {!hasToolbarControls && <View style={styles.controlRow}>{controls}</View>}
             {isEmpty && emptyMessage}
             <LoadBoundary loadState={{ error: !hasCards && error, refreshData }}>

@@ -6,12 +6,12 @@ import SelectDialog from '../ui/SelectDialog';
 
 /**
  * How a board or a detail pane changes a record's stage. `saveStage(record, stage)` may throw a
- * RequestError. Returns { canMove, moveRecord, chooseStage, errorMessage }.
+ * RequestError. Returns { canMove, moveRecord, chooseStage, errorMessage, clearError }.
  */
 export const useStageMoves = ({ resourceName, stages, saveStage, isMovable = () => true }) => {
     const openDialog = useOpenDialog();
     const canUpdate = usePermission(`${resourceName}.update`);
-    const { runAction, errorMessage } = useConcurrentAction();
+    const { runAction, errorMessage, clearError } = useConcurrentAction();
 
     const moveRecord = (record, stage) => runAction(() => saveStage(record, stage));
 
@@ -23,5 +23,5 @@ export const useStageMoves = ({ resourceName, stages, saveStage, isMovable = () 
         });
 
     const canMove = (record) => canUpdate && isMovable(record);
-    return { canMove, moveRecord, chooseStage, errorMessage };
+    return { canMove, moveRecord, chooseStage, errorMessage, clearError };
 };

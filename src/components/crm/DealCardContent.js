@@ -7,6 +7,7 @@ import { formatShortAmount } from '../../utils/numberFormat';
 import SyncBadge from '../sync/SyncBadge';
 import AppText from '../ui/AppText';
 import { describeDealDate } from './dealDisplay';
+import MissingInvoiceLabel from './MissingInvoiceLabel';
 
 const DealCardContent = ({ record: deal }) => {
     const session = useSession();
@@ -24,11 +25,7 @@ const DealCardContent = ({ record: deal }) => {
             <AppText variant="caption" tone={isDealOverdue(deal, session.today) && 'danger'}>
                 {describeDealDate(deal, session)}
             </AppText>
-            {deal.stage === 'won' && !deal.hasInvoice && (
-                <AppText variant="caption" tone="warning">
-                    No invoice yet
-                </AppText>
-            )}
+            {deal.stage === 'won' && !deal.hasInvoice && <MissingInvoiceLabel deal={deal} />}
             <SyncBadge record={deal} />
         </View>
     );

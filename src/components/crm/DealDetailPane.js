@@ -12,7 +12,7 @@ import RecordLinkRow from '../records/RecordLinkRow';
 import FooterBar from '../ui/FooterBar';
 import ListSection from '../ui/ListSection';
 import MetricPanel from '../ui/MetricPanel';
-import { describeDealDate, getDealStatus } from './dealDisplay';
+import { describeDealDate, getDealStatus, isDealInvoiced } from './dealDisplay';
 import DealInvoiceDialog from './DealInvoiceDialog';
 import DealInvoicesSection from './DealInvoicesSection';
 import { useDealMoves } from './useDealMoves';
@@ -30,9 +30,7 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
         disabledReason: (deal.hasInvoice || invoices.records.length > 0) && 'It has an invoice',
     });
 
-    // `hasInvoice` does not count a draft that is still in the write queue.
-    const isInvoiced =
-        deal.hasInvoice || invoices.records.some(({ syncStatus }) => syncStatus === 'pending');
+    const isInvoiced = isDealInvoiced(deal, invoices.records);
     const logInteraction = () =>
         openRecordForm('interactions', { initialValues: { customerId: deal.customerId } });
     const metrics = [

@@ -14,6 +14,10 @@ export const DEAL_STAGE_OPTIONS = [
 
 export const getDealStatus = (deal) => DEAL_STAGE_OPTIONS.find(({ value }) => value === deal.stage);
 
+/** `deal.hasInvoice` does not count one of the deal's `invoices` that is still in the write queue. */
+export const isDealInvoiced = (deal, invoices) =>
+    deal.hasInvoice || invoices.some(({ syncStatus }) => syncStatus === 'pending');
+
 /** ListRow's props, for a list that spans customers. */
 export const getDealRowProps = (deal) => ({
     title: deal.title,

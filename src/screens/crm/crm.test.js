@@ -195,6 +195,31 @@ describe('deals', () => {
         expect(await getDeal(deal)).toMatchObject({ stage: 'won', hasInvoice: false });
     });
 
+    test('a draft invoice queued offline clears "No invoice yet" from its card', async () => {
+        const deal = await createDeal(sales, { customerId });
+        const device = await launchCrm('Deals');
+        await moveCard(deal, 'Won');
+        await screen.findByText('No invoice yet', { includeHiddenElements: true });
+        device.link.disconnect();
+
+        await pressButtons('Save draft');
+
+        await waitFor(() => expect(screen.queryByText('Create an invoice?')).toBeNull());
+        expect(await screen.findByTestId('board-card')).not.toHaveTextContent(/No invoice yet/);
+    });
+
+    test('Dismiss removes the error of a rejected move', async () => {
+        const deal = await createDeal(sales, { customerId });
+        const device = await launchCrm('Deals');
+        device.link.addFault({ kind: 'status', status: 422, method: 'PATCH' });
+        await moveCard(deal, 'Qualified');
+        await screen.findByText('The server refused this value.');
+
+        await pressButtons('Dismiss');
+
+        expect(screen.queryByText('The server refused this value.')).toBeNull();
+    });
+
     test('the prompt reports an earlier invoice even when the invoices fail to load', async () => {
         const deal = await createDeal(sales, { customerId });
         await createDraftInvoice(sales, { customerId, dealId: deal.id });
