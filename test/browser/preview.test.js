@@ -25,6 +25,22 @@ describe('layout', () => {
         expect(titleBox.x).toBeGreaterThan(listBox.x + listBox.width);
     });
 
+    test('a row near the bottom of the table stays in view when the table narrows', async () => {
+        const page = await openInvoicesInLandscape();
+        const [number] = (await getInvoiceRows(page).nth(11).textContent()).match(/INV-\d{5}/);
+        const row = getInvoiceRows(page).filter({ hasText: number });
+
+        await row.click();
+        await page.getByRole('heading', { name: new RegExp(number) }).waitFor();
+
+        const rowHandle = await row.elementHandle();
+        await page.waitForFunction(
+            (element) => element.getBoundingClientRect().bottom <= window.innerHeight,
+            rowHandle,
+        );
+        expect((await row.boundingBox()).y).toBeGreaterThan(0);
+    });
+
     test('a list of about 90 invoices mounts only the rows near the viewport', async () => {
         const page = await openInvoicesInLandscape();
 

@@ -115,6 +115,7 @@ const GoalBrowser = ({ title, ownerId, emptyHint }) => {
                             rows={flattenTree(matches)}
                             renderRow={renderGoal}
                             loadState={loadState}
+                            selectedId={selectedId}
                             ListEmptyComponent={emptyMessage}
                         />
                     </LoadBoundary>

@@ -56,6 +56,7 @@ const RecordTable = ({
                 rows={list.records}
                 renderRow={renderRow}
                 loadState={list}
+                selectedId={selectedId}
                 ListEmptyComponent={emptyMessage}
             />
         </LoadBoundary>
