@@ -7,6 +7,7 @@ import { flattenTree } from '@firmstead/domain/trees';
 import { useCompleteRecordList } from '../../hooks/useRecordList';
 import { spacing } from '../../theme/tokens';
 import AppText from '../ui/AppText';
+import Banner from '../ui/Banner';
 import FieldLayout from '../ui/FieldLayout';
 import { inputStyles } from '../ui/inputStyles';
 import SelectInput from '../ui/SelectInput';
@@ -25,47 +26,63 @@ const buildAccountGroup = (account) => ({
 });
 
 const ForecastControls = ({ group, onGroupChange, monthCount, onMonthCountChange }) => {
-    const { records: accounts } = useCompleteRecordList('accounts', {
+    const {
+        records: accounts,
+        error,
+        refreshData,
+    } = useCompleteRecordList('accounts', {
         type: ['income', 'expense'],
         archived: false,
     });
     const groups = [...ACCOUNT_TYPE_GROUPS, ...flattenTree(accounts).map(buildAccountGroup)];
 
     return (
-        <View style={styles.controls}>
-            <SelectInput
-                label="Account group"
-                options={groups}
-                value={group.value}
-                onChange={(value) => onGroupChange(groups.find((option) => option.value === value))}
-                style={styles.group}
-            />
-            <FieldLayout label="Months ahead">
-                <View style={inputStyles.box}>
-                    <ToolbarButton
-                        icon="minus"
-                        label="Fewer months"
-                        isDisabled={monthCount === 1}
-                        onPress={() => onMonthCountChange(monthCount - 1)}
-                    />
-                    <AppText
-                        variant="strong"
-                        isNumeric
-                        aria-label={`Months ahead: ${monthCount}`}
-                        aria-live="polite"
-                        style={styles.monthCount}
-                    >
-                        {monthCount}
-                    </AppText>
-                    <ToolbarButton
-                        icon="plus"
-                        label="More months"
-                        isDisabled={monthCount === MAX_FORECAST_MONTH_COUNT}
-                        onPress={() => onMonthCountChange(monthCount + 1)}
-                    />
-                </View>
-            </FieldLayout>
-        </View>
+        <>
+            <View style={styles.controls}>
+                <SelectInput
+                    label="Account group"
+                    options={groups}
+                    value={group.value}
+                    onChange={(value) =>
+                        onGroupChange(groups.find((option) => option.value === value))
+                    }
+                    style={styles.group}
+                />
+                <FieldLayout label="Months ahead">
+                    <View style={inputStyles.box}>
+                        <ToolbarButton
+                            icon="minus"
+                            label="Fewer months"
+                            isDisabled={monthCount === 1}
+                            onPress={() => onMonthCountChange(monthCount - 1)}
+                        />
+                        <AppText
+                            variant="strong"
+                            isNumeric
+                            aria-label={`Months ahead: ${monthCount}`}
+                            aria-live="polite"
+                            style={styles.monthCount}
+                        >
+                            {monthCount}
+                        </AppText>
+                        <ToolbarButton
+                            icon="plus"
+                            label="More months"
+                            isDisabled={monthCount === MAX_FORECAST_MONTH_COUNT}
+                            onPress={() => onMonthCountChange(monthCount + 1)}
+                        />
+                    </View>
+                </FieldLayout>
+            </View>
+            {error && (
+                <Banner
+                    tone="warning"
+                    message="The accounts couldn’t be loaded, so only the totals can be chosen."
+                    actionLabel="Retry"
+                    onAction={refreshData}
+                />
+            )}
+        </>
     );
 };
 

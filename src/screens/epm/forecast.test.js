@@ -5,7 +5,9 @@ import { readSharedFile } from '../../../test/support/attachments';
 import { createTestOrganization } from '../../../test/support/clients';
 import { postMonthlyIncome } from '../../../test/support/epm';
 import { setUpTestApi } from '../../../test/support/testApi';
-import { launchApp, pressButtons, pressMenuItem } from '../../../test/support/testApp';
+import { launchApp, pressButtons, pressMenuItem, renderApp } from '../../../test/support/testApp';
+import { createTestDevice } from '../../../test/support/testDevice';
+import { storeSession } from '../../../test/support/testStore';
 
 const api = setUpTestApi();
 let admin;
@@ -50,6 +52,17 @@ test('says what an account group without postings needs', async () => {
     expect(
         await screen.findByText(/needs postings in 3 of the last 12 full months/),
     ).toBeOnTheScreen();
+});
+
+test('reports that the account groups failed to load', async () => {
+    const device = await createTestDevice(api);
+    device.link.addFault({ kind: 'status', pathPrefix: '/accounts' });
+    await storeSession(device, admin);
+    await renderApp(device);
+
+    await pressButtons('Performance', 'Forecast');
+
+    expect(await screen.findByText(/^The accounts couldn’t be loaded/)).toBeOnTheScreen();
 });
 
 test('the CSV leaves a month without a budget empty', async () => {

@@ -19,7 +19,12 @@ import { useSession } from '../../hooks/useSession';
 import { formatDate } from '../../utils/dateDisplay';
 
 const STATUS_VIEWS = [
-    { value: 'active', label: 'Active', query: ACTIVE_EMPLOYEES_QUERY },
+    {
+        value: 'active',
+        label: 'Active',
+        query: ACTIVE_EMPLOYEES_QUERY,
+        emptyHint: 'People appear here once they’re hired or added by HR.',
+    },
     {
         value: 'terminated',
         label: 'Terminated',
