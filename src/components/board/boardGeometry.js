@@ -14,11 +14,14 @@ const MAX_SCROLL_POINTS_PER_MS = 0.8;
  * Fits every column into `boardWidth` if they stay readable; otherwise the board scrolls.
  * `captionLength` is that of the longest column total, which no card's amount exceeds.
  */
-export const calculateBoardGeometry = (boardWidth, columnCount, captionLength = 0) => {
-    const minColumnWidth = Math.max(
-        MIN_FITTED_COLUMN_WIDTH,
-        captionLength * CAPTION_CHARACTER_WIDTH,
-    );
+export const calculateBoardGeometry = (
+    boardWidth,
+    columnCount,
+    captionLength = 0,
+    fontScale = 1,
+) => {
+    const minColumnWidth =
+        fontScale * Math.max(MIN_FITTED_COLUMN_WIDTH, captionLength * CAPTION_CHARACTER_WIDTH);
     const spacingWidth = 2 * BOARD_PADDING + (columnCount - 1) * COLUMN_GAP;
     const fittedWidth = Math.floor((boardWidth - spacingWidth) / columnCount);
     const columnWidth = fittedWidth >= minColumnWidth ? fittedWidth : SCROLLING_COLUMN_WIDTH;

@@ -31,3 +31,9 @@ test('the board scrolls when a column total is too long for a fitted column', ()
 
     expect(maxScrollX).toBeGreaterThan(0);
 });
+
+test('the board scrolls when enlarged text is too wide for a fitted column', () => {
+    const { maxScrollX } = calculateBoardGeometry(948, 5, 'BDT 123,456,789'.length, 1.3);
+
+    expect(maxScrollX).toBeGreaterThan(0);
+});

@@ -9,10 +9,12 @@ import {
     useSharedValue,
 } from 'react-native-reanimated';
 
+import { useFontScale } from '../../hooks/useFontScale';
 import { calculateBoardGeometry, findColumnIndex } from './boardGeometry';
 
 export const useBoardDrag = ({ stages, captionLength, onMove }) => {
     const { width: windowWidth } = useWindowDimensions();
+    const fontScale = useFontScale();
     const [boardWidth, setBoardWidth] = useState(windowWidth);
     const [draggedRecord, setDraggedRecord] = useState(null);
     // A list can recycle the dragged card for another record before the drop.
@@ -24,8 +26,8 @@ export const useBoardDrag = ({ stages, captionLength, onMove }) => {
     // { handlerTag, x, y, offsetX, offsetY } during a drag. The offsets are within the card.
     const pointer = useSharedValue(null);
     const geometry = useMemo(
-        () => calculateBoardGeometry(boardWidth, stages.length, captionLength),
-        [boardWidth, stages.length, captionLength],
+        () => calculateBoardGeometry(boardWidth, stages.length, captionLength, fontScale),
+        [boardWidth, stages.length, captionLength, fontScale],
     );
 
     const targetIndex = useDerivedValue(() =>

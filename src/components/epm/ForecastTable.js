@@ -1,4 +1,6 @@
 // The forecast rows that have `field`, 'actual' or 'forecast', each against its budget.
+import { StyleSheet } from 'react-native';
+
 import { formatAmount } from '@firmstead/domain/money';
 import { useWindowSizeClass } from '../../hooks/useWindowSizeClass';
 import AppText from '../ui/AppText';
@@ -26,7 +28,13 @@ const buildColumns = (title, field) => [
         title: 'Difference',
         isNumeric: true,
         renderCell: (row) => (
-            <AppText isNumeric tone={TONES_BY_OUTCOME[row.outcome]}>
+            <AppText
+                isNumeric
+                tone={TONES_BY_OUTCOME[row.outcome]}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.variance}
+            >
                 {hasBudget(row) ? formatVariance(row) : '–'}
             </AppText>
         ),
@@ -69,5 +77,9 @@ const ForecastTable = ({ title, field, rows }) => {
         </ListSection>
     );
 };
+
+const styles = StyleSheet.create({
+    variance: { flexShrink: 1 },
+});
 
 export default ForecastTable;

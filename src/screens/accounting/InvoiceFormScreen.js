@@ -15,7 +15,6 @@ import ScreenFormFooter from '../../components/ui/ScreenFormFooter';
 import ScreenLayout from '../../components/ui/ScreenLayout';
 import ScrollContent from '../../components/ui/ScrollContent';
 import TextInputField from '../../components/ui/TextInputField';
-import { useFontScale } from '../../hooks/useFontScale';
 import { usePermission } from '../../hooks/usePermission';
 import { useSession } from '../../hooks/useSession';
 import { useIsOffline } from '../../hooks/useSyncStatus';
@@ -26,7 +25,6 @@ const INCOME_ACCOUNTS = { type: ['income'], archived: false };
 const InvoiceFormScreen = ({ route }) => {
     const { today } = useSession();
     const isOffline = useIsOffline();
-    const fontScale = useFontScale();
     const canIssue = usePermission('invoices.post');
     const incomeAccountTitle = useSystemAccountTitle('income');
     const form = useDraftFormScreen({
@@ -50,7 +48,7 @@ const InvoiceFormScreen = ({ route }) => {
         <ScreenLayout title={route.params?.record ? 'Edit draft invoice' : 'New invoice'}>
             <ScrollContent>
                 <ScreenForm form={form}>
-                    <FieldRow minFieldWidth={280 * fontScale}>
+                    <FieldRow minFieldWidth={280}>
                         <RecordSelectField
                             name="customerId"
                             label="Customer"
@@ -58,7 +56,7 @@ const InvoiceFormScreen = ({ route }) => {
                             query={ACTIVE_CUSTOMERS}
                             addLabel="Add customer"
                         />
-                        <FieldRow minFieldWidth={150 * fontScale}>
+                        <FieldRow>
                             <DateInputField
                                 name="issueDate"
                                 label="Issue date"
@@ -68,7 +66,7 @@ const InvoiceFormScreen = ({ route }) => {
                             <DateInputField name="dueDate" label="Due date" />
                         </FieldRow>
                     </FieldRow>
-                    <FieldRow minFieldWidth={280 * fontScale}>
+                    <FieldRow minFieldWidth={280}>
                         <TextInputField name="note" label="Note to the customer" />
                         <FieldRow>
                             <NumberInputField name="taxRate" label="Tax rate, %" />

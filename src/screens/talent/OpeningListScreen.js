@@ -22,9 +22,11 @@ const TITLE_COLUMN = {
     renderCell: ({ title }) => title,
 };
 const DEPARTMENT_COLUMN = { title: 'Department', renderCell: ({ department }) => department };
+// Fits a stage's one-word title at MAX_FONT_SCALE.
+const STAGE_CHARACTER_WIDTH = 9;
 const STAGE_COLUMNS = CANDIDATE_STAGE_OPTIONS.map(({ value, label }) => ({
     title: label,
-    width: 64,
+    width: label.length * STAGE_CHARACTER_WIDTH,
     isNumeric: true,
     renderCell: ({ candidateCounts }) => formatNumber(candidateCounts[value] ?? 0),
 }));
