@@ -1,4 +1,3 @@
-import { useFontScale } from '../../hooks/useFontScale';
 import { usePhoneCheck } from '../../hooks/usePhoneCheck';
 import { useSession } from '../../hooks/useSession';
 import RecordFormDialog from '../records/RecordFormDialog';
@@ -21,7 +20,6 @@ const EMPTY_VALUES = {
 const EmployeeFormDialog = (props) => {
     const { organization, today } = useSession();
     const findViolation = usePhoneCheck();
-    const minFieldWidth = 150 * useFontScale();
     const hasEndDate = Boolean(props.record?.endDate ?? props.failedWrite?.body.endDate);
     return (
         <RecordFormDialog
@@ -35,11 +33,11 @@ const EmployeeFormDialog = (props) => {
                 <TextInputField name="jobTitle" label="Job title" />
                 <TextInputField name="department" label="Department" />
             </FieldRow>
-            <FieldRow minFieldWidth={minFieldWidth}>
+            <FieldRow>
                 <TextInputField name="phone" label="Phone" keyboardType="phone-pad" />
                 <AmountInputField name="salary" label={`Salary, ${organization.currency}`} />
             </FieldRow>
-            <FieldRow minFieldWidth={minFieldWidth}>
+            <FieldRow>
                 <DateInputField name="hireDate" label="Hire date" />
                 {hasEndDate && <DateInputField name="endDate" label="Last day" isClearable />}
             </FieldRow>
