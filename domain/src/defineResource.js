@@ -51,7 +51,8 @@ const buildQuerySchema = ({ filters, sortFields }) =>
  * @param definition.readOnlyFields Server-owned fields, which a create ignores.
  * @param definition.filters Query parameters, built with filters.js.
  * @param definition.searchFields The record fields that `search` matches.
- * @param definition.sortFields Sortable fields: 'text', or a non-null 'number', 'date' or 'timestamp'.
+ * @param definition.sortFields Each sortable field's type: 'text', 'nullableDate', or a non-null
+ *     'number', 'date' or 'timestamp'. A null text sorts first, and a null date last.
  * @param definition.prefetchCount How many records the app loads in the background for offline use.
  * @param definition.getTitle Names one record for the user.
  * @param definition.getDescription Tells apart records with the same title, in a picker.

@@ -1,6 +1,8 @@
 // Evaluates a list query (filters, `search` and `sort`) in memory, with the server's results.
 import { foldText } from './text.js';
 
+const DATE_AFTER_EVERY_DATE = '9999-12-31';
+
 const OPERATOR_PREDICATES = {
     equals: (value, operand) => value === operand,
     isOneOf: (value, operand) =>
@@ -55,12 +57,21 @@ const compareValues = (first, second) => {
     return first < second ? -1 : 1;
 };
 
+const getSortKey = (record, field, type) => {
+    switch (type) {
+        case 'text':
+            return getFoldedField(record, field);
+        case 'nullableDate':
+            return record[field] ?? DATE_AFTER_EVERY_DATE;
+        default:
+            return record[field];
+    }
+};
+
 export const sortRecords = (resource, records, query) => {
     const { field, type, isDescending } = getSortOrder(resource, query);
-    const getSortKey = (record) =>
-        type === 'text' ? getFoldedField(record, field) : record[field];
     const ascendingRecords = records
-        .map((record) => ({ record, sortKey: getSortKey(record) }))
+        .map((record) => ({ record, sortKey: getSortKey(record, field, type) }))
         .sort(
             (first, second) =>
                 compareValues(first.sortKey, second.sortKey) ||

@@ -5,12 +5,8 @@ CREATE INDEX ON employees (org_id, (fold_text(job_title) COLLATE "C"), id);
 CREATE INDEX ON employees (org_id, (fold_text(department) COLLATE "C"), id);
 CREATE INDEX ON employees (org_id, hire_date, id);
 CREATE INDEX ON candidates (org_id, (fold_text(name) COLLATE "C"), id);
-
--- An assignment's due date can be null, so it sorts as text. An index cannot call to_char directly.
-CREATE FUNCTION format_date(value date) RETURNS text IMMUTABLE PARALLEL SAFE
-    RETURN to_char(value::timestamp, 'YYYY-MM-DD');
-CREATE INDEX ON assignments (org_id, (fold_text(format_date(due)) COLLATE "C"), id);
-CREATE INDEX ON assignments (org_id) INCLUDE (due) WHERE completed_at IS NULL;
+CREATE INDEX ON assignments (org_id, coalesce(due, 'infinity'), id);
+CREATE INDEX ON assignments (org_id, due) WHERE completed_at IS NULL;
 
 -- Home sums the value of the won deals that have no invoice.
 DROP INDEX deals_org_id_stage_changed_at_id_idx1;

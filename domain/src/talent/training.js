@@ -80,8 +80,7 @@ export const assignmentResource = defineResource({
         dueTo: filterByMaximum('due'),
     },
     searchFields: ['courseTitle', 'employeeName'],
-    // Only a text sort field may be null.
-    sortFields: { due: 'text' },
+    sortFields: { due: 'nullableDate' },
     prefetchCount: 2000,
     getTitle: (assignment) =>
         buildEmployeeRecordTitle(assignment.courseTitle ?? 'Training', assignment),

@@ -21,6 +21,7 @@ const CURSOR_SCHEMAS = {
     text: z.tuple([buildTextSchema(MAX_TEXT_LENGTH).nullable(), idSchema]),
     number: z.tuple([z.int(), idSchema]),
     date: z.tuple([dateSchema, idSchema]),
+    nullableDate: z.tuple([dateSchema.nullable(), idSchema]),
     timestamp: z.tuple([timestampSchema, idSchema]),
 };
 
@@ -39,8 +40,16 @@ export const decodeCursor = (cursor, schema) => {
 /** Returns a LIKE pattern that matches folded text containing `search` literally. */
 export const buildSearchPattern = (search) => `%${foldText(search).replace(/[\\%_]/g, '\\$&')}%`;
 
-const buildSortKey = (expression, type) =>
-    type === 'text' ? sql`fold_text(${expression}) COLLATE "C"` : expression;
+const buildSortKey = (expression, type) => {
+    switch (type) {
+        case 'text':
+            return sql`fold_text(${expression}) COLLATE "C"`;
+        case 'nullableDate':
+            return sql`coalesce(${expression}::date, 'infinity')`;
+        default:
+            return expression;
+    }
+};
 
 const buildFilterConditions = (resource, query) =>
     getActiveFilters(resource, query).map((filter) =>

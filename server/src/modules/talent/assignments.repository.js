@@ -13,7 +13,7 @@ export const assignmentRepository = createRepository({
     resource: assignmentResource,
     tableName: 'assignments',
     buildColumns: () => sql`
-        course_id, employee_id, format_date(due) AS due, completed_at,
+        course_id, employee_id, due, completed_at,
         ${buildCourseColumn('title')} AS course_title,
         ${buildCourseColumn('hours')} AS course_hours,
         ${buildEmployeeName('assignments')} AS employee_name`,

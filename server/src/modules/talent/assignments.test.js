@@ -1,4 +1,6 @@
+import { sortRecords } from '@firmstead/domain/listQuery';
 import {
+    assignmentResource,
     buildDueAssignmentsQuery,
     buildOverdueAssignmentsQuery,
 } from '@firmstead/domain/talent/training';
@@ -55,14 +57,32 @@ test('returns 422 for a terminated employee', async () => {
     expect(response.body.error.code).toBe('employee_not_active');
 });
 
-test('sorting by due pages past an assignment without a due date', async () => {
-    await createAssignment(admin);
-    const datedAssignment = await createAssignment(admin, { due: TODAY });
-    const { nextCursor } = await readBody(admin.get('/assignments', { sort: 'due', limit: 1 }));
+describe('sorting by due', () => {
+    const createAssignments = () =>
+        Promise.all(
+            [TODAY, null, '2027-01-07', null].map((due) => createAssignment(admin, { due })),
+        );
 
-    const response = await admin.get('/assignments', { sort: 'due', cursor: nextCursor });
+    test('pages through assignments without a due date last', async () => {
+        await createAssignments();
+        const query = { sort: 'due', limit: 3 };
 
-    expect(response.body.items).toEqual([datedAssignment]);
+        const { items, nextCursor } = await readBody(admin.get('/assignments', query));
+        const lastPage = await readBody(
+            admin.get('/assignments', { ...query, cursor: nextCursor }),
+        );
+
+        const dueDates = [...items, ...lastPage.items].map(({ due }) => due);
+        expect(dueDates).toEqual(['2027-01-07', TODAY, null, null]);
+    });
+
+    test('has the order that the app computes', async () => {
+        const assignments = await createAssignments();
+
+        const { items } = await readBody(admin.get('/assignments', { sort: 'due' }));
+
+        expect(items).toEqual(sortRecords(assignmentResource, assignments, { sort: 'due' }));
+    });
 });
 
 test('an employee lists only their own assignments', async () => {
