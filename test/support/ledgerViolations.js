@@ -37,8 +37,8 @@ const buildViolationQueries = (orgId) => ({
             WHERE org_id = ${orgId} AND status <> 'draft')`,
     customerTotalsMismatch: sql`
         SELECT id FROM customers
-        WHERE org_id = ${orgId} AND (balance, invoice_count, payment_count) <> (
-            SELECT coalesce(sum(invoices.balance), 0), count(*), (
+        WHERE org_id = ${orgId} AND (invoice_balance, invoice_count, payment_count) <> (
+            SELECT coalesce(sum(balance), 0), count(*), (
                 SELECT count(*) FROM payments WHERE org_id = ${orgId} AND customer_id = customers.id)
             FROM invoices WHERE org_id = ${orgId} AND customer_id = customers.id)`,
     entryNumberGap: buildNumberingQuery(orgId, 'journal_entries'),

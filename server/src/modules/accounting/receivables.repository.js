@@ -4,7 +4,7 @@ import sql, { join } from 'sql-template-tag';
 import { AGEING_BUCKETS } from '@firmstead/domain/accounting/ageing';
 
 const buildBucketSum = ({ minDays, maxDays }) => sql`
-    coalesce(sum(amount) FILTER (WHERE overdue_days <@ int4range(${minDays}, ${maxDays}, '[]')), 0)`;
+    coalesce(sum(balance) FILTER (WHERE overdue_days <@ int4range(${minDays}, ${maxDays}, '[]')), 0)`;
 
 /**
  * Returns each customer's `total` owed on `to`, split into `amounts` by AGEING_BUCKETS. It subtracts
@@ -15,7 +15,7 @@ export const sumAgedBalances = ({ database, organization }, { to, customerId }) 
         org_id = ${organization.id} AND ${customerId ? sql`customer_id = ${customerId}` : sql`TRUE`}`;
     return database.queryRows(sql`
         WITH balances AS (
-            SELECT customer_id, ${to}::date - due_date AS overdue_days, sum(amount) AS amount FROM (
+            SELECT customer_id, ${to}::date - due_date AS overdue_days, sum(amount) AS balance FROM (
                 SELECT customer_id, due_date, balance AS amount FROM invoices
                 WHERE ${scope} AND balance > 0
                 UNION ALL
@@ -23,7 +23,7 @@ export const sumAgedBalances = ({ database, organization }, { to, customerId }) 
                 WHERE ${scope} AND date > ${to}
             ) AS amounts GROUP BY customer_id, due_date HAVING sum(amount) <> 0
         )
-        SELECT customer_id, name, sum(amount) AS total,
+        SELECT customer_id, name, sum(balance) AS total,
             ARRAY[${join(AGEING_BUCKETS.map(buildBucketSum))}]::bigint[] AS amounts
         FROM balances JOIN customers ON org_id = ${organization.id} AND id = customer_id
         GROUP BY customer_id, name

@@ -30,8 +30,8 @@ export const customerRepository = createRepository({
     resource: customerResource,
     tableName: 'customers',
     buildColumns: (context) => sql`
-        name, industry, address, tax_number, archived, balance, invoice_count, payment_count,
-        ${buildInvoicedThisYear(context)} AS invoiced_this_year`,
+        name, industry, address, tax_number, archived, invoice_balance AS balance, invoice_count,
+        payment_count, ${buildInvoicedThisYear(context)} AS invoiced_this_year`,
     buildSearchCondition: (pattern) => sql`search_text LIKE ${pattern}`,
 });
 
