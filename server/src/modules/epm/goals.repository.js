@@ -22,8 +22,21 @@ export const goalRepository = createRepository({
         buildOwnRecordsCondition(context, 'goals.read', 'owner_id'),
 });
 
-/** Returns the fields that progress depends on, for every goal, visible to the member or not. */
-export const findGoalMeasures = (context) =>
-    context.database.queryRows(sql`
-        SELECT id, parent_id, direction, baseline, target, current, start_date, due FROM goals
-        WHERE org_id = ${context.organization.id}`);
+// The columns that progress depends on.
+const MEASURE_COLUMNS = sql`id, parent_id, direction, baseline, target, current, start_date, due`;
+
+/** Returns every goal's measures, visible to the member or not. */
+export const findGoalMeasures = ({ database, organization }) =>
+    database.queryRows(sql`SELECT ${MEASURE_COLUMNS} FROM goals WHERE org_id = ${organization.id}`);
+
+/** Returns the measures of the goals that are due after today, and of their descendants. */
+export const findCurrentGoalMeasures = ({ database, organization, today }) =>
+    database.queryRows(sql`
+        WITH RECURSIVE current_goals (goal_id) AS (
+            SELECT id FROM goals WHERE org_id = ${organization.id} AND due > ${today}
+            UNION
+            SELECT id FROM goals JOIN current_goals ON parent_id = goal_id
+            WHERE org_id = ${organization.id}
+        )
+        SELECT ${MEASURE_COLUMNS} FROM goals JOIN current_goals ON id = goal_id
+        WHERE org_id = ${organization.id}`);

@@ -6,7 +6,7 @@ import { sumField } from '@firmstead/domain/objects';
 import { hasRolePermission } from '@firmstead/domain/permissions';
 import { findCashAccounts } from '../accounting/accounts.repository.js';
 import { dealRepository } from '../crm/deals.repository.js';
-import { findGoalMeasures } from '../epm/goals.repository.js';
+import { findCurrentGoalMeasures, goalRepository } from '../epm/goals.repository.js';
 import { employeeRepository } from '../hr/employees.repository.js';
 import { countClockedInEmployees } from './dashboard.repository.js';
 
@@ -25,8 +25,15 @@ const loadEmployeeFigures = async (context) => {
     return { headcount: totals.count, clockedInCount: await countClockedInEmployees(context) };
 };
 
-const loadGoalFigures = async (context) =>
-    countGoalsOnTrack(evaluateGoals(await findGoalMeasures(context), context.today));
+// From its due date a goal is done or behind, so only current goals can be on track.
+const loadGoalFigures = async (context) => {
+    const [measures, totals] = await Promise.all([
+        findCurrentGoalMeasures(context),
+        goalRepository.getListTotals(context, {}),
+    ]);
+    const { goalsOnTrack } = countGoalsOnTrack(evaluateGoals(measures, context.today));
+    return { goalsOnTrack, goalCount: totals.count };
+};
 
 const TILES = [
     { permission: 'accounts.read', loadFigures: loadCashFigures },

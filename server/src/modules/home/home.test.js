@@ -7,6 +7,7 @@ import {
     listItems,
     readBody,
 } from '../../../../test/support/clients.js';
+import { createGoal } from '../../../../test/support/epm.js';
 import { createHomeFixture } from '../../../../test/support/home.js';
 import { createLinkedMember, createPendingLeave } from '../../../../test/support/hr.js';
 import { setUpTestApi } from '../../../../test/support/testApi.js';
@@ -78,6 +79,16 @@ test('each tile equals the total of its list', async () => {
         headcount: (await listItems(admin, '/employees?status=active')).length,
         goalsOnTrack: (await listItems(admin, '/goals?status=on_track')).length,
     });
+});
+
+test('an objective is on track through a key result that is past its due date', async () => {
+    const admin = await createTestOrganization(api);
+    const objective = await createGoal(admin, { target: null });
+    await createGoal(admin, { parentId: objective.id, current: 60, due: '2027-01-05' });
+
+    const dashboard = await readBody(admin.get('/dashboard'));
+
+    expect(dashboard).toMatchObject({ goalsOnTrack: 1, goalCount: 2 });
 });
 
 test('the amount of overdue invoices is their unpaid balance', async () => {
