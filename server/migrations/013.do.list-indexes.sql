@@ -4,6 +4,7 @@ CREATE INDEX ON audit_events USING gin (search_text gin_trgm_ops)
 CREATE INDEX ON employees (org_id, (fold_text(job_title) COLLATE "C"), id);
 CREATE INDEX ON employees (org_id, (fold_text(department) COLLATE "C"), id);
 CREATE INDEX ON employees (org_id, hire_date, id);
+CREATE INDEX ON leave_requests (type_id, org_id);
 CREATE INDEX ON candidates (org_id, (fold_text(name) COLLATE "C"), id);
 CREATE INDEX ON assignments (org_id, coalesce(due, 'infinity'), id);
 CREATE INDEX ON assignments (org_id, due) WHERE completed_at IS NULL;

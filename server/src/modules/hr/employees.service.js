@@ -3,7 +3,7 @@ import { RuleViolationError } from '@firmstead/domain/errors';
 import { assertValidEmploymentDates, redactEmployee } from '@firmstead/domain/hr/employees';
 import { normalizePhoneField } from '@firmstead/domain/phones';
 import { ForbiddenError } from '../../errors.js';
-import { findCurrentMemberships } from '../organization/memberships.repository.js';
+import { findAdminMemberships } from '../organization/memberships.repository.js';
 import { assertAdminRemains } from '../organization/memberships.service.js';
 import { employeeRepository, findManagerChainIds } from './employees.repository.js';
 import { truncateLeaveAfterEmployment } from './leave.service.js';
@@ -19,10 +19,8 @@ const assertNoManagerCycle = async (context, { id, managerId }) => {
 };
 
 const assertEndDateChangeAllowed = async (context, employee) => {
-    const memberships = await findCurrentMemberships(context);
-    const isLinkedToAdmin = memberships.some(
-        ({ employeeId, role }) => employeeId === employee.id && role === 'admin',
-    );
+    const admins = await findAdminMemberships(context);
+    const isLinkedToAdmin = admins.some(({ employeeId }) => employeeId === employee.id);
     if (isLinkedToAdmin && context.membership.role !== 'admin') {
         throw new ForbiddenError(
             `role ${context.membership.role} cannot change the endDate of an admin`,

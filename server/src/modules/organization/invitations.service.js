@@ -3,7 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { RuleViolationError } from '@firmstead/domain/errors';
 import { describeError } from '../../logging.js';
 import {
-    findCurrentMemberships,
+    findMembershipByEmail,
     markInvitationSent,
     membershipRepository,
 } from './memberships.repository.js';
@@ -26,8 +26,7 @@ const buildInvitationMail = ({ user, organization }, email) => ({
 });
 
 export const inviteMember = async (context, input) => {
-    const memberships = await findCurrentMemberships(context);
-    if (memberships.some(({ email }) => email === input.email)) {
+    if (await findMembershipByEmail(context, input.email)) {
         throw new RuleViolationError(
             'already_member',
             `email ${input.email} already has a membership`,

@@ -53,8 +53,24 @@ export const findActiveMembership = async (context, orgId) =>
         )
     )[0];
 
-export const findCurrentMemberships = (context) =>
-    membershipRepository.findRecords(context, sql`status <> 'removed'`);
+export const findAdminMemberships = (context) =>
+    membershipRepository.findRecords(context, sql`role = 'admin' AND status <> 'removed'`);
+
+export const findMembershipByEmail = async (context, email) =>
+    (
+        await membershipRepository.findRecords(
+            context,
+            sql`email = ${email} AND status <> 'removed'`,
+        )
+    )[0];
+
+export const hasOtherActiveMember = async ({ database }, { orgId, id }) => {
+    const row = await database.queryRow(sql`
+        SELECT EXISTS (
+            SELECT FROM memberships WHERE org_id = ${orgId} AND id <> ${id} AND status = 'active'
+        ) AS has_other_member`);
+    return row.hasOtherMember;
+};
 
 export const markInvitationSent = (context, id) =>
     context.database.queryRow(sql`

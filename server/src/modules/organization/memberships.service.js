@@ -1,14 +1,14 @@
 // Changes to an organization's members, under the last-admin rule.
 import { RuleViolationError } from '@firmstead/domain/errors';
-import { findCurrentMemberships, membershipRepository } from './memberships.repository.js';
+import { findAdminMemberships, membershipRepository } from './memberships.repository.js';
 
-const isPermanentAdmin = ({ role, status, employeeEndDate }) =>
-    role === 'admin' && status === 'active' && employeeEndDate === null;
+const hasPermanentAccess = ({ status, employeeEndDate }) =>
+    status === 'active' && employeeEndDate === null;
 
 /** Call after a change that could remove an admin; the error rolls that change back. */
 export const assertAdminRemains = async (context, fieldName) => {
-    const memberships = await findCurrentMemberships(context);
-    if (!memberships.some(isPermanentAdmin)) {
+    const admins = await findAdminMemberships(context);
+    if (!admins.some(hasPermanentAccess)) {
         throw new RuleViolationError(
             'last_admin',
             'the organization must keep an active admin without an endDate',

@@ -4,9 +4,9 @@ import { pickFields } from '@firmstead/domain/objects';
 import { NotFoundError } from '../../errors.js';
 import { addOrganizationToContext, hasEmploymentEnded } from './access.service.js';
 import {
-    findCurrentMemberships,
     findOwnMembership,
     findOwnMemberships,
+    hasOtherActiveMember,
     membershipRepository,
 } from './memberships.repository.js';
 import { revokeMembership } from './memberships.service.js';
@@ -69,18 +69,11 @@ export const leaveOrganization = (context, membership) =>
         revokeMembership(auditedContext, membership),
     );
 
-const isOnlyMember = async (context, { id, organization }) => {
-    const memberships = await findCurrentMemberships({ ...context, organization });
-    return memberships.every(
-        (membership) => membership.id === id || membership.status === 'invited',
-    );
-};
-
 /** With `deleteOrganizations`, each organization that has no other member is deleted. */
 export const leaveAllOrganizations = async (context, { deleteOrganizations }) => {
     for (const { id } of await findOwnMemberships(context)) {
         const membership = await getOwnMembership(context, id);
-        if (!(await isOnlyMember(context, membership))) {
+        if (await hasOtherActiveMember(context, membership)) {
             await leaveOrganization(context, membership);
         } else if (deleteOrganizations) {
             await deleteOrganization(context, membership.orgId);
