@@ -2,7 +2,7 @@
 import { addCalendarDays, addCalendarMonths } from '@firmstead/domain/dates';
 import { MINOR_UNITS_PER_UNIT } from '@firmstead/domain/money';
 import { createEmployee } from '../../server/src/modules/hr/employees.service.js';
-import { findCurrentMemberships } from '../../server/src/modules/organization/memberships.repository.js';
+import { membershipRepository } from '../../server/src/modules/organization/memberships.repository.js';
 import { updateMembership } from '../../server/src/modules/organization/memberships.service.js';
 import { buildPhone } from './contactDetails.js';
 
@@ -83,7 +83,7 @@ export const seedEmployees = (demo) =>
     demo.runAsRole('admin', demo.today, async (context) => {
         const employees = await createEmployees(context, demo);
         const employeesByRole = {};
-        for (const membership of await findCurrentMemberships(context)) {
+        for (const membership of await membershipRepository.findRecords(context)) {
             const employee = employees.find(({ name }) => name === membership.userName);
             await updateMembership(context, membership, { employeeId: employee.id });
             employeesByRole[membership.role] = employee;
