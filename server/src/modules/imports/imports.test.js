@@ -210,6 +210,15 @@ describe('ledger', () => {
         expect((await getNetDebits(admin)).Receivables).toBe(13000);
     });
 
+    test('adds imported invoices to their customers’ balances', async () => {
+        await importFile(admin, 'invoices', [...INVOICE_LINES, 'A-3,Acme,2026-06-02,30']);
+
+        expect(await listItems(admin, '/customers')).toMatchObject([
+            { name: 'Acme', balance: 9000 },
+            { name: 'Bolt', balance: 4000 },
+        ]);
+    });
+
     test('accepts a payment on an imported invoice', async () => {
         await importInvoices();
         const [invoice] = await listItems(admin, '/invoices', { search: 'A-2' });
