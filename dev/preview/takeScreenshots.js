@@ -34,6 +34,8 @@ await saveScreenshot('invoices');
 
 await getButton(page, 'HR').click();
 await getButton(page, 'Attendance').click();
+// The current week can be empty.
+await getButton(page, 'Previous week').click();
 await saveScreenshot('attendance');
 
 await getButton(page, 'CRM').click();
