@@ -37,6 +37,8 @@ const rejectNextPatch = (status) =>
 
 const queueRename = async (name) => {
     device.link.addFault({ kind: 'drop_request' });
+    // A late response to an earlier read would mark the app as online, and remove the banner.
+    await waitFor(() => expect(device.link.requests.every(({ res }) => res.closed)).toBe(true));
     await renameCustomer(name);
     await screen.findByText('1 change pending');
 };
