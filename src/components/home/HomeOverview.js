@@ -79,14 +79,16 @@ const HomeOverview = () => {
     // The dashboard's error then stands for every section's.
     const hasLoadFailed = Boolean(dashboard.error && waitingItems.error);
 
+    const todaySection = hasTimeClock && (
+        <TodaySection
+            employeeId={employeeId}
+            isHiddenOnError={hasLoadFailed}
+            onOpenHistory={() => navigation.navigate('TimeClock')}
+        />
+    );
     const firstColumn = (
         <>
-            {hasTimeClock && (
-                <TodaySection
-                    employeeId={employeeId}
-                    onOpenHistory={() => navigation.navigate('TimeClock')}
-                />
-            )}
+            {todaySection}
             {!employeeId && role === 'employee' ? (
                 <UnlinkedMemberMessage />
             ) : (
@@ -114,7 +116,10 @@ const HomeOverview = () => {
                     <KpiPanel figures={dashboard.figures} />
                 </LoadBoundary>
                 {hasLoadFailed ? (
-                    secondColumn
+                    <>
+                        {todaySection}
+                        {secondColumn}
+                    </>
                 ) : (
                     <ColumnPair secondColumn={secondColumn}>{firstColumn}</ColumnPair>
                 )}

@@ -36,9 +36,13 @@ const describeToday = ({ shifts, openShift, now }, session) => {
     return { title: 'Not clocked in yet' };
 };
 
-const TodaySection = ({ employeeId, onOpenHistory }) => {
+const TodaySection = ({ employeeId, isHiddenOnError, onOpenHistory }) => {
     const session = useSession();
     const recent = useRecentShifts(employeeId);
+    if (isHiddenOnError && recent.error) {
+        return null;
+    }
+
     const { shift, title, subtitle } = describeToday(recent, session);
     const missedShift = recent.shifts.find((candidate) => isClockOutMissed(candidate, recent.now));
     const status =

@@ -75,6 +75,19 @@ test('Home shows one Retry when nothing has loaded', async () => {
     await waitFor(() => expect(screen.getAllByText(/^Something went wrong/)).toHaveLength(1));
 });
 
+test('Home shows a pending clock-in when nothing has loaded', async () => {
+    const { member } = await createHomeFixture(api);
+    const device = await createTestDevice(api);
+    await storeSession(device, member);
+    device.link.disconnect();
+    await renderApp(device);
+    await waitFor(() => expect(screen.queryByText('Waiting for you')).not.toBeOnTheScreen());
+
+    await pressButtons('Clock in');
+
+    expect(await screen.findByText('Pending')).toBeOnTheScreen();
+});
+
 test('a first step opens the record that it saves', async () => {
     await launchApp(await createTestOrganization(api));
 
