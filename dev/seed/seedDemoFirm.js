@@ -1,6 +1,7 @@
 // Creates the demo firm through the real services, in one transaction, unless it exists.
 import { addCalendarMonths, getMonthStart } from '@firmstead/domain/dates';
 import { buildTimestamp, getLocalDate } from '@firmstead/domain/timeZones';
+import { runAudited } from '../../server/src/modules/audit/runAudited.js';
 import { hashPassword } from '../../server/src/modules/auth/secrets.js';
 import {
     findOrInsertUser,
@@ -11,7 +12,6 @@ import {
 import { enterOrganization } from '../../server/src/modules/organization/access.service.js';
 import { membershipRepository } from '../../server/src/modules/organization/memberships.repository.js';
 import { createOrganization } from '../../server/src/modules/organization/organizations.service.js';
-import { runAudited } from '../../server/src/modules/organization/writeTransactions.js';
 import { createRandomGenerator } from '../createRandomGenerator.js';
 import { DEMO_LOGINS, DEMO_ORGANIZATION, DEMO_PASSWORD } from './demoLogins.js';
 import { seedAccounting } from './seedAccounting.js';

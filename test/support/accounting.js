@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 
 import { buildCreditLine, buildDebitLine } from '@firmstead/domain/accounting/postings';
 import { postJournalEntries } from '../../server/src/modules/accounting/ledger.service.js';
-import { runOrganizationWrite } from '../../server/src/modules/organization/writeTransactions.js';
+import { runAudited } from '../../server/src/modules/audit/runAudited.js';
+import { enterOrganization } from '../../server/src/modules/organization/access.service.js';
 import { listItems, readBody } from './clients.js';
 
 /** Returns an object from each account's name to its id. */
@@ -84,10 +85,10 @@ export const postOpeningBalance = async (client, { debitAccount, amount, ...fiel
         buildDebitLine(accountIds[debitAccount], amount),
         buildCreditLine(accountIds['Opening equity'], amount),
     ];
-    const { database, getNow } = client.api;
-    return runOrganizationWrite(
-        { database, user: client.user, now: getNow() },
-        client.organization.id,
-        (context) => postJournalEntries(context, [{ sourceType: 'opening', lines, ...fields }]),
-    );
+    return client.api.database.runTransaction(async (database) => {
+        const userContext = { database, user: client.user, now: client.api.getNow() };
+        return runAudited(await enterOrganization(userContext, client.organization.id), (context) =>
+            postJournalEntries(context, [{ sourceType: 'opening', lines, ...fields }]),
+        );
+    });
 };

@@ -9,69 +9,22 @@
 //   maxFileBytes   Makes the body multipart, with `input.file` as { name, content }.
 //   prepare        (context, input) => input. Slow work that runs before a write takes its lock.
 //   afterCommit    (context, response) => response. Runs after COMMIT, and again on a replay.
+//   hasSharedLock  Lets the write overlap others that set it. docs/architecture.md has the conditions.
 //   allowsExpiredToken  Accepts a session token past its expiry, while its session exists.
 import { Router } from 'express';
 
-import {
-    getMembershipVersion,
-    MEMBERSHIP_VERSION_HEADER,
-} from '@firmstead/domain/organization/memberships';
 import { isKnownPermission } from '@firmstead/domain/permissions';
 import { HttpError } from '../errors.js';
 import { findUserContext } from '../modules/auth/sessions.service.js';
-import { assertPermission, enterOrganization } from '../modules/organization/access.service.js';
-import { runOrganizationWrite, runUserWrite } from '../modules/organization/writeTransactions.js';
 import { PUBLIC, SIGNED_IN } from './access.js';
-import { runIdempotently } from './idempotency.js';
-import { invokeHandler, parseRequestInput, readOrgId, readRequestBody } from './requestInput.js';
+import { createMemberContext } from './authorization.js';
+import { invokeHandler, parseRequestInput, readRequestBody } from './requestInput.js';
 import { sendResult } from './responses.js';
-
-const authorizeMember = (context, { route, response }) => {
-    const { membership, organization } = context;
-    response.set(MEMBERSHIP_VERSION_HEADER, getMembershipVersion({ ...membership, organization }));
-    assertPermission(context, route.permission);
-};
-
-const createMemberContext = async (context, exchange) => {
-    const memberContext = await enterOrganization(context, readOrgId(exchange.request));
-    authorizeMember(memberContext, exchange);
-    return memberContext;
-};
-
-const prepareInput = (context, exchange) =>
-    exchange.route.prepare?.(context, parseRequestInput(exchange));
+import { runOrganizationWriteRoute, runUserWriteRoute } from './writeRoutes.js';
 
 const runWithoutTransaction = async (context, exchange) => {
     await readRequestBody(exchange);
     return invokeHandler(context, exchange, parseRequestInput(exchange));
-};
-
-const invokeHandlerOnce = (context, exchange, preparedInput) =>
-    runIdempotently(context, exchange, () =>
-        invokeHandler(context, exchange, preparedInput ?? parseRequestInput(exchange)),
-    );
-
-const runUserWriteRoute = async (context, exchange) => {
-    await readRequestBody(exchange);
-    const preparedInput = await prepareInput(context, exchange);
-    return runUserWrite(context, (writeContext) =>
-        invokeHandlerOnce(writeContext, exchange, preparedInput),
-    );
-};
-
-const runOrganizationWriteRoute = async (context, exchange) => {
-    const { route, request } = exchange;
-    // Work outside the transaction is authorized first; the role is checked again under the lock.
-    const hasUnlockedWork = route.maxFileBytes || route.prepare || route.afterCommit;
-    const memberContext = hasUnlockedWork && (await createMemberContext(context, exchange));
-    await readRequestBody(exchange);
-    const preparedInput = await prepareInput(memberContext, exchange);
-
-    const result = await runOrganizationWrite(context, readOrgId(request), (writeContext) => {
-        authorizeMember(writeContext, exchange);
-        return invokeHandlerOnce(writeContext, exchange, preparedInput);
-    });
-    return route.afterCommit ? route.afterCommit(memberContext, result) : result;
 };
 
 /** Returns the caller's context. The request counts against its user, or else its IP address. */

@@ -31,6 +31,22 @@ const hashRequest = (request) => {
         .digest();
 };
 
+/** Returns { key, requestHash }, or null when the request has no Idempotency-Key. */
+export const readIdempotency = (request) => {
+    const key = request.get('Idempotency-Key');
+    if (!key) {
+        return null;
+    }
+    if (key.length > MAX_KEY_LENGTH) {
+        throw new RuleViolationError(
+            'invalid_idempotency_key',
+            `Idempotency-Key exceeds ${MAX_KEY_LENGTH} characters`,
+            {},
+        );
+    }
+    return { key, requestHash: hashRequest(request) };
+};
+
 const createKeyReuseError = (key) =>
     new RuleViolationError(
         'idempotency_key_reused',
@@ -50,46 +66,35 @@ const reloadResponseBody = (context, { recordRoute }, storedBody) => {
     return recordRoute.load(context, storedBody.id);
 };
 
-const getReplayBody = (context, exchange, { accessScope, responseBody }) =>
-    responseBody && accessScope !== getAccessScope(context)
-        ? reloadResponseBody(context, exchange, responseBody)
-        : responseBody;
-
 /** Must run inside the write transaction, after its lock. */
-export const runIdempotently = async (context, exchange, runHandler) => {
-    const { request, response } = exchange;
-    const key = request.get('Idempotency-Key');
-    if (!key) {
-        return runHandler();
-    }
-    if (key.length > MAX_KEY_LENGTH) {
-        throw new RuleViolationError(
-            'invalid_idempotency_key',
-            `Idempotency-Key exceeds ${MAX_KEY_LENGTH} characters`,
-            {},
-        );
-    }
+export const findEarlierResponse = (context, { idempotency }) =>
+    idempotency && findStoredResponse(context, idempotency.key);
 
-    const requestHash = hashRequest(request);
-    const storedResponse = await findStoredResponse(context, key);
-    if (storedResponse) {
-        if (!storedResponse.requestHash.equals(requestHash)) {
-            throw createKeyReuseError(key);
-        }
-        response.set('Idempotent-Replayed', 'true');
-        return getReplayBody(context, exchange, storedResponse);
+export const replayResponse = (context, write, { requestHash, accessScope, responseBody }) => {
+    const { idempotency, response } = write;
+    if (!requestHash.equals(idempotency.requestHash)) {
+        throw createKeyReuseError(idempotency.key);
     }
+    response.set('Idempotent-Replayed', 'true');
+    return responseBody && accessScope !== getAccessScope(context)
+        ? reloadResponseBody(context, write, responseBody)
+        : responseBody;
+};
 
-    const responseBody = await runHandler();
-    // The same key can arrive at the same time under another organization's lock.
+export const storeResponse = async (context, { idempotency }, responseBody) => {
+    if (!idempotency) {
+        return;
+    }
+    const { key, requestHash } = idempotency;
+    const accessScope = getAccessScope(context);
+    // A different request with the same key can run at the same time, under another lock.
     const isStored = await insertStoredResponse(context, {
         key,
         requestHash,
-        accessScope: getAccessScope(context),
+        accessScope,
         responseBody,
     });
     if (!isStored) {
         throw createKeyReuseError(key);
     }
-    return responseBody;
 };

@@ -71,8 +71,11 @@ export const parseRequestInput = ({ route, request }) => {
     return parseInput(schema, route.method === 'GET' ? query : body);
 };
 
+/** Returns `:id` in lower case, or undefined when the path has no valid id. */
+export const readRecordId = (request) => idSchema.safeParse(request.params.id).data;
+
 const loadRecord = (context, { route, request }) => {
-    const { data: id } = idSchema.safeParse(request.params.id);
+    const id = readRecordId(request);
     if (!id) {
         throw new NotFoundError(route.path, request.params.id);
     }

@@ -1,10 +1,11 @@
 // daily_cash_flows: the non-cash lines of entries that touch a cash account, per account and day.
 import sql from 'sql-template-tag';
 
-import { prepareStatement } from '../../database/prepareStatement.js';
-
-/** `lines` selects entry_id, posted_date, account_id, debit and credit. */
-const buildCashFlowUpsert = (orgId, lines) => sql`
+/**
+ * `lines` selects entry_id, posted_date, account_id, debit and credit. It must omit opening balances,
+ * which are not movements.
+ */
+export const buildCashFlowUpsert = (orgId, lines) => sql`
     INSERT INTO daily_cash_flows (org_id, date, account_id, amount)
     SELECT ${orgId}, posted_date, account_id, sum(amount) FROM (
         SELECT posted_date, account_id, credit - debit AS amount, account_id = ANY(ids) AS is_cash,
@@ -16,16 +17,6 @@ const buildCashFlowUpsert = (orgId, lines) => sql`
     GROUP BY posted_date, account_id
     ON CONFLICT (org_id, date, account_id)
     DO UPDATE SET amount = daily_cash_flows.amount + excluded.amount`;
-
-/** Adds newly posted `entries`. Opening balances are not movements. */
-export const addEntryCashFlows = ({ database, organization }, entries) => {
-    const movements = entries.filter(({ sourceType }) => sourceType !== 'opening');
-    const lines = sql`
-        SELECT id AS entry_id, date AS posted_date, "accountId" AS account_id, debit, credit
-        FROM json_to_recordset(${JSON.stringify(movements)}) AS entry (id uuid, date date, lines json),
-            json_to_recordset(entry.lines) AS line ("accountId" uuid, debit bigint, credit bigint)`;
-    return database.queryRows(prepareStatement(buildCashFlowUpsert(organization.id, lines)));
-};
 
 /** Recomputes the organization's rows from its lines, after an account's `isCash` has changed. */
 export const rebuildCashFlows = async ({ database, organization }) => {

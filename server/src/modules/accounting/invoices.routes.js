@@ -30,6 +30,7 @@ export const invoiceRoutes = [
         schema: invoiceResource.createSchema,
         handle: createDraftInvoice,
         status: 201,
+        hasSharedLock: true,
     },
     {
         method: 'PATCH',
@@ -52,6 +53,7 @@ export const invoiceRoutes = [
         permission: 'invoices.post',
         load: invoiceRepository.getRecord,
         handle: issueInvoice,
+        hasSharedLock: true,
     },
     {
         method: 'POST',

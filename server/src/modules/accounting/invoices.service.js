@@ -81,18 +81,23 @@ export const issueInvoice = async (context, draft) => {
     assertInvoiceIssuable(draft);
     await assertValidIncomeAccount(context, draft);
 
-    const [customer, number, systemAccountIds] = await Promise.all([
+    // From here to COMMIT, the counter's row lock makes simultaneous issues run one at a time.
+    const [customer, systemAccountIds, number] = await Promise.all([
         findCustomerParty(context, draft.customerId),
-        allocateDocumentNumber(context, NUMBER_SERIES),
         getSystemAccountIds(context),
+        allocateDocumentNumber(context, NUMBER_SERIES),
     ]);
-    const invoice = await invoiceRepository.updateRecord(context, draft, {
+    const changes = {
         ...buildInvoiceParties(context.organization, customer),
         status: 'issued',
         number,
         issueDate: draft.issueDate ?? context.today,
-    });
-    await postJournalEntries(context, [buildInvoiceEntry(invoice, systemAccountIds)]);
+    };
+    const entry = buildInvoiceEntry({ ...draft, ...changes }, systemAccountIds);
+    const [invoice] = await Promise.all([
+        invoiceRepository.updateRecord(context, draft, changes),
+        postJournalEntries(context, [entry]),
+    ]);
     return invoice;
 };
 

@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { getMonthEnd, getMonthStart } from '@firmstead/domain/dates';
 import { MIN_DATE } from '@firmstead/domain/limits';
 import { prepareStatement } from '../../database/prepareStatement.js';
+import { buildCashFlowUpsert } from './cashFlows.repository.js';
 
 // The order of a ledger.
 const LINE_KEY = sql`(posted_date, entry_id, line_index)`;
@@ -19,7 +20,8 @@ export const insertPostedEntries = ({ database, organization, now }, entries) =>
                 id uuid, number text, date date, memo text, "sourceType" text, "sourceId" uuid,
                 "invoiceId" uuid, "reversalOf" uuid, total bigint, lines json)
         ), line AS (
-            SELECT entry.id AS entry_id, entry.date, "sourceType" = 'opening' AS is_opening, line.*
+            SELECT entry.id AS entry_id, entry.date AS posted_date,
+                "sourceType" = 'opening' AS is_opening, line.*
             FROM entry, ROWS FROM (
                 json_to_recordset(entry.lines) AS ("accountId" uuid, debit bigint, credit bigint)
             ) WITH ORDINALITY AS line (account_id, debit, credit, line_index)
@@ -32,12 +34,14 @@ export const insertPostedEntries = ({ database, organization, now }, entries) =>
         ), inserted_lines AS (
             INSERT INTO journal_lines (org_id, entry_id, line_index, account_id, debit, credit,
                 posted_date)
-            SELECT ${organization.id}, entry_id, line_index, account_id, debit, credit, date
+            SELECT ${organization.id}, entry_id, line_index, account_id, debit, credit, posted_date
             FROM line
+        ), added_cash_flows AS (
+            ${buildCashFlowUpsert(organization.id, sql`SELECT * FROM line WHERE NOT is_opening`)}
         )
         INSERT INTO monthly_balances (org_id, account_id, month, is_opening, net_debit)
-        SELECT ${organization.id}, account_id, date_trunc('month', date::timestamp)::date AS month,
-            is_opening, sum(debit - credit)
+        SELECT ${organization.id}, account_id,
+            date_trunc('month', posted_date::timestamp)::date AS month, is_opening, sum(debit - credit)
         FROM line GROUP BY account_id, month, is_opening
         ON CONFLICT (org_id, account_id, month, is_opening)
         DO UPDATE SET net_debit = monthly_balances.net_debit + excluded.net_debit`),

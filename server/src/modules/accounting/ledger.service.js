@@ -10,7 +10,6 @@ import {
 import { buildReversalEntry } from '@firmstead/domain/accounting/postings';
 import { addFields, pickFields, sumField } from '@firmstead/domain/objects';
 import { addAuditEvent } from '../audit/auditEvents.js';
-import { addEntryCashFlows } from './cashFlows.repository.js';
 import { incrementCounters } from './counters.repository.js';
 import { journalRepository } from './journal.repository.js';
 import { insertPostedEntries } from './ledger.repository.js';
@@ -41,10 +40,7 @@ export const postJournalEntries = async (context, inputs) => {
         addFields(entry, { number: formatEntryNumber(firstNumber + index) }),
     );
 
-    await Promise.all([
-        insertPostedEntries(context, numberedEntries),
-        addEntryCashFlows(context, numberedEntries),
-    ]);
+    await insertPostedEntries(context, numberedEntries);
     for (const entry of numberedEntries) {
         const newValues = pickFields(entry, ['number', 'date', 'total']);
         addAuditEvent(context, journalResource, entry, { action: 'post', newValues });

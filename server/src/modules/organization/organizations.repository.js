@@ -1,24 +1,12 @@
 import sql from 'sql-template-tag';
 
 import { throwSaveError } from '../../database/constraintErrors.js';
-import { prepareStatement } from '../../database/prepareStatement.js';
 import { buildAssignments, buildInsertValues } from '../../database/sqlFragments.js';
 
 export const ORGANIZATION_COLUMNS = sql`
     organizations.id, version, name, industry, currency, fiscal_start_month, time_zone, country,
     address, tax_number, site_lat, site_lng, site_radius_m, lock_date, work_week,
     organizations.created_at`;
-
-/** Locks nothing unless the user is a member or is invited, so outsiders cannot delay writes. */
-export const lockOrganization = (context, orgId) =>
-    context.database.queryRow(
-        prepareStatement(sql`
-        SELECT id FROM organizations
-        WHERE id = ${orgId} AND EXISTS (
-            SELECT FROM memberships
-            WHERE email = ${context.user.email} AND org_id = ${orgId} AND status <> 'removed')
-        FOR NO KEY UPDATE`),
-    );
 
 export const insertOrganization = (context, organization) =>
     context.database

@@ -10,6 +10,7 @@ import {
 import { NotFoundError } from '../../errors.js';
 import { createStarterAccounts } from '../accounting/accounts.service.js';
 import { addCreateEvent, addUpdateEvent } from '../audit/auditEvents.js';
+import { runAudited } from '../audit/runAudited.js';
 import { leaveTypeRepository } from '../hr/leaveTypes.repository.js';
 import { addOrganizationToContext, assertPermission } from './access.service.js';
 import { membershipRepository } from './memberships.repository.js';
@@ -18,7 +19,6 @@ import {
     insertOrganization,
     updateOrganizationRow,
 } from './organizations.repository.js';
-import { runAudited } from './writeTransactions.js';
 
 const FIELDS_FIXED_ONCE_USED = ['currency', 'fiscalStartMonth'];
 

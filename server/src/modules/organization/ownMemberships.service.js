@@ -2,7 +2,9 @@
 import { RuleViolationError } from '@firmstead/domain/errors';
 import { pickFields } from '@firmstead/domain/objects';
 import { NotFoundError } from '../../errors.js';
+import { runAudited } from '../audit/runAudited.js';
 import { addOrganizationToContext, hasEmploymentEnded } from './access.service.js';
+import { lockOrganization } from './locks.repository.js';
 import {
     findOwnMembership,
     findOwnMemberships,
@@ -10,8 +12,7 @@ import {
     membershipRepository,
 } from './memberships.repository.js';
 import { revokeMembership } from './memberships.service.js';
-import { deleteOrganization, lockOrganization } from './organizations.repository.js';
-import { runAudited } from './writeTransactions.js';
+import { deleteOrganization } from './organizations.repository.js';
 
 const isInvitationExpired = (membership, now) =>
     membership.status === 'invited' && new Date(membership.invitationExpiresAt) <= now;
