@@ -3,6 +3,7 @@ import { camelCase } from 'change-case';
 import pg from 'pg';
 
 import { RuleViolationError } from '@firmstead/domain/errors';
+import { memoizeByText } from './memoizeByText.js';
 
 const BIGINT_ARRAY_TYPE_ID = 1016;
 
@@ -31,14 +32,7 @@ types.setTypeParser(builtins.DATE, (text) => text);
 types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 types.setTypeParser(BIGINT_ARRAY_TYPE_ID, (text) => parseTextArray(text).map(parseSafeNumber));
 
-const keysByColumnName = new Map();
-
-const getRowKey = (columnName) => {
-    if (!keysByColumnName.has(columnName)) {
-        keysByColumnName.set(columnName, camelCase(columnName));
-    }
-    return keysByColumnName.get(columnName);
-};
+const getRowKey = memoizeByText(camelCase);
 
 // Several times faster than Object.fromEntries, which allocates a pair for every value.
 const buildRowObject = (keys, row) => {

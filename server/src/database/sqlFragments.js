@@ -3,7 +3,11 @@ import { snakeCase } from 'change-case';
 import pg from 'pg';
 import sql, { join, raw } from 'sql-template-tag';
 
-export const buildColumn = (fieldName) => raw(pg.escapeIdentifier(snakeCase(fieldName)));
+import { memoizeByText } from './memoizeByText.js';
+
+export const buildColumn = memoizeByText((fieldName) =>
+    raw(pg.escapeIdentifier(snakeCase(fieldName))),
+);
 
 /** Returns `(columns) VALUES (...), (...)`. An undefined field takes its column's default. */
 export const buildInsertValues = (rows) => {

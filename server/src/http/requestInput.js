@@ -72,7 +72,8 @@ export const parseRequestInput = ({ route, request }) => {
 };
 
 /** Returns `:id` in lower case, or undefined when the path has no valid id. */
-export const readRecordId = (request) => idSchema.safeParse(request.params.id).data;
+export const readRecordId = (request) =>
+    request.params.id && idSchema.safeParse(request.params.id).data;
 
 const loadRecord = (context, { route, request }) => {
     const id = readRecordId(request);
