@@ -40,7 +40,8 @@ const buildViolationQueries = (orgId) => ({
         WHERE org_id = ${orgId} AND (invoice_balance, invoice_count, payment_count) <> (
             SELECT coalesce(sum(balance), 0), count(*), (
                 SELECT count(*) FROM payments WHERE org_id = ${orgId} AND customer_id = customers.id)
-            FROM invoices WHERE org_id = ${orgId} AND customer_id = customers.id)`,
+            FROM invoices
+            WHERE org_id = ${orgId} AND customer_id = customers.id AND status <> 'draft')`,
     entryNumberGap: buildNumberingQuery(orgId, 'journal_entries'),
     invoiceNumberGap: buildNumberingQuery(orgId, 'invoices'),
 });

@@ -17,6 +17,10 @@ export const buildCustomerSearchCondition = (pattern, context) => sql`
 
 const BELONGS_TO_CUSTOMER = sql`org_id = customers.org_id AND customer_id = customers.id`;
 
+// The invoice_count column omits drafts.
+const DRAFT_INVOICE_COUNT = sql`(
+    SELECT count(*) FROM invoices WHERE ${BELONGS_TO_CUSTOMER} AND status = 'draft')`;
+
 const buildInvoicedThisYear = ({ today, organization: { fiscalStartMonth } }) => {
     const fiscalYear = getFiscalYear(today, fiscalStartMonth);
     const { from, to } = getFiscalYearRange(fiscalYear, fiscalStartMonth);
@@ -30,8 +34,9 @@ export const customerRepository = createRepository({
     resource: customerResource,
     tableName: 'customers',
     buildColumns: (context) => sql`
-        name, industry, address, tax_number, archived, invoice_balance AS balance, invoice_count,
-        payment_count, ${buildInvoicedThisYear(context)} AS invoiced_this_year`,
+        name, industry, address, tax_number, archived, invoice_balance AS balance, payment_count,
+        invoice_count + ${DRAFT_INVOICE_COUNT} AS invoice_count,
+        ${buildInvoicedThisYear(context)} AS invoiced_this_year`,
     buildSearchCondition: (pattern) => sql`search_text LIKE ${pattern}`,
 });
 

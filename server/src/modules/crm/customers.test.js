@@ -49,6 +49,15 @@ describe('customers', () => {
         expect((await getCustomer()).balance).toBe(11000);
     });
 
+    test('invoiceCount counts a draft, an issued and a void invoice once each', async () => {
+        await createDraftInvoice(admin, { customerId });
+        await createIssuedInvoice(admin, { customerId });
+        const voidInvoice = await createIssuedInvoice(admin, { customerId });
+        await readBody(admin.post(`/invoices/${voidInvoice.id}/void`));
+
+        expect((await getCustomer()).invoiceCount).toBe(3);
+    });
+
     test('invoiceCount follows a draft to its new customer', async () => {
         const draft = await createDraftInvoice(admin);
 
