@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { reviewResource } from '@firmstead/domain/hr/reviews';
 import { createRepository } from '../../database/createRepository.js';
 import { addUpdateEvent } from '../audit/auditEvents.js';
-import { buildEmployeeName, buildEmployeeSearchCondition } from './employees.repository.js';
+import { buildEmployeeSearchCondition } from './employees.repository.js';
 import { buildOtherManagerCondition } from './managers.repository.js';
 import { buildOwnRecordsCondition } from './ownRecords.repository.js';
 
@@ -20,7 +20,7 @@ export const reviewRepository = createRepository({
     resource: reviewResource,
     tableName: 'reviews',
     buildColumns: () => sql`
-        cycle_id, employee_id, comment, status, ${buildEmployeeName('reviews')} AS employee_name,
+        cycle_id, employee_id, comment, status, employee_name,
         ${buildCycleColumn(sql`name`)} AS cycle_name, ${buildCycleColumn(sql`criteria`)} AS criteria,
         ${buildCycleColumn(sql`due_date`)} AS due_date, (
             SELECT coalesce(json_object_agg(criterion, score

@@ -17,6 +17,16 @@ const fixture = setUpHrFixture(api);
 
 const updateReview = (client, review, changes) => client.patch(`/reviews/${review.id}`, changes);
 
+test('employeeName follows a change of the employee’s name', async () => {
+    const review = await createReview(fixture);
+
+    await readBody(fixture.admin.patch(`/employees/${review.employeeId}`, { name: 'Zara Khan' }));
+
+    expect(await listItems(fixture.admin, '/reviews')).toMatchObject([
+        { employeeName: 'Zara Khan' },
+    ]);
+});
+
 describe('a cycle', () => {
     test('with includeActiveEmployees starts a draft for each active employee', async () => {
         await createTestEmployee(fixture.admin, { endDate: '2026-12-31' });
