@@ -41,7 +41,7 @@ export const analyzeLines = (resourceName, lines, { state, ...options } = {}) =>
             today: '2027-01-08',
             customers: [],
             employees: [],
-            invoiceNumbers: [],
+            takenNumbers: [],
             accounts: STARTER_ACCOUNTS,
             systemAccountIds: SYSTEM_ACCOUNT_IDS,
             ...state,

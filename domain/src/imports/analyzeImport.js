@@ -13,7 +13,7 @@ import { findTableLayout } from './tableLayout.js';
 const PREVIEW_ROW_COUNT = 10;
 
 // A planner takes { rows, options, state, report, createId }, and returns
-// { recordCount, totalAmount?, previewRows, changes }.
+// { recordCount, totalAmount?, previewRows, changes, lookupKeys? }.
 const PLANNERS = {
     customers: planCustomers,
     employees: planEmployees,
@@ -47,7 +47,8 @@ const planRecords = ({
 
 /**
  * Returns the `summary` for the user, and the `changes` to store, which are null for a dry run, an
- * error or an unanswered question. `state` is what the organization holds now.
+ * error or an unanswered question. `state` is what the organization holds now. It must include any stored
+ * record that has one of the returned `lookupKeys`, which are an invoice file's numbers.
  */
 export const analyzeImport = ({ resourceName, sheets, options, state, createId }) => {
     const definition = getImportDefinition(resourceName, state.membership);
@@ -82,5 +83,6 @@ export const analyzeImport = ({ resourceName, sheets, options, state, createId }
             ...report.buildSummary((fieldName) => columns[mapping[fieldName]]?.title ?? null),
         },
         changes: options.dryRun || report.isBlocked() ? null : plan.changes,
+        lookupKeys: plan.lookupKeys ?? [],
     };
 };

@@ -117,7 +117,7 @@ const buildEntry = ({ id, number, issueDate, buyerName, total }, systemAccountId
 
 export const planInvoices = ({ rows: allRows, state, report, createId }) => {
     const rows = omitSettledRows(allRows, report);
-    validateNumbers(rows, state.invoiceNumbers, report);
+    validateNumbers(rows, state.takenNumbers, report);
     const customers = planNewCustomers({ rows, state, report, createId });
     const findCustomers = createLookup([...state.customers, ...customers], 'name');
 
@@ -144,6 +144,7 @@ export const planInvoices = ({ rows: allRows, state, report, createId }) => {
         recordCount: invoices.length,
         totalAmount: sumField(invoices, 'total'),
         previewRows: invoices.map((invoice) => pickFields(invoice, PREVIEW_FIELDS)),
+        lookupKeys: rows.map(({ number }) => number),
         changes: {
             customers,
             invoices,

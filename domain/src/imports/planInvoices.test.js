@@ -2,7 +2,7 @@ import { analyzeLines } from '../../../test/support/importAnalysis.js';
 
 const analyzeInvoices = (lines) =>
     analyzeLines('invoices', ['Invoice #|Customer|Date|Due|Total|Paid', ...lines], {
-        state: { invoiceNumbers: ['A-9'] },
+        state: { takenNumbers: ['A-9'] },
     });
 
 test('imports the total minus what was paid', () => {

@@ -1,5 +1,6 @@
 // For each resource: `loadState` reads what its planner needs, `saveChanges` stores its plan, and
-// `tableNames` are the tables that grow with each row.
+// `tableNames` are the tables that grow with each row. Of a table too large to read whole,
+// `loadState` reads only the rows for the plan's `lookupKeys`.
 import { buildReceivablesOverlapEntries } from '@firmstead/domain/imports/openingBalances';
 import { omitFields, splitIntoChunks } from '@firmstead/domain/objects';
 import {
@@ -19,7 +20,7 @@ import {
     findAccountsWithUsage,
     findCustomerParties,
     findEmployeeNames,
-    findInvoiceNumbers,
+    findTakenInvoiceNumbers,
     releaseAccountCodes,
     sumOpeningReceivables,
 } from './imports.repository.js';
@@ -112,9 +113,9 @@ export const IMPORTERS = {
     },
     invoices: {
         tableNames: ['customers', 'invoices', 'invoice_lines', 'journal_entries', 'journal_lines'],
-        loadState: async (context) => ({
+        loadState: async (context, lookupKeys) => ({
             customers: await findCustomerParties(context),
-            invoiceNumbers: await findInvoiceNumbers(context),
+            takenNumbers: await findTakenInvoiceNumbers(context, lookupKeys),
             systemAccountIds: await getSystemAccountIds(context),
         }),
         saveChanges: saveInvoices,

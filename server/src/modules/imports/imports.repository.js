@@ -26,12 +26,12 @@ export const findEmployeeNames = ({ database, organization }) =>
     database.queryRows(sql`
         SELECT id, name, hire_date FROM employees WHERE org_id = ${organization.id} ORDER BY id`);
 
-/** One JSON array, which parses far faster than a row per invoice. */
-export const findInvoiceNumbers = async ({ database, organization }) => {
-    const row = await database.queryRow(sql`
-        SELECT coalesce(json_agg(number ORDER BY id), '[]') AS numbers FROM invoices
-        WHERE org_id = ${organization.id} AND number IS NOT NULL`);
-    return row.numbers;
+/** Returns those of `numbers` that an invoice already has. */
+export const findTakenInvoiceNumbers = async ({ database, organization }, numbers) => {
+    const rows = await database.queryRows(sql`
+        SELECT number FROM invoices WHERE org_id = ${organization.id} AND number = ANY(${numbers})
+        ORDER BY id`);
+    return rows.map(({ number }) => number);
 };
 
 export const findAccountsWithUsage = ({ database, organization }) =>

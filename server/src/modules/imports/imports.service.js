@@ -20,24 +20,38 @@ class ImportRejectedError extends HttpError {
     }
 }
 
-const loadImportState = async (context, resourceName) => ({
+const loadImportState = async (context, resourceName, lookupKeys) => ({
     organization: context.organization,
     membership: pickFields(context.membership, ['role']),
     today: context.today,
-    ...(await IMPORTERS[resourceName].loadState(context)),
+    ...(await IMPORTERS[resourceName].loadState(context, lookupKeys)),
 });
 
-export const prepareImport = async (context, resourceName, { file, ...options }) => {
-    const state = await loadImportState(context, resourceName);
-    const request = { resourceName, content: file.content, options, state };
-    const fileHash = Buffer.from(await subtle.digest('SHA-256', file.content));
-    return { request, analysis: await runAnalysis(request), fileName: file.name, fileHash };
+/** Resolves to the result of analyzeImport, and the `state` that the file was checked against. */
+const analyzeFile = async (request, state) => ({
+    ...(await runAnalysis({ ...request, state })),
+    state,
+});
+
+/** Analyzes the file again if the current state differs from that of `analysis`. */
+const refreshAnalysis = async (context, request, analysis) => {
+    const state = await loadImportState(context, request.resourceName, analysis.lookupKeys);
+    return isDeepStrictEqual(state, analysis.state) ? analysis : analyzeFile(request, state);
 };
 
-/** Analyzes the file again if another write has changed what it was checked against. */
-const getCurrentAnalysis = async (context, { request, analysis }) => {
-    const state = await loadImportState(context, request.resourceName);
-    return isDeepStrictEqual(state, request.state) ? analysis : runAnalysis({ ...request, state });
+export const prepareImport = async (context, resourceName, { file, ...options }) => {
+    const request = { resourceName, content: file.content, options };
+    const fileHash = Buffer.from(await subtle.digest('SHA-256', file.content));
+    // The file's lookupKeys are known only after its first analysis.
+    const firstAnalysis = await analyzeFile(
+        request,
+        await loadImportState(context, resourceName, []),
+    );
+    const analysis =
+        firstAnalysis.lookupKeys.length > 0
+            ? await refreshAnalysis(context, request, firstAnalysis)
+            : firstAnalysis;
+    return { request, analysis, fileName: file.name, fileHash };
 };
 
 const findRejection = ({ previousImport, errors, errorCount, questions }, options) => {
@@ -66,15 +80,15 @@ const findRejection = ({ previousImport, errors, errorCount, questions }, option
     );
 };
 
-export const runImport = async (context, preparedImport) => {
-    const { request, fileName, fileHash } = preparedImport;
+export const runImport = async (context, { request, analysis, fileName, fileHash }) => {
     const { resourceName, options } = request;
     const previousImport = (await findPreviousImport(context, { resourceName, fileHash })) ?? null;
     if (options.dryRun) {
-        return { importedCount: 0, previousImport, ...preparedImport.analysis.summary };
+        return { importedCount: 0, previousImport, ...analysis.summary };
     }
 
-    const { summary, changes } = await getCurrentAnalysis(context, preparedImport);
+    // Another write may have committed since prepareImport.
+    const { summary, changes } = await refreshAnalysis(context, request, analysis);
     const result = { importedCount: 0, previousImport, ...summary };
     const rejection = findRejection(result, options);
     if (rejection) {

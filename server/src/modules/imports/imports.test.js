@@ -210,6 +210,28 @@ describe('ledger', () => {
         expect((await getNetDebits(admin)).Receivables).toBe(13000);
     });
 
+    test.each([true, false])(
+        'reports a stored invoice number when dryRun is %s',
+        async (dryRun) => {
+            await importInvoices();
+            const lines = [INVOICE_HEADER, 'A-3,Acme,2026-06-02,30', 'A-2,Acme,2026-06-02,30'];
+
+            const response = await postImport(admin, 'invoices', lines, { dryRun });
+
+            expect(response.body.errors).toMatchObject([{ row: 3, field: 'number' }]);
+        },
+    );
+
+    test('reports the number that a simultaneous import has taken', async () => {
+        const responses = await Promise.all(
+            [5, 6].map((amount) =>
+                postImport(admin, 'invoices', [INVOICE_HEADER, `A-1,Acme,2026-06-02,${amount}`]),
+            ),
+        );
+
+        expect(responses.flatMap(({ body }) => body.errors)).toMatchObject([{ field: 'number' }]);
+    });
+
     test('adds imported invoices to their customers’ balances', async () => {
         await importFile(admin, 'invoices', [...INVOICE_LINES, 'A-3,Acme,2026-06-02,30']);
 
