@@ -34,15 +34,11 @@ const AttendanceGrid = ({ employees, search, from, to, emptyMessage }) => {
         employeeIds,
     });
 
-    const dates = useMemo(
-        () =>
-            listDates(from, to).filter(
-                (date, index) =>
-                    from === to ||
-                    isInWorkWeek(date, calendar) ||
-                    rows.some(({ days }) => days[index].status === 'present'),
-            ),
-        [from, to, calendar, rows],
+    const dates = listDates(from, to).filter(
+        (date, index) =>
+            from === to ||
+            isInWorkWeek(date, calendar) ||
+            rows.some(({ days }) => days[index].status === 'present'),
     );
     const matchIds = new Set(matches.map(({ id }) => id));
 

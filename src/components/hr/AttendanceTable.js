@@ -1,4 +1,5 @@
 // Rows of buildAttendanceRows with a column for each of `dates`.
+import isEqual from 'fast-deep-equal';
 import { memo, useMemo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
@@ -60,8 +61,7 @@ const EmployeeCell = ({ employee, hasAvatar, onPress }) => (
     </Pressable>
 );
 
-// Memoized, so that a keystroke in the search box renders only the rows that it changes.
-const AttendanceRow = memo(({ row: { employee, days, workedMinutes }, dates }) => {
+const AttendanceRow = ({ row: { employee, days, workedMinutes }, dates }) => {
     const { organization } = useSession();
     const { isExpanded } = useWindowSizeClass();
     const fontScale = useFontScale();
@@ -88,7 +88,10 @@ const AttendanceRow = memo(({ row: { employee, days, workedMinutes }, dates }) =
             ]}
         />
     );
-});
+};
+
+// In a large firm, each search keystroke builds the rows again, so the props are compared by value.
+const MemoizedAttendanceRow = memo(AttendanceRow, isEqual);
 
 const buildColumns = (dates, fontScale) => [
     { title: 'Employee' },
@@ -101,7 +104,12 @@ const buildColumns = (dates, fontScale) => [
 
 const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
     const fontScale = useFontScale();
-    const columns = useMemo(() => buildColumns(dates, fontScale), [dates, fontScale]);
+    // New `columns` render every row, so they depend on the values of `dates`, not on its identity.
+    const datesKey = dates.join();
+    const columns = useMemo(
+        () => buildColumns(datesKey.split(','), fontScale),
+        [datesKey, fontScale],
+    );
     return (
         <LoadBoundary loadState={loadState}>
             {rows.length === 0 ? (
@@ -110,7 +118,7 @@ const AttendanceTable = ({ rows, dates, loadState, emptyMessage }) => {
                 <FrozenColumnList
                     columns={columns}
                     rows={rows}
-                    renderRow={(row) => <AttendanceRow row={row} dates={dates} />}
+                    renderRow={(row) => <MemoizedAttendanceRow row={row} dates={dates} />}
                     loadState={loadState}
                 />
             )}
