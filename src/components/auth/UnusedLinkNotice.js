@@ -1,4 +1,5 @@
 // Explains a magic link that is opened while a user is signed in. The link's code stays unused.
+import { RESET_PASSWORD } from '@firmstead/domain/auth/credentials';
 import { useOpenDialog } from '../../context/DialogContext';
 import { useSession } from '../../hooks/useSession';
 import { useSignInLink } from '../../hooks/useSignInLink';
@@ -7,7 +8,7 @@ import DialogLayout from '../ui/DialogLayout';
 
 const UnusedLinkDialog = ({ email, purpose, onClose }) => {
     const confirmSignOut = useSignOut();
-    const goal = purpose === 'reset_password' ? 'choose a new password' : 'use this link';
+    const purposeText = purpose === RESET_PASSWORD ? 'choose a new password' : 'use this link';
     const openSignOut = () => {
         onClose();
         confirmSignOut();
@@ -16,7 +17,7 @@ const UnusedLinkDialog = ({ email, purpose, onClose }) => {
     return (
         <DialogLayout
             title="You’re already signed in"
-            message={`This device is signed in as ${email}. To ${goal}, sign out and then open the link again.`}
+            message={`This device is signed in as ${email}. To ${purposeText}, sign out and then open the link again.`}
             actions={[
                 { label: 'Sign out', variant: 'secondary', onPress: openSignOut },
                 { label: 'Stay signed in', onPress: onClose },

@@ -12,7 +12,7 @@ import RecordLinkRow from '../records/RecordLinkRow';
 import FooterBar from '../ui/FooterBar';
 import ListSection from '../ui/ListSection';
 import MetricPanel from '../ui/MetricPanel';
-import { describeDealDate, getDealStatus, isDealInvoiced } from './dealDisplay';
+import { describeDealDate, getDealStatus, hasAnyInvoice, isDealInvoiced } from './dealDisplay';
 import DealInvoiceDialog from './DealInvoiceDialog';
 import DealInvoicesSection from './DealInvoicesSection';
 import { useDealMoves } from './useDealMoves';
@@ -27,7 +27,7 @@ const DealDetailPane = ({ record: deal, loadState, onClose }) => {
     const moves = useDealMoves();
     const invoices = useCompleteRecordList('invoices', { dealId: deal.id });
     const deleteItem = useDeleteMenuItem('deals', deal, onClose, {
-        disabledReason: (deal.hasInvoice || invoices.records.length > 0) && 'It has an invoice',
+        disabledReason: hasAnyInvoice(deal, invoices.records) && 'It has an invoice',
     });
 
     const isInvoiced = isDealInvoiced(deal, invoices.records);

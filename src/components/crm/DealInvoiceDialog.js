@@ -11,6 +11,7 @@ import DateInputField from '../ui/DateInputField';
 import FieldRow from '../ui/FieldRow';
 import NumberInputField from '../ui/NumberInputField';
 import TextInputField from '../ui/TextInputField';
+import { hasAnyInvoice } from './dealDisplay';
 import DealInvoicesSection from './DealInvoicesSection';
 
 const DealInvoiceDialog = ({ deal, onClose }) => {
@@ -32,7 +33,7 @@ const DealInvoiceDialog = ({ deal, onClose }) => {
         <RecordFormDialog
             resourceName="invoices"
             title={
-                deal.hasInvoice || invoices.records.length > 0
+                hasAnyInvoice(deal, invoices.records)
                     ? 'Create another invoice?'
                     : 'Create an invoice?'
             }

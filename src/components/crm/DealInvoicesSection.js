@@ -1,10 +1,11 @@
 // The invoices of `deal`, from their `list`. It renders nothing for a deal that has none.
 import ListSection from '../ui/ListSection';
 import LoadBoundary from '../ui/LoadBoundary';
+import { hasAnyInvoice } from './dealDisplay';
 import InvoiceRow from './InvoiceRow';
 
 const DealInvoicesSection = ({ title, deal, list, onOpen }) =>
-    (deal.hasInvoice || list.records.length > 0) && (
+    hasAnyInvoice(deal, list.records) && (
         <ListSection title={title}>
             {list.records.map((invoice) => (
                 <InvoiceRow

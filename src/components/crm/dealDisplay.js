@@ -18,6 +18,9 @@ export const getDealStatus = (deal) => DEAL_STAGE_OPTIONS.find(({ value }) => va
 export const isDealInvoiced = (deal, invoices) =>
     deal.hasInvoice || invoices.some(({ syncStatus }) => syncStatus === 'pending');
 
+/** Unlike isDealInvoiced, this also counts a void invoice. */
+export const hasAnyInvoice = (deal, invoices) => deal.hasInvoice || invoices.length > 0;
+
 /** ListRow's props, for a list that spans customers. */
 export const getDealRowProps = (deal) => ({
     title: deal.title,
