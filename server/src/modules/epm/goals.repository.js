@@ -29,14 +29,22 @@ const MEASURE_COLUMNS = sql`id, parent_id, direction, baseline, target, current,
 export const findGoalMeasures = ({ database, organization }) =>
     database.queryRows(sql`SELECT ${MEASURE_COLUMNS} FROM goals WHERE org_id = ${organization.id}`);
 
-/** Returns the measures of the goals that are due after today, and of their descendants. */
-export const findCurrentGoalMeasures = ({ database, organization, today }) =>
+/** Returns the measures of the goals that meet `rootCondition`, and of their descendants. */
+const findSubtreeMeasures = ({ database, organization }, rootCondition) =>
     database.queryRows(sql`
-        WITH RECURSIVE current_goals (goal_id) AS (
-            SELECT id FROM goals WHERE org_id = ${organization.id} AND due > ${today}
+        WITH RECURSIVE subtrees (goal_id) AS (
+            SELECT id FROM goals WHERE org_id = ${organization.id} AND ${rootCondition}
             UNION
-            SELECT id FROM goals JOIN current_goals ON parent_id = goal_id
+            SELECT id FROM goals JOIN subtrees ON parent_id = goal_id
             WHERE org_id = ${organization.id}
         )
-        SELECT ${MEASURE_COLUMNS} FROM goals JOIN current_goals ON id = goal_id
+        SELECT ${MEASURE_COLUMNS} FROM goals JOIN subtrees ON id = goal_id
         WHERE org_id = ${organization.id}`);
+
+/** Includes their descendants. */
+export const findCurrentGoalMeasures = (context) =>
+    findSubtreeMeasures(context, sql`due > ${context.today}`);
+
+/** Includes their descendants. */
+export const findKeyResultMeasures = (context, goalIds) =>
+    findSubtreeMeasures(context, sql`parent_id = ANY(${goalIds})`);

@@ -2,17 +2,22 @@
 import { evaluateGoals } from '@firmstead/domain/epm/goalProgress';
 import { findGoalViolation, getInitialGoalValues } from '@firmstead/domain/epm/goals';
 import { assertValidParent } from '@firmstead/domain/trees';
-import { findGoalMeasures, goalRepository } from './goals.repository.js';
+import { findGoalMeasures, findKeyResultMeasures, goalRepository } from './goals.repository.js';
 
-const evaluateGoal = async (context, goal) =>
-    evaluateGoals([goal], context.today, await findGoalMeasures(context))[0];
+const evaluateStoredGoals = async (context, goals) => {
+    const goalIds = goals.map(({ id }) => id);
+    return evaluateGoals(goals, context.today, await findKeyResultMeasures(context, goalIds));
+};
 
-const assertValidGoal = async (context, goal) => {
+const evaluateGoal = async (context, goal) => (await evaluateStoredGoals(context, [goal]))[0];
+
+/** `goal` has `changes` applied. */
+const assertValidGoal = async (context, goal, changes) => {
     const violation = findGoalViolation(goal);
     if (violation) {
         throw violation;
     }
-    if (goal.parentId) {
+    if (changes.parentId) {
         assertValidParent(goal, await findGoalMeasures(context));
     }
 };
@@ -23,10 +28,10 @@ const findIdsByStatus = (goals, statuses, today) =>
         .map(({ id }) => id);
 
 export const listGoals = async (context, { status: statuses, ...query }) => {
-    const allGoals = await findGoalMeasures(context);
-    const ids = statuses && findIdsByStatus(allGoals, statuses, context.today);
+    const ids =
+        statuses && findIdsByStatus(await findGoalMeasures(context), statuses, context.today);
     const page = await goalRepository.listRecords(context, { ...query, ids });
-    return { ...page, items: evaluateGoals(page.items, context.today, allGoals) };
+    return { ...page, items: await evaluateStoredGoals(context, page.items) };
 };
 
 export const getGoal = async (context, id) =>
@@ -34,11 +39,11 @@ export const getGoal = async (context, id) =>
 
 export const createGoal = async (context, input) => {
     const goal = { ...input, ...getInitialGoalValues(input, context.today) };
-    await assertValidGoal(context, goal);
+    await assertValidGoal(context, goal, input);
     return evaluateGoal(context, await goalRepository.insertRecord(context, goal));
 };
 
 export const updateGoal = async (context, goal, changes) => {
-    await assertValidGoal(context, { ...goal, ...changes });
+    await assertValidGoal(context, { ...goal, ...changes }, changes);
     return evaluateGoal(context, await goalRepository.updateRecord(context, goal, changes));
 };
