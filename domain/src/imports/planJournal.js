@@ -8,7 +8,7 @@ import {
 import { buildNetDebitLine } from '../accounting/postings.js';
 import { MAX_TEXT_LENGTH } from '../limits.js';
 import { formatPlainAmount } from '../money.js';
-import { groupByKey, sumField } from '../objects.js';
+import { addFields, groupByKey, sumField } from '../objects.js';
 import { parseInput } from '../validation.js';
 import { createAccountLookup, describeAccountMismatch } from './accountNames.js';
 import { buildMatchKey, joinTexts } from './recordMatching.js';
@@ -26,7 +26,10 @@ const fillDownRows = (rows) => {
             ? row.reference === previousRow.reference
             : !row.date || row.date === previousRow.date;
         previousRow = isSameEntry
-            ? { ...row, reference: previousRow.reference, date: row.date ?? previousRow.date }
+            ? addFields(row, {
+                  reference: previousRow.reference,
+                  date: row.date ?? previousRow.date,
+              })
             : row;
         return previousRow;
     });
@@ -122,11 +125,10 @@ export const planJournal = ({ rows, state, report }) => {
     const findAccounts = createAccountLookup(state.accounts);
     const lineRows = omitDraftRows(fillDownRows(rows), report).map((row) => {
         const storedAccount = findRowAccount(row, findAccounts, report);
-        return {
-            ...row,
+        return addFields(row, {
             storedAccount,
             line: buildNetDebitLine(storedAccount?.id, getNetDebit(row)),
-        };
+        });
     });
     warnOfReceivablesLines(lineRows, report);
 
@@ -137,7 +139,7 @@ export const planJournal = ({ rows, state, report }) => {
             lines: entryRows.map(({ line }) => line),
         };
         validateEntry(entry, entryRows, state.organization.lockDate, report);
-        return { ...entry, sourceType: 'manual' };
+        return addFields(entry, { sourceType: 'manual' });
     });
 
     const previewRows = lineRows.map(({ date, memo, storedAccount, line }) => ({

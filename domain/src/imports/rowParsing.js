@@ -1,4 +1,5 @@
 // Turns a table's rows into { rowNumber, ...values }, where a blank cell's field is undefined.
+import { addFields } from '../objects.js';
 import { formatCount } from '../text.js';
 import { parseCell } from './cellParsing.js';
 import { findCountryCode } from './countries.js';
@@ -72,7 +73,7 @@ export const parseRows = ({ rows, mapping, definition, state, report }) => {
     };
 
     const results = rows.map((row) =>
-        parseRow(row, fields, { ...formats, country: findRowCountry(row) }),
+        parseRow(row, fields, addFields(formats, { country: findRowCountry(row) })),
     );
     reportCellErrors(
         results.flatMap((result) => [
