@@ -16,13 +16,41 @@ beforeAll(async () => {
     entry = await createPostedEntry(admin, { amount: 100 });
 });
 
+/** Inserts one copy of `entry` for each array of lines, in one statement. */
+const insertCopies = (...lineArrays) =>
+    insertPostedEntries(
+        { database: api.database, organization: admin.organization, now: api.getNow() },
+        lineArrays.map((lines, index) => ({
+            ...entry,
+            id: randomUUID(),
+            number: `X${index}`,
+            lines,
+        })),
+    );
+
 test('rejects an unbalanced posting', async () => {
-    const context = { database: api.database, organization: admin.organization, now: api.getNow() };
     const lines = [entry.lines[0], { ...entry.lines[1], credit: 90 }];
 
-    const insertion = insertPostedEntries(context, [
-        { ...entry, id: randomUUID(), number: 'X', lines },
-    ]);
+    await expect(insertCopies(entry.lines, lines)).rejects.toThrow('unbalanced');
+});
+
+test('rejects two postings that balance only together', async () => {
+    const [debitLine, creditLine] = entry.lines;
+
+    await expect(insertCopies([debitLine], [creditLine])).rejects.toThrow('unbalanced');
+});
+
+test('rejects a posting without lines', async () => {
+    await expect(insertCopies(entry.lines, [])).rejects.toThrow('has no lines');
+});
+
+test('rejects a posted line added to a draft', async () => {
+    const draft = await createDraftEntry(admin);
+
+    const insertion = api.database.queryRows(sql`
+        INSERT INTO journal_lines (org_id, entry_id, line_index, account_id, debit, credit, posted_date)
+        SELECT org_id, ${draft.id}, line_index + 10, account_id, debit, credit, posted_date
+        FROM journal_lines WHERE entry_id = ${entry.id}`);
 
     await expect(insertion).rejects.toThrow('unbalanced');
 });
