@@ -10,7 +10,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 // bounds their memory, and discards the plans that were made while a table was small.
 const MAX_CONNECTION_USE_COUNT = 2_000;
 
-// The timeout releases the row locks of a process that hangs, or whose host is lost, mid-write.
+// The timeout releases the locks of a process that hangs, or whose host is lost, mid-write.
 const BEGIN_WRITE = "BEGIN; SET LOCAL idle_in_transaction_session_timeout = '60s'";
 
 /** `statement` is built with sql-template-tag, which sends every value as a parameter. */
