@@ -1,5 +1,6 @@
 // Runs a write route as one transaction: lock, authorize, replay or handle, store, commit.
 // Each lock is a statement of its own, because READ COMMITTED takes one snapshot per statement.
+// A `write` is an `exchange` with the fields that prepareWrite adds.
 import { insertAuditEvents } from '../modules/audit/audit.repository.js';
 import { lockUser } from '../modules/auth/users.repository.js';
 import { enterOrganization } from '../modules/organization/access.service.js';

@@ -41,10 +41,10 @@ const findSubtreeMeasures = ({ database, organization }, rootCondition) =>
         SELECT ${MEASURE_COLUMNS} FROM goals JOIN subtrees ON id = goal_id
         WHERE org_id = ${organization.id}`);
 
-/** Includes their descendants. */
+/** Returns the measures of the goals that are due after today, and of their descendants. */
 export const findCurrentGoalMeasures = (context) =>
     findSubtreeMeasures(context, sql`due > ${context.today}`);
 
-/** Includes their descendants. */
+/** Returns the measures of every descendant of `goalIds`. */
 export const findKeyResultMeasures = (context, goalIds) =>
     findSubtreeMeasures(context, sql`parent_id = ANY(${goalIds})`);

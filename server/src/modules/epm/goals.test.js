@@ -109,6 +109,14 @@ describe('GET /goals', () => {
     });
 });
 
+test('an objective’s progress includes the key results of a nested objective', async () => {
+    const objective = await createGoal(admin, { target: null });
+    const nestedObjective = await createGoal(admin, { parentId: objective.id, target: null });
+    await createGoal(admin, { parentId: nestedObjective.id, current: 60 });
+
+    expect((await admin.get(`/goals/${objective.id}`)).body.progress).toBe(0.6);
+});
+
 test('an objective with key results cannot be deleted', async () => {
     const objective = await createGoal(admin);
     await createGoal(admin, { parentId: objective.id });
